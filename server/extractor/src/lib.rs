@@ -1,0 +1,1 @@
+//! Reads the fields of an invoice from its files.
