@@ -1,0 +1,3 @@
+export const offline = {
+  banner: 'Du bist offline. Du siehst den zuletzt gespeicherten Stand.',
+};

@@ -1,0 +1,5 @@
+import { offline } from './offline';
+
+export const en = {
+  offline,
+};

@@ -1,0 +1,3 @@
+export const offline = {
+  banner: 'You are offline. This is what was last saved on your phone.',
+};

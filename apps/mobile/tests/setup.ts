@@ -1,0 +1,29 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { i18n } from '@/lib/i18n';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// The Android build of this package requires its native module at import time.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// React reports act() violations and invalid props through console.error, so each call fails the test.
+const consoleErrorSpy = jest.spyOn(console, 'error');
+
+beforeEach(async () => {
+  consoleErrorSpy.mockClear();
+  await i18n.changeLanguage('en');
+});
+
+afterEach(() => expect(consoleErrorSpy).not.toHaveBeenCalled());
