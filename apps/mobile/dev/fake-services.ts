@@ -1,14 +1,28 @@
 import { createHttpClient } from '@/lib/api/http-client';
 import type { Services } from '@/services/context';
+import { FakeAppLifecycle } from './services/fake-app-lifecycle';
+import { FakeAppSwitcher } from './services/fake-app-switcher';
 import { FakeClock } from './services/fake-clock';
+import { FakeDatabases } from './services/fake-databases';
+import { FakeFileSharing } from './services/fake-file-sharing';
+import { FakeLocalAuthentication } from './services/fake-local-authentication';
 import { FakeNetwork } from './services/fake-network';
+import { FakeNotifications } from './services/fake-notifications';
 import { FakeSecureStore } from './services/fake-secure-store';
+import { FakeWebSockets } from './services/fake-web-sockets';
 import { createMemoryStorage } from './services/memory-storage';
 
 /** Narrows each service that tests control to the type of its stand-in. */
 export interface FakeServices extends Services {
+  appLifecycle: FakeAppLifecycle;
+  appSwitcher: FakeAppSwitcher;
   clock: FakeClock;
+  databases: FakeDatabases;
+  fileSharing: FakeFileSharing;
+  localAuthentication: FakeLocalAuthentication;
   network: FakeNetwork;
+  notifications: FakeNotifications;
+  webSockets: FakeWebSockets;
 }
 
 /** A stand-in for every device capability. `storage` holds what survives a restart of the app. */
@@ -16,13 +30,17 @@ export function createFakeServices(
   apiUrl = 'https://api.salbei.test',
   storage = createMemoryStorage(),
 ): FakeServices {
-  const network = new FakeNetwork();
-  const httpClient = createHttpClient(apiUrl);
-
   return {
+    appLifecycle: new FakeAppLifecycle(),
+    appSwitcher: new FakeAppSwitcher(),
     clock: new FakeClock(),
-    httpClient,
-    network,
+    databases: new FakeDatabases(),
+    fileSharing: new FakeFileSharing(),
+    httpClient: createHttpClient(apiUrl),
+    localAuthentication: new FakeLocalAuthentication(),
+    network: new FakeNetwork(),
+    notifications: new FakeNotifications(),
     secureStore: new FakeSecureStore(storage),
+    webSockets: new FakeWebSockets(),
   };
 }

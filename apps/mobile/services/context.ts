@@ -1,17 +1,31 @@
 import type { AxiosInstance } from 'axios';
 import { createContext } from 'react';
 import { useRequiredContext } from '@/lib/use-required-context';
+import type { AppLifecycle } from './app-lifecycle';
+import type { AppSwitcher } from './app-switcher';
 import type { Clock } from './clock';
+import type { Databases } from './databases';
+import type { FileSharing } from './file-sharing';
+import type { LocalAuthentication } from './local-authentication';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { SecureStore } from './secure-store';
+import type { WebSockets } from './web-sockets';
 
 /** Everything that the app needs from outside its JavaScript. The entry point supplies it. */
 export interface Services {
+  appLifecycle: AppLifecycle;
+  appSwitcher: AppSwitcher;
   clock: Clock;
+  databases: Databases;
+  fileSharing: FileSharing;
   /** Carries the server's address and no session. Features call `useApiClient` instead. */
   httpClient: AxiosInstance;
+  localAuthentication: LocalAuthentication;
   network: Network;
+  notifications: Notifications;
   secureStore: SecureStore;
+  webSockets: WebSockets;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

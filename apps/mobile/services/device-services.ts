@@ -1,14 +1,28 @@
 import { createHttpClient } from '@/lib/api/http-client';
+import { deviceAppLifecycle } from './app-lifecycle';
+import { deviceAppSwitcher } from './app-switcher';
 import { deviceClock } from './clock';
 import type { Services } from './context';
+import { deviceDatabases } from './databases';
+import { deviceFileSharing } from './file-sharing';
+import { deviceLocalAuthentication } from './local-authentication';
 import { deviceNetwork } from './network';
+import { deviceNotifications } from './notifications';
 import { deviceSecureStore } from './secure-store';
+import { createWebSockets } from './web-sockets';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
+    appLifecycle: deviceAppLifecycle,
+    appSwitcher: deviceAppSwitcher,
     clock: deviceClock,
+    databases: deviceDatabases,
+    fileSharing: deviceFileSharing,
     httpClient: createHttpClient(apiUrl),
+    localAuthentication: deviceLocalAuthentication,
     network: deviceNetwork,
+    notifications: deviceNotifications,
     secureStore: deviceSecureStore,
+    webSockets: createWebSockets(WebSocket),
   };
 }

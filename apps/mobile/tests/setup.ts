@@ -15,6 +15,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+// jest-expo's mock of this module returns no values.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  ...jest.requireActual('./node-crypto').nodeCrypto,
+}));
 
 configure({ asyncUtilTimeout: 10_000 });
 

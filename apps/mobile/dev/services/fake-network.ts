@@ -1,20 +1,18 @@
+import { Emitter } from '@/lib/emitter';
 import type { Network } from '@/services/network';
 
 export class FakeNetwork implements Network {
   private hasConnection = true;
-  private readonly listeners = new Set<(isConnected: boolean) => void>();
+  private readonly changes = new Emitter<boolean>();
+
+  readonly subscribe = this.changes.subscribe;
 
   async isConnected(): Promise<boolean> {
     return this.hasConnection;
   }
 
-  subscribe(listener: (isConnected: boolean) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  }
-
   setConnected(isConnected: boolean): void {
     this.hasConnection = isConnected;
-    this.listeners.forEach((listener) => listener(isConnected));
+    this.changes.emit(isConnected);
   }
 }

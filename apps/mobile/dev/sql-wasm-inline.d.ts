@@ -1,0 +1,4 @@
+// @types/sql.js does not declare the build that embeds its WebAssembly binary.
+declare module 'sql.js/dist/sql-wasm-inline.js' {
+  export { default } from 'sql.js';
+}

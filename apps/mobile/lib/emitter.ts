@@ -1,0 +1,14 @@
+/** A set of listeners for one kind of event. */
+export class Emitter<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  /** Returns the unsubscribe function. */
+  readonly subscribe = (listener: (event: Event) => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  emit(event: Event): void {
+    [...this.listeners].forEach((listener) => listener(event));
+  }
+}
