@@ -1,0 +1,19 @@
+//! Adapters for the systems around the server. Nothing here imports a feature.
+
+pub mod cipher;
+pub mod clock;
+pub mod database;
+pub mod mail;
+pub mod push;
+pub mod signer;
+pub mod storage;
+
+use std::net::IpAddr;
+
+use url::Url;
+
+/// Whether `url` names this machine, the only peer that may be reached without TLS.
+pub fn is_loopback(url: &Url) -> bool {
+    let host = url.host_str().unwrap_or_default().trim_matches(['[', ']']);
+    host == "localhost" || host.parse().is_ok_and(|address: IpAddr| address.is_loopback())
+}

@@ -1,0 +1,62 @@
+//! Scheduled work. Each job handles whatever is due, so it catches up after downtime, and it
+//! locks its rows, so it may run on several instances at once.
+
+use anyhow::Result;
+use tokio_cron_scheduler::JobScheduler;
+
+use crate::{http::ApiResult, state::AppState};
+
+const EVERY_SECOND: &str = "* * * * * *";
+const EVERY_MINUTE: &str = "0 * * * * *";
+
+#[derive(Clone, Copy, Debug)]
+enum Job {
+    DeleteExpiredRateLimitEvents,
+    DeleteExpiredSessions,
+    ProcessOutbox,
+}
+
+/// [`run_all_jobs`] keeps this order, so a job stands after those that create work for it.
+const SCHEDULE: &[(Job, &str)] = &[
+    (Job::DeleteExpiredRateLimitEvents, EVERY_MINUTE),
+    (Job::DeleteExpiredSessions, EVERY_MINUTE),
+    (Job::ProcessOutbox, EVERY_SECOND),
+];
+
+async fn run_job(job: Job, state: &AppState) -> ApiResult<()> {
+    match job {
+        Job::DeleteExpiredRateLimitEvents => crate::rate_limit::delete_expired_events(state).await,
+        Job::DeleteExpiredSessions => crate::sessions::delete_expired_sessions(state).await,
+        Job::ProcessOutbox => crate::outbox::process_due_tasks(state).await,
+    }
+}
+
+/// Runs every job once, without waiting for its schedule.
+pub async fn run_all_jobs(state: &AppState) -> ApiResult<()> {
+    for &(job, _) in SCHEDULE {
+        run_job(job, state).await?;
+    }
+    Ok(())
+}
+
+/// Runs every job now, for what became due while the server was down, and then on its schedule.
+pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
+    let scheduler = JobScheduler::new().await?;
+    for &(job, expression) in SCHEDULE {
+        let state = state.clone();
+        spawn_job(job, &state);
+        let cron_job = tokio_cron_scheduler::Job::new(expression, move |_, _| spawn_job(job, &state))?;
+        scheduler.add(cron_job).await?;
+    }
+    scheduler.start().await?;
+    Ok(scheduler)
+}
+
+fn spawn_job(job: Job, state: &AppState) {
+    let job_state = state.clone();
+    state.instance.tasks.spawn(async move {
+        if let Err(error) = run_job(job, &job_state).await {
+            tracing::error!(?job, %error, "job failed");
+        }
+    });
+}

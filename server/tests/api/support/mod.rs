@@ -1,0 +1,14 @@
+mod accounts;
+mod app;
+mod assertions;
+
+pub use accounts::{IBAN, TestUser};
+pub use app::TestApp;
+pub use assertions::ProblemAssertions;
+use serde_json::Value;
+
+/// Returns the object `defaults` with the fields of the object `overrides`.
+pub fn merge_json(mut defaults: Value, mut overrides: Value) -> Value {
+    defaults.as_object_mut().unwrap().append(overrides.as_object_mut().unwrap());
+    defaults
+}
