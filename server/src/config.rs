@@ -54,7 +54,8 @@ impl Config {
             self.public_url.scheme() == "https" || is_loopback(&self.public_url),
             "PUBLIC_URL must use https unless its host is loopback"
         );
-        let mailer = SmtpMailer::new(&self.smtp_url, SmtpTimeouts::DEFAULT).context("invalid SMTP_URL")?;
+        let mailer =
+            SmtpMailer::new(&self.smtp_url, SmtpTimeouts::DEFAULT).context("invalid SMTP_URL")?;
         Ok(Services {
             cipher: self.encryption_keys.parse().context("invalid ENCRYPTION_KEYS")?,
             signer: Signer::new(&self.session_secret).context("invalid SESSION_SECRET")?,

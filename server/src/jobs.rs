@@ -45,7 +45,8 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
     for &(job, expression) in SCHEDULE {
         let state = state.clone();
         spawn_job(job, &state);
-        let cron_job = tokio_cron_scheduler::Job::new(expression, move |_, _| spawn_job(job, &state))?;
+        let cron_job =
+            tokio_cron_scheduler::Job::new(expression, move |_, _| spawn_job(job, &state))?;
         scheduler.add(cron_job).await?;
     }
     scheduler.start().await?;

@@ -1,8 +1,13 @@
-use std::{process::ExitCode, sync::Arc};
+use std::{fs, path::PathBuf, process::ExitCode, sync::Arc};
 
 use anyhow::{Context, Result};
 use clap::Parser;
-use salbei_server::{config::Config, router, server};
+use salbei_extractor::ExtractionContext;
+use salbei_server::{
+    config::Config,
+    infrastructure::clock::{Clock, SystemClock},
+    router, server,
+};
 use tokio::net::TcpListener;
 use tracing::level_filters::LevelFilter;
 use tracing_subscriber::EnvFilter;
@@ -12,6 +17,12 @@ use tracing_subscriber::EnvFilter;
 enum Command {
     /// Apply the migrations and serve the API
     Serve(Box<Config>),
+    /// Read the fields of one invoice and print them as JSON
+    ExtractInvoice {
+        /// The pages: up to five JPEG or PNG files, or one PDF
+        #[arg(required = true, value_name = "FILE")]
+        paths: Vec<PathBuf>,
+    },
     /// Print the OpenAPI description
     PrintOpenapi,
 }
@@ -20,6 +31,7 @@ enum Command {
 async fn main() -> ExitCode {
     let result = match Command::parse() {
         Command::Serve(config) => run_server(*config).await,
+        Command::ExtractInvoice { paths } => print_extracted_fields(&paths).await,
         Command::PrintOpenapi => print_openapi(),
     };
     match result {
@@ -32,15 +44,28 @@ async fn main() -> ExitCode {
 }
 
 async fn run_server(config: Config) -> Result<()> {
-    let log_filter = EnvFilter::builder().with_default_directive(LevelFilter::INFO.into()).from_env()?;
+    let log_filter =
+        EnvFilter::builder().with_default_directive(LevelFilter::INFO.into()).from_env()?;
     tracing_subscriber::fmt().json().with_span_list(false).with_env_filter(log_filter).init();
 
+    salbei_extractor::check_prerequisites().await?;
     let address = config.listen_address;
     let state = Arc::new(config.build_services().await?);
     let listener = TcpListener::bind(address)
         .await
         .with_context(|| format!("cannot listen on LISTEN_ADDRESS {address}"))?;
     server::serve(listener, router::build_router(state.clone()), state).await
+}
+
+async fn print_extracted_fields(paths: &[PathBuf]) -> Result<()> {
+    let files = paths
+        .iter()
+        .map(|path| fs::read(path).with_context(|| format!("cannot read {}", path.display())))
+        .collect::<Result<_>>()?;
+    let context = ExtractionContext { today: SystemClock.today(), known_persons: Vec::new() };
+    let fields = salbei_extractor::extract_invoice(files, &context).await?;
+    println!("{}", serde_json::to_string(&fields)?);
+    Ok(())
 }
 
 fn print_openapi() -> Result<()> {

@@ -25,9 +25,12 @@ impl RateLimit {
         subject: &str,
     ) -> ApiResult<()> {
         let key_hash = state.signer.hash_value(self.name, subject);
-        sqlx::query!("SELECT pg_advisory_xact_lock(hashtextextended(encode($1, 'hex'), 0))", key_hash)
-            .execute(&mut **transaction)
-            .await?;
+        sqlx::query!(
+            "SELECT pg_advisory_xact_lock(hashtextextended(encode($1, 'hex'), 0))",
+            key_hash
+        )
+        .execute(&mut **transaction)
+        .await?;
         let event_count = sqlx::query_scalar!(
             r#"SELECT count(*) AS "count!" FROM rate_limit_events
             WHERE key_hash = $1 AND expires_at > $2"#,

@@ -42,7 +42,9 @@ pub fn build_router(state: AppState) -> Router {
         .fallback(async || ApiError::from(ErrorCode::NotFound))
         .method_not_allowed_fallback(async || ApiError::from(ErrorCode::MethodNotAllowed))
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
-        .layer(CatchPanicLayer::custom(|_| ApiError::from(ErrorCode::InternalError).into_response()))
+        .layer(CatchPanicLayer::custom(|_| {
+            ApiError::from(ErrorCode::InternalError).into_response()
+        }))
         // Android's HTTP client would keep responses in a plaintext cache on disk.
         .layer(SetResponseHeaderLayer::if_not_present(
             header::CACHE_CONTROL,

@@ -7,7 +7,9 @@ use tokio_util::{sync::CancellationToken, task::TaskTracker};
 use url::Url;
 
 use crate::{
-    infrastructure::{cipher::Cipher, clock::Clock, mail::Mailer, push::PushGateway, signer::Signer},
+    infrastructure::{
+        cipher::Cipher, clock::Clock, mail::Mailer, push::PushGateway, signer::Signer,
+    },
     legal::Operator,
     live_updates::Subscribers,
 };

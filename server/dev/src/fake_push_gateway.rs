@@ -25,7 +25,10 @@ impl FakePushGateway {
 impl PushGateway for FakePushGateway {
     async fn send(&self, device: &Device, message: &PushMessage) -> Result<(), PushError> {
         tracing::info!("push to {}: {}", device.token, message.body);
-        self.0.lock().unwrap().push(RecordedPush { device: device.clone(), message: message.clone() });
+        self.0
+            .lock()
+            .unwrap()
+            .push(RecordedPush { device: device.clone(), message: message.clone() });
         Ok(())
     }
 }

@@ -32,14 +32,24 @@ struct Options {
     /// For tests: listen on loopback, with a database and files that are deleted on exit
     #[arg(long)]
     temporary: bool,
+    /// Create the database if it is missing, then exit
+    #[arg(long)]
+    create_database: bool,
 }
 
 #[tokio::main]
 async fn main() -> Result<()> {
-    let log_filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,salbei_dev=info".into());
+    let log_filter =
+        EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,salbei_dev=info".into());
     tracing_subscriber::fmt().with_env_filter(log_filter).with_writer(std::io::stderr).init();
 
     let mut options = Options::parse();
+    if options.create_database {
+        return create_missing_database(options.database_url.as_str()).await;
+    }
+    if let Err(error) = salbei_extractor::check_prerequisites().await {
+        eprintln!("warning: {error}");
+    }
     if !options.temporary {
         // A phone on the local network must reach the server.
         return run_server(&options, Ipv4Addr::UNSPECIFIED, Path::new(STORAGE_DIRECTORY)).await;
@@ -53,12 +63,7 @@ async fn main() -> Result<()> {
 
 async fn run_server(options: &Options, address: Ipv4Addr, storage_directory: &Path) -> Result<()> {
     let database_url = options.database_url.as_str();
-    let database_exists = Postgres::database_exists(database_url)
-        .await
-        .context("cannot connect to PostgreSQL; start it, or set DATABASE_URL")?;
-    if !database_exists {
-        Postgres::create_database(database_url).await?;
-    }
+    create_missing_database(database_url).await?;
     let pool = database::open_pool(database_url).await?;
 
     let listener = TcpListener::bind((address, options.port))
@@ -77,6 +82,16 @@ async fn run_server(options: &Options, address: Ipv4Addr, storage_directory: &Pa
 
     println!("Listening on {origin}");
     server::serve(listener, router, state).await
+}
+
+async fn create_missing_database(database_url: &str) -> Result<()> {
+    let database_exists = Postgres::database_exists(database_url)
+        .await
+        .context("cannot connect to PostgreSQL; start it, or set DATABASE_URL")?;
+    if !database_exists {
+        Postgres::create_database(database_url).await?;
+    }
+    Ok(())
 }
 
 /// Lets the browser preview, which has its own port, call the API.

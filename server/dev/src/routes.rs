@@ -50,7 +50,8 @@ async fn get_attachment(
     Path(index): Path<usize>,
 ) -> ApiResult<impl IntoResponse> {
     let mails = fakes.mailer.get_mails();
-    let pdf = mails.get(index).and_then(|mail| mail.attachments.first()).ok_or(ErrorCode::NotFound)?;
+    let pdf =
+        mails.get(index).and_then(|mail| mail.attachments.first()).ok_or(ErrorCode::NotFound)?;
     Ok(([(CONTENT_TYPE, "application/pdf")], pdf.clone()))
 }
 

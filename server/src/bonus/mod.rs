@@ -44,11 +44,15 @@ struct BonusProgramRequest {
 impl BonusProgramRequest {
     fn validate(self) -> ApiResult<Self> {
         let mut errors = FieldErrors::default();
-        let insurer_name = errors.check("insurer_name", parse_text(&self.insurer_name, MAX_NAME_LENGTH));
+        let insurer_name =
+            errors.check("insurer_name", parse_text(&self.insurer_name, MAX_NAME_LENGTH));
         let member_no = normalize_code(&self.member_no.unwrap_or_default());
         let member_no = (self.active || !member_no.is_empty())
             .then(|| errors.check("member_no", parse_text(&member_no, MAX_MEMBER_NO_LENGTH)));
-        if self.start_bonus_eur.is_some_and(|amount| amount < Money::ZERO || amount > MAX_START_BONUS) {
+        if self
+            .start_bonus_eur
+            .is_some_and(|amount| amount < Money::ZERO || amount > MAX_START_BONUS)
+        {
             errors.add("start_bonus_eur", FieldErrorCode::AmountOutOfRange);
         }
         errors.into_result(Self { insurer_name, member_no, ..self })

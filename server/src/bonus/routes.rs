@@ -31,7 +31,8 @@ async fn save_bonus_program(
 ) -> ApiResult<Json<BonusProgram>> {
     let request = request.validate()?;
     let mut transaction = begin_account_transaction(&state, user.id).await?;
-    let program = repository::upsert_bonus_program(&mut transaction, &state, user.id, request).await?;
+    let program =
+        repository::upsert_bonus_program(&mut transaction, &state, user.id, request).await?;
     live_updates::publish_change(&mut transaction, user.id, &[Resource::BonusProgram]).await?;
     transaction.commit().await?;
     Ok(Json(program))

@@ -4,9 +4,7 @@
 const ALPHABET: &[u8] = b"34679ACDEFGHJKMNPQRTWXY";
 
 pub fn generate_code(length: usize) -> String {
-    (0..length)
-        .map(|_| char::from(ALPHABET[rand::random_range(0..ALPHABET.len())]))
-        .collect()
+    (0..length).map(|_| char::from(ALPHABET[rand::random_range(0..ALPHABET.len())])).collect()
 }
 
 pub fn generate_six_digit_code() -> String {

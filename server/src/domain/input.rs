@@ -142,7 +142,9 @@ mod tests {
 
     #[test]
     fn malformed_email_is_refused() {
-        for email in ["lena", "lena@example", "le na@example.org", "a@b.org\nBcc: c@d.org", "a@[127.0.0.1]"] {
+        for email in
+            ["lena", "lena@example", "le na@example.org", "a@b.org\nBcc: c@d.org", "a@[127.0.0.1]"]
+        {
             assert_eq!(parse_email(email), Err(FieldErrorCode::InvalidEmail), "{email}");
         }
     }

@@ -11,7 +11,18 @@ use utoipa::ToSchema;
 
 /// An amount in euros, as a string with two decimal places.
 #[derive(
-    Clone, Copy, Debug, Default, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
+    Clone,
+    Copy,
+    Debug,
+    Default,
+    PartialEq,
+    Eq,
+    PartialOrd,
+    Ord,
+    Serialize,
+    Deserialize,
+    ToSchema,
+    sqlx::Type,
 )]
 #[serde(into = "String", try_from = "String")]
 #[schema(value_type = String, examples("120.00"))]

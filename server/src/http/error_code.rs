@@ -73,9 +73,16 @@ impl ErrorCode {
             Forbidden | ConsentRequired => StatusCode::FORBIDDEN,
             NotFound => StatusCode::NOT_FOUND,
             MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
-            EmailSignInRequired | ContractHasInvoices | InsuredPersonInUse | InvoiceNotEditable
-            | IllegalTransition | ConcurrentModification | ExtractionInProgress
-            | ContractChoiceRequired | SubmissionInProgress | SubmissionOutcomeUnknown
+            EmailSignInRequired
+            | ContractHasInvoices
+            | InsuredPersonInUse
+            | InvoiceNotEditable
+            | IllegalTransition
+            | ConcurrentModification
+            | ExtractionInProgress
+            | ContractChoiceRequired
+            | SubmissionInProgress
+            | SubmissionOutcomeUnknown
             | FlyerOrderOpen => StatusCode::CONFLICT,
             RequestTooLarge | FileTooLarge | ImageTooManyPixels => StatusCode::PAYLOAD_TOO_LARGE,
             UnsupportedFileType | HeifNotSupported => StatusCode::UNSUPPORTED_MEDIA_TYPE,

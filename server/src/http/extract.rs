@@ -31,7 +31,9 @@ impl<T: DeserializeOwned, S: Send + Sync> FromRequest<S> for Json<T> {
 
     async fn from_request(request: Request, state: &S) -> Result<Self, ApiError> {
         let axum::Json(object) = axum::Json::<Map<_, _>>::from_request(request, state).await?;
-        serde_path_to_error::deserialize(Value::Object(object)).map(Self).map_err(convert_to_field_error)
+        serde_path_to_error::deserialize(Value::Object(object))
+            .map(Self)
+            .map_err(convert_to_field_error)
     }
 }
 

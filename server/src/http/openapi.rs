@@ -27,9 +27,13 @@ pub fn complete_description(operations: OpenApi) -> OpenApi {
         .content("application/problem+json", Content::new(Some(Ref::from_schema_name("Problem"))))
         .build();
     for path in description.paths.paths.values_mut() {
-        let operations = [&mut path.get, &mut path.post, &mut path.put, &mut path.patch, &mut path.delete];
+        let operations =
+            [&mut path.get, &mut path.post, &mut path.put, &mut path.patch, &mut path.delete];
         for operation in operations.into_iter().flatten() {
-            operation.responses.responses.insert("default".to_owned(), error_response.clone().into());
+            operation
+                .responses
+                .responses
+                .insert("default".to_owned(), error_response.clone().into());
         }
     }
     description

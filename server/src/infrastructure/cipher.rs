@@ -79,8 +79,10 @@ mod tests {
     use super::*;
 
     fn create_cipher(key_ids: &[u8]) -> Result<Cipher> {
-        let entries: Vec<_> =
-            key_ids.iter().map(|&id| format!("{id}:{}", BASE64_STANDARD.encode([id; 32]))).collect();
+        let entries: Vec<_> = key_ids
+            .iter()
+            .map(|&id| format!("{id}:{}", BASE64_STANDARD.encode([id; 32])))
+            .collect();
         entries.join(",").parse()
     }
 

@@ -34,7 +34,10 @@ pub fn is_outage(error: &sqlx::Error) -> bool {
     // connections, operator intervention.
     const OUTAGE_CLASSES: [&str; 4] = ["08", "53", "55", "57"];
     match error {
-        sqlx::Error::Io(_) | sqlx::Error::Tls(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
+        sqlx::Error::Io(_)
+        | sqlx::Error::Tls(_)
+        | sqlx::Error::PoolTimedOut
+        | sqlx::Error::PoolClosed => true,
         sqlx::Error::Database(error) => error
             .code()
             .is_some_and(|code| OUTAGE_CLASSES.iter().any(|class| code.starts_with(class))),

@@ -76,7 +76,9 @@ async fn forward_notifications(mut listener: PgListener, state: &Services) {
     loop {
         match listener.try_recv().await {
             Ok(Some(message)) => match serde_json::from_str(message.payload()) {
-                Ok(Notification { profile_id, update }) => subscribers.send_update(profile_id, update),
+                Ok(Notification { profile_id, update }) => {
+                    subscribers.send_update(profile_id, update)
+                }
                 Err(error) => tracing::warn!(%error, "malformed notification"),
             },
             // Notifications may have been missed. An app fetches everything when it reconnects.

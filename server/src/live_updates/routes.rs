@@ -51,7 +51,8 @@ async fn open_socket(
 }
 
 async fn serve_socket(socket: &mut WebSocket, state: &Services) -> Result<()> {
-    let first_message = timeout(TOKEN_TIMEOUT, socket.recv()).await?.context("no token received")?;
+    let first_message =
+        timeout(TOKEN_TIMEOUT, socket.recv()).await?.context("no token received")?;
     let token = first_message?.into_text()?;
     let user = authenticate_token(state, &token).await?;
 

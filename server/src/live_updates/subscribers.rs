@@ -17,7 +17,10 @@ pub struct Subscribers(Mutex<HashMap<Uuid, Sender<LiveUpdate>>>);
 
 impl Subscribers {
     pub(super) fn subscribe(&self, profile_id: Uuid) -> Receiver<LiveUpdate> {
-        self.lock_channels().entry(profile_id).or_insert_with(|| Sender::new(CHANNEL_CAPACITY)).subscribe()
+        self.lock_channels()
+            .entry(profile_id)
+            .or_insert_with(|| Sender::new(CHANNEL_CAPACITY))
+            .subscribe()
     }
 
     pub(super) fn unsubscribe(&self, profile_id: Uuid, receiver: Receiver<LiveUpdate>) {

@@ -70,7 +70,9 @@ pub async fn send_push(state: &Services, task: &PushTask) -> Result<()> {
                 .execute(&state.pool)
                 .await?;
         }
-        Err(PushError::Rejected(status)) => tracing::error!(%status, "push service rejected the message"),
+        Err(PushError::Rejected(status)) => {
+            tracing::error!(%status, "push service rejected the message")
+        }
         Err(PushError::Transient(error)) => return Err(error),
     }
     Ok(())

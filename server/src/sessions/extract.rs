@@ -18,7 +18,8 @@ impl FromRequestParts<AppState> for CurrentUser {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let header: Authorization<Bearer> = parts.headers.typed_get().ok_or(ErrorCode::Unauthenticated)?;
+        let header: Authorization<Bearer> =
+            parts.headers.typed_get().ok_or(ErrorCode::Unauthenticated)?;
         authenticate_token(state, header.token()).await
     }
 }
@@ -39,7 +40,11 @@ impl FromRequestParts<AppState> for Partner {
     }
 }
 
-async fn require_role(parts: &mut Parts, state: &AppState, roles: &[Role]) -> ApiResult<CurrentUser> {
+async fn require_role(
+    parts: &mut Parts,
+    state: &AppState,
+    roles: &[Role],
+) -> ApiResult<CurrentUser> {
     let user = CurrentUser::from_request_parts(parts, state).await?;
     if roles.contains(&user.role) { Ok(user) } else { Err(ErrorCode::Forbidden.into()) }
 }

@@ -92,7 +92,9 @@ pub async fn delete_session(connection: &mut PgConnection, session_id: Uuid) -> 
 }
 
 pub async fn delete_all_sessions(connection: &mut PgConnection, profile_id: Uuid) -> ApiResult<()> {
-    sqlx::query!("DELETE FROM sessions WHERE profile_id = $1", profile_id).execute(connection).await?;
+    sqlx::query!("DELETE FROM sessions WHERE profile_id = $1", profile_id)
+        .execute(connection)
+        .await?;
     Ok(())
 }
 

@@ -36,7 +36,8 @@ pub struct SmtpTimeouts {
 }
 
 impl SmtpTimeouts {
-    pub const DEFAULT: Self = Self { envelope: Duration::from_secs(30), body: Duration::from_mins(10) };
+    pub const DEFAULT: Self =
+        Self { envelope: Duration::from_secs(30), body: Duration::from_mins(10) };
 }
 
 enum Security {
@@ -56,10 +57,15 @@ pub struct SmtpMailer {
 impl SmtpMailer {
     pub fn new(smtp_url: &str, timeouts: SmtpTimeouts) -> Result<Self> {
         let url = Url::parse(smtp_url)?;
-        let host = url.host_str().context("the host is missing")?.trim_matches(['[', ']']).to_owned();
+        let host =
+            url.host_str().context("the host is missing")?.trim_matches(['[', ']']).to_owned();
         let (security, default_port) = match (url.scheme(), url.query()) {
-            ("smtps", _) => (Security::ImplicitTls(TlsParameters::new(host.clone())?), smtp::SUBMISSIONS_PORT),
-            ("smtp", Some("tls=required")) => (Security::StartTls(TlsParameters::new(host.clone())?), smtp::SUBMISSION_PORT),
+            ("smtps", _) => {
+                (Security::ImplicitTls(TlsParameters::new(host.clone())?), smtp::SUBMISSIONS_PORT)
+            }
+            ("smtp", Some("tls=required")) => {
+                (Security::StartTls(TlsParameters::new(host.clone())?), smtp::SUBMISSION_PORT)
+            }
             ("smtp", None) if is_loopback(&url) => (Security::Plaintext, smtp::SMTP_PORT),
             _ => bail!("expected smtps:// or smtp://…?tls=required unless the host is loopback"),
         };
@@ -82,7 +88,8 @@ impl SmtpMailer {
         };
         let address = (self.host.as_str(), self.port);
         let mut connection =
-            AsyncSmtpConnection::connect_tokio1(address, None, &client_id, implicit_tls, None).await?;
+            AsyncSmtpConnection::connect_tokio1(address, None, &client_id, implicit_tls, None)
+                .await?;
         if let Security::StartTls(parameters) = &self.security {
             connection.starttls(parameters.clone(), &client_id).await?;
         }
@@ -101,17 +108,18 @@ impl SmtpMailer {
 #[async_trait]
 impl Mailer for SmtpMailer {
     async fn send(&self, message: &Message) -> DeliveryOutcome {
-        let mut connection = match timeout(self.timeouts.envelope, self.send_envelope(message.envelope())).await {
-            Ok(Ok(connection)) => connection,
-            Ok(Err(error)) => {
-                log_failure(&error);
-                return DeliveryOutcome::Refused;
-            }
-            Err(_) => {
-                tracing::warn!("SMTP timeout before the message body");
-                return DeliveryOutcome::Refused;
-            }
-        };
+        let mut connection =
+            match timeout(self.timeouts.envelope, self.send_envelope(message.envelope())).await {
+                Ok(Ok(connection)) => connection,
+                Ok(Err(error)) => {
+                    log_failure(&error);
+                    return DeliveryOutcome::Refused;
+                }
+                Err(_) => {
+                    tracing::warn!("SMTP timeout before the message body");
+                    return DeliveryOutcome::Refused;
+                }
+            };
         match timeout(self.timeouts.body, connection.message(&message.formatted())).await {
             Ok(Ok(_)) => {
                 // The message is accepted whatever happens to QUIT.

@@ -37,7 +37,10 @@ impl ApnsClient {
         Ok(Self {
             signing_key: EncodingKey::from_ec_pem(config.apns_private_key.as_bytes())
                 .context("invalid APNS_PRIVATE_KEY")?,
-            http_client: Client::builder().http2_prior_knowledge().timeout(REQUEST_TIMEOUT).build()?,
+            http_client: Client::builder()
+                .http2_prior_knowledge()
+                .timeout(REQUEST_TIMEOUT)
+                .build()?,
             token_cache: TokenCache::default(),
             config,
         })

@@ -41,12 +41,14 @@ pub struct FcmClient {
 
 impl FcmClient {
     pub fn new(config: FcmConfig) -> Result<Self> {
-        let account: ServiceAccount =
-            serde_json::from_str(&config.fcm_service_account).context("invalid FCM_SERVICE_ACCOUNT")?;
+        let account: ServiceAccount = serde_json::from_str(&config.fcm_service_account)
+            .context("invalid FCM_SERVICE_ACCOUNT")?;
         Ok(Self {
             signing_key: EncodingKey::from_rsa_pem(account.private_key.as_bytes())
                 .context("invalid private_key in FCM_SERVICE_ACCOUNT")?,
-            send_url: config.fcm_url.join(&format!("/v1/projects/{}/messages:send", account.project_id))?,
+            send_url: config
+                .fcm_url
+                .join(&format!("/v1/projects/{}/messages:send", account.project_id))?,
             http_client: Client::builder().timeout(REQUEST_TIMEOUT).build()?,
             token_cache: TokenCache::default(),
             account,
@@ -75,7 +77,8 @@ impl FcmClient {
         let status = response.status();
         if status.is_success() {
             Ok(())
-        } else if status == StatusCode::NOT_FOUND && response.text().await?.contains("UNREGISTERED") {
+        } else if status == StatusCode::NOT_FOUND && response.text().await?.contains("UNREGISTERED")
+        {
             Err(PushError::Unregistered)
         } else {
             Err(PushError::from_status(status))
@@ -90,8 +93,12 @@ impl FcmClient {
             "iat": now.timestamp(),
             "exp": (now + TimeDelta::hours(1)).timestamp(),
         });
-        let assertion = jsonwebtoken::encode(&Header::new(Algorithm::RS256), &claims, &self.signing_key)?;
-        let form = [("grant_type", "urn:ietf:params:oauth:grant-type:jwt-bearer"), ("assertion", &assertion)];
+        let assertion =
+            jsonwebtoken::encode(&Header::new(Algorithm::RS256), &claims, &self.signing_key)?;
+        let form = [
+            ("grant_type", "urn:ietf:params:oauth:grant-type:jwt-bearer"),
+            ("assertion", &assertion),
+        ];
         let response = self.http_client.post(&self.account.token_uri).form(&form).send().await?;
         Ok(response.error_for_status()?.json::<TokenResponse>().await?.access_token)
     }

@@ -36,7 +36,12 @@ impl TestApp {
 
     /// Starts another server on the same database, storage and stand-ins.
     pub fn start_instance(&self, configure: impl FnOnce(&mut Services)) -> Self {
-        Self::build(self.state.pool.clone(), self.fakes.clone(), self.storage_directory.clone(), configure)
+        Self::build(
+            self.state.pool.clone(),
+            self.fakes.clone(),
+            self.storage_directory.clone(),
+            configure,
+        )
     }
 
     fn build(
@@ -46,7 +51,8 @@ impl TestApp {
         configure: impl FnOnce(&mut Services),
     ) -> Self {
         let mut services =
-            build_services(pool, storage_directory.path(), PUBLIC_URL.parse().unwrap(), &fakes).unwrap();
+            build_services(pool, storage_directory.path(), PUBLIC_URL.parse().unwrap(), &fakes)
+                .unwrap();
         configure(&mut services);
         let state = Arc::new(services);
         let server = Arc::new(TestServer::new(router::build_router(state.clone())));
