@@ -4,6 +4,7 @@ import { FakeAppLifecycle } from './services/fake-app-lifecycle';
 import { FakeAppSwitcher } from './services/fake-app-switcher';
 import { FakeClock } from './services/fake-clock';
 import { FakeDatabases } from './services/fake-databases';
+import { FakeDatePicker } from './services/fake-date-picker';
 import { FakeFileSharing } from './services/fake-file-sharing';
 import { FakeLocalAuthentication } from './services/fake-local-authentication';
 import { FakeNetwork } from './services/fake-network';
@@ -35,6 +36,7 @@ export function createFakeServices(
     appSwitcher: new FakeAppSwitcher(),
     clock: new FakeClock(),
     databases: new FakeDatabases(),
+    datePicker: new FakeDatePicker(),
     fileSharing: new FakeFileSharing(),
     httpClient: createHttpClient(apiUrl),
     localAuthentication: new FakeLocalAuthentication(),

@@ -5,6 +5,7 @@ import type { AppLifecycle } from './app-lifecycle';
 import type { AppSwitcher } from './app-switcher';
 import type { Clock } from './clock';
 import type { Databases } from './databases';
+import type { DatePicker } from './date-picker';
 import type { FileSharing } from './file-sharing';
 import type { LocalAuthentication } from './local-authentication';
 import type { Network } from './network';
@@ -18,6 +19,7 @@ export interface Services {
   appSwitcher: AppSwitcher;
   clock: Clock;
   databases: Databases;
+  datePicker: DatePicker;
   fileSharing: FileSharing;
   /** Carries the server's address and no session. Features call `useApiClient` instead. */
   httpClient: AxiosInstance;

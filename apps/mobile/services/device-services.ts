@@ -4,6 +4,7 @@ import { deviceAppSwitcher } from './app-switcher';
 import { deviceClock } from './clock';
 import type { Services } from './context';
 import { deviceDatabases } from './databases';
+import { deviceDatePicker } from './date-picker';
 import { deviceFileSharing } from './file-sharing';
 import { deviceLocalAuthentication } from './local-authentication';
 import { deviceNetwork } from './network';
@@ -17,6 +18,7 @@ export function createDeviceServices(apiUrl: string): Services {
     appSwitcher: deviceAppSwitcher,
     clock: deviceClock,
     databases: deviceDatabases,
+    datePicker: deviceDatePicker,
     fileSharing: deviceFileSharing,
     httpClient: createHttpClient(apiUrl),
     localAuthentication: deviceLocalAuthentication,

@@ -20,6 +20,8 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   ...jest.requireActual('./node-crypto').nodeCrypto,
 }));
+// The app loads its fonts before it renders. An icon without its font updates outside act().
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 configure({ asyncUtilTimeout: 10_000 });
 

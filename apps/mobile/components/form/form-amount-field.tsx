@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { parseAmount, useFormat } from '@/lib/format';
+
+import { AmountField } from '../fields/amount-field';
+import type { TextFieldProps } from '../fields/text-field';
+import { useFormField, type FormFieldProps } from './use-form-field';
+
+/** An `AmountField` bound to react-hook-form. On blur it shows how the amount was understood. */
+export function FormAmountField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Omit<TextFieldProps, 'onBlur'>, Values, Output>): ReactElement {
+  const { ref, value, onChange, onBlur, error } = useFormField(control, name);
+  const { formatAmountInput } = useFormat();
+
+  function normalizeText(): void {
+    const amount = parseAmount(value);
+    const text = amount === null ? value : formatAmountInput(amount);
+    if (text !== value) onChange(text);
+    onBlur();
+  }
+
+  return (
+    <AmountField
+      {...props}
+      ref={ref}
+      value={value}
+      error={error}
+      onChangeText={onChange}
+      onBlur={normalizeText}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants';
+
+import { Text } from '../base/text';
+import { IconButton, type IconButtonProps } from '../buttons/icon-button';
+
+interface TabHeaderProps {
+  title: string;
+  subtitle?: string;
+  action?: IconButtonProps;
+}
+
+/** The header of a tab page: a large title, a subtitle and one icon button. */
+export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="pageTitle" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {action && <IconButton {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.gutter,
+    paddingTop: spacing.sm,
+  },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,13 @@
+import { formatIban, maskIban } from './identifiers';
+
+test('an IBAN is grouped in fours whatever its case and spacing', () => {
+  expect(formatIban(' de8937 04\u00a00044053201\u200b3000\n')).toBe('DE89 3704 0044 0532 0130 00');
+});
+
+test('a complete last group gets no trailing space', () => {
+  expect(formatIban('DE893704')).toBe('DE89 3704');
+});
+
+test('a masked IBAN shows only its first and last four characters', () => {
+  expect(maskIban('DE89 3704 0044 0532 0130 00')).toBe('DE89 •••• 3000');
+});

@@ -1,0 +1,5 @@
+export { parseAmount } from './amount';
+export { clampCalendarDate, isCalendarDate, toCalendarDate, toLocalDate } from './date';
+export { formatIban, maskIban, normalizeIdentifier, removeWhitespace } from './identifiers';
+export { useFormat } from './use-format';
+export { useToday } from './use-today';

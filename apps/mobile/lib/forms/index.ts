@@ -1,0 +1,10 @@
+export {
+  allowBlank,
+  amountSchema,
+  calendarDateSchema,
+  createTextSchema,
+  emailSchema,
+  ibanSchema,
+} from './schemas';
+export { useDiscardGuard, type DiscardPrompt } from './use-discard-guard';
+export { useValidationMessage } from './use-validation-message';
