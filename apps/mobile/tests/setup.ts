@@ -22,6 +22,11 @@ jest.mock('expo-crypto', () => ({
 }));
 // The app loads its fonts before it renders. An icon without its font updates outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+// expo-router's testing library replaces Reanimated with this mock, which lacks the hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 
 configure({ asyncUtilTimeout: 10_000 });
 
