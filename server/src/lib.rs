@@ -10,6 +10,7 @@ pub mod jobs;
 pub mod legal;
 pub mod live_updates;
 pub mod outbox;
+pub mod pages;
 pub mod push;
 pub mod rate_limit;
 pub mod router;

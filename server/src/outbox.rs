@@ -95,7 +95,8 @@ async fn run_task(state: &Services, encrypted_task: &[u8]) -> Result<()> {
 }
 
 async fn send_mail(state: &Services, mail: &Mail) -> Result<()> {
-    let outcome = state.mailer.send(&mail.build_message(&state.settings.mail_from)?).await;
+    let message = mail.build_message(&state.settings.mail_from)?;
+    let outcome = state.mailer.send(&message, Box::pin(async { true })).await;
     ensure!(outcome == DeliveryOutcome::Accepted, "mail delivery ended as {outcome:?}");
     Ok(())
 }

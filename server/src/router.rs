@@ -39,6 +39,7 @@ pub fn build_openapi() -> OpenApi {
 
 pub fn build_router(state: AppState) -> Router {
     Router::from(build_api_router())
+        .merge(crate::pages::build_router())
         .fallback(async || ApiError::from(ErrorCode::NotFound))
         .method_not_allowed_fallback(async || ApiError::from(ErrorCode::MethodNotAllowed))
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))

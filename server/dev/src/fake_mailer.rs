@@ -2,7 +2,7 @@ use std::sync::Mutex;
 
 use async_trait::async_trait;
 use mail_parser::{Address, MessageParser};
-use salbei_server::infrastructure::mail::{DeliveryOutcome, Mailer};
+use salbei_server::infrastructure::mail::{DeliveryOutcome, Mailer, Precondition};
 use serde::Serialize;
 
 /// A mail as its recipient reads it.
@@ -43,7 +43,14 @@ impl FakeMailer {
 
 #[async_trait]
 impl Mailer for FakeMailer {
-    async fn send(&self, message: &lettre::Message) -> DeliveryOutcome {
+    async fn send(
+        &self,
+        message: &lettre::Message,
+        precondition: Precondition<'_>,
+    ) -> DeliveryOutcome {
+        if !precondition.await {
+            return DeliveryOutcome::Refused;
+        }
         let mail = RecordedMail::parse(&message.formatted());
         let outcome = match mail.to.split_once('@') {
             Some(("refused", _)) => return DeliveryOutcome::Refused,

@@ -2,6 +2,7 @@ mod smtp;
 
 use anyhow::Result;
 use async_trait::async_trait;
+use futures_util::future::BoxFuture;
 use lettre::{
     Address, Message,
     message::{Mailbox, MessageBuilder, SinglePart},
@@ -10,8 +11,7 @@ use serde::{Deserialize, Serialize};
 pub use smtp::{SmtpMailer, SmtpTimeouts};
 use uuid::Uuid;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize)]
-#[serde(rename_all = "snake_case")]
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum DeliveryOutcome {
     Accepted,
     /// The relay has certainly not taken the message.
@@ -20,9 +20,12 @@ pub enum DeliveryOutcome {
     Unknown,
 }
 
+pub type Precondition<'a> = BoxFuture<'a, bool>;
+
 #[async_trait]
 pub trait Mailer: Send + Sync {
-    async fn send(&self, message: &Message) -> DeliveryOutcome;
+    /// Awaits `precondition` just before the message body, and sends nothing unless it is true.
+    async fn send(&self, message: &Message, precondition: Precondition<'_>) -> DeliveryOutcome;
 }
 
 /// A plain-text mail with one recipient.

@@ -22,7 +22,7 @@ use percent_encoding::percent_decode_str;
 use tokio::time::timeout;
 use url::Url;
 
-use super::{DeliveryOutcome, Mailer};
+use super::{DeliveryOutcome, Mailer, Precondition};
 use crate::infrastructure::is_loopback;
 
 const QUIT_TIMEOUT: Duration = Duration::from_secs(1);
@@ -107,7 +107,7 @@ impl SmtpMailer {
 
 #[async_trait]
 impl Mailer for SmtpMailer {
-    async fn send(&self, message: &Message) -> DeliveryOutcome {
+    async fn send(&self, message: &Message, precondition: Precondition<'_>) -> DeliveryOutcome {
         let mut connection =
             match timeout(self.timeouts.envelope, self.send_envelope(message.envelope())).await {
                 Ok(Ok(connection)) => connection,
@@ -120,6 +120,9 @@ impl Mailer for SmtpMailer {
                     return DeliveryOutcome::Refused;
                 }
             };
+        if !precondition.await {
+            return DeliveryOutcome::Refused;
+        }
         match timeout(self.timeouts.body, connection.message(&message.formatted())).await {
             Ok(Ok(_)) => {
                 // The message is accepted whatever happens to QUIT.
