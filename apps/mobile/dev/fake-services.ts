@@ -2,6 +2,7 @@ import { createHttpClient } from '@/lib/api/http-client';
 import type { Services } from '@/services/context';
 import { FakeAppLifecycle } from './services/fake-app-lifecycle';
 import { FakeAppSwitcher } from './services/fake-app-switcher';
+import { FakeAppearance } from './services/fake-appearance';
 import { FakeClock } from './services/fake-clock';
 import { FakeDatabases } from './services/fake-databases';
 import { FakeDatePicker } from './services/fake-date-picker';
@@ -15,6 +16,7 @@ import { createMemoryStorage } from './services/memory-storage';
 
 /** Narrows each service that tests control to the type of its stand-in. */
 export interface FakeServices extends Services {
+  appearance: FakeAppearance;
   appLifecycle: FakeAppLifecycle;
   appSwitcher: FakeAppSwitcher;
   clock: FakeClock;
@@ -32,6 +34,7 @@ export function createFakeServices(
   storage = createMemoryStorage(),
 ): FakeServices {
   return {
+    appearance: new FakeAppearance(),
     appLifecycle: new FakeAppLifecycle(),
     appSwitcher: new FakeAppSwitcher(),
     clock: new FakeClock(),

@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import { useRequiredContext } from '@/lib/use-required-context';
 import type { AppLifecycle } from './app-lifecycle';
 import type { AppSwitcher } from './app-switcher';
+import type { Appearance } from './appearance';
 import type { Clock } from './clock';
 import type { Databases } from './databases';
 import type { DatePicker } from './date-picker';
@@ -15,6 +16,7 @@ import type { WebSockets } from './web-sockets';
 
 /** Everything that the app needs from outside its JavaScript. The entry point supplies it. */
 export interface Services {
+  appearance: Appearance;
   appLifecycle: AppLifecycle;
   appSwitcher: AppSwitcher;
   clock: Clock;

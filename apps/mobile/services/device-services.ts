@@ -1,6 +1,7 @@
 import { createHttpClient } from '@/lib/api/http-client';
 import { deviceAppLifecycle } from './app-lifecycle';
 import { deviceAppSwitcher } from './app-switcher';
+import { deviceAppearance } from './appearance';
 import { deviceClock } from './clock';
 import type { Services } from './context';
 import { deviceDatabases } from './databases';
@@ -14,6 +15,7 @@ import { createWebSockets } from './web-sockets';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
+    appearance: deviceAppearance,
     appLifecycle: deviceAppLifecycle,
     appSwitcher: deviceAppSwitcher,
     clock: deviceClock,

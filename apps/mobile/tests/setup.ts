@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { i18n } from '@/lib/i18n';
 
@@ -35,6 +36,7 @@ const consoleErrorSpy = jest.spyOn(console, 'error');
 
 beforeEach(async () => {
   consoleErrorSpy.mockClear();
+  onlineManager.setOnline(true);
   await i18n.changeLanguage('en');
 });
 

@@ -1,3 +1,5 @@
 export const offline = {
-  banner: 'Du bist offline. Du siehst den zuletzt gespeicherten Stand.',
+  title: 'Du bist offline',
+  patientMessage: 'Scans laden wir später automatisch hoch.',
+  message: 'Du siehst den zuletzt geladenen Stand.',
 };

@@ -1,3 +1,5 @@
 export const offline = {
-  banner: 'You are offline. This is what was last saved on your phone.',
+  title: 'You are offline',
+  patientMessage: 'We’ll upload your scans automatically later.',
+  message: 'You are seeing what was last loaded.',
 };

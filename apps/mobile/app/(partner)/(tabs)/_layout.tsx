@@ -1,0 +1,1 @@
+export { PartnerTabs as default } from '@/features/navigation/partner-tabs';

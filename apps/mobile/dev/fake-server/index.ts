@@ -1,0 +1,30 @@
+import type { AxiosInstance } from 'axios';
+import MockAdapter from 'axios-mock-adapter';
+import { addLegalRoutes } from './legal';
+import { addProfileRoutes } from './profile';
+import { addPushRoutes } from './push';
+import { buildRecords, type FakeRecords } from './records';
+
+export interface FakeServer {
+  /** Replaces a route, as in `mock.onGet('/me').networkError()`, and lists requests in `history`. */
+  mock: MockAdapter;
+  records: FakeRecords;
+}
+
+/** Answers the requests of `httpClient` from memory. It holds records and repeats no business rule. */
+export function createFakeServer(
+  httpClient: AxiosInstance,
+  initialRecords: Partial<FakeRecords> = {},
+): FakeServer {
+  const server = {
+    mock: new MockAdapter(httpClient, { onNoMatch: 'throwException' }),
+    records: buildRecords(initialRecords),
+  };
+
+  server.mock.onGet('/health').reply(200);
+  addLegalRoutes(server);
+  addProfileRoutes(server);
+  addPushRoutes(server);
+
+  return server;
+}

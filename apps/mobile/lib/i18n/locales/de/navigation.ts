@@ -1,0 +1,20 @@
+export const navigation = {
+  tabs: {
+    home: 'Start',
+    invoices: 'Rechnungen',
+    contracts: 'Verträge',
+    bonus: 'Bonus',
+    dashboard: 'Übersicht',
+    referral: 'Empfehlen',
+    flyers: 'Flyer',
+  },
+  notFound: {
+    title: 'Diese Seite gibt es nicht',
+    message: 'Vielleicht ist der Link unvollständig oder veraltet.',
+    action: 'Zurück zu Salbei',
+  },
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Deine gespeicherten Scans und Rechnungen sind nicht betroffen.',
+  },
+};

@@ -1,0 +1,60 @@
+export const settings = {
+  title: 'Einstellungen',
+  family: { title: 'Familie', subtitle: 'Wer mit dir versichert ist' },
+  appSection: 'App',
+  lock: {
+    title: 'App-Sperre',
+    iosSubtitle: 'Face ID, Touch ID oder Code',
+    androidSubtitle: 'Fingerabdruck oder Gerätecode',
+    unavailable: 'Richte zuerst einen Gerätecode ein',
+  },
+  theme: { title: 'Darstellung', system: 'Wie das System', light: 'Hell', dark: 'Dunkel' },
+  language: { title: 'Sprache', system: 'Wie das System', de: 'Deutsch', en: 'English' },
+  dataSection: 'Deine Daten',
+  export: { title: 'Daten exportieren', subtitle: 'Alles als ZIP-Datei' },
+  legal: { title: 'Datenschutz und Impressum', subtitle: 'Wer deine Daten verarbeitet' },
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    message: 'Deine Daten werden von diesem Handy entfernt und bleiben in deinem Konto.',
+    unsentScans_one: '1 Scan ist noch nicht hochgeladen. Wenn du dich abmeldest, geht er verloren.',
+    unsentScans_other:
+      '{{count}} Scans sind noch nicht hochgeladen. Wenn du dich abmeldest, gehen sie verloren.',
+    confirm: 'Ja, abmelden',
+    confirmWithLoss: 'Trotzdem abmelden',
+  },
+  deletion: {
+    title: 'Meine Daten löschen',
+    subtitle: 'Bilder sofort, Konto binnen 30 Tagen',
+    partnerSubtitle: 'Zugang sofort, Konto binnen 30 Tagen',
+    heading: 'Konto löschen?',
+    message:
+      'Das lässt sich nicht rückgängig machen. Du kannst dich später mit derselben E-Mail-Adresse neu registrieren.',
+    immediateSection: 'Sofort',
+    images: { title: 'Rechnungsbilder', subtitle: 'Auch Scans, die auf diesem Handy warten' },
+    access: { title: 'Dein Zugang', subtitle: 'Du wirst auf allen Geräten abgemeldet' },
+    laterSection: 'Binnen 30 Tagen',
+    patientAccount: {
+      title: 'Dein Konto',
+      subtitle: 'Profil, Verträge, Rechnungen und Bonusprogramm',
+    },
+    partnerAccount: {
+      title: 'Dein Konto',
+      subtitle: 'Profil, Empfehlungen und Flyer-Bestellungen',
+    },
+    retainedSection: 'Was bleibt',
+    sentInvoices: {
+      title: 'Gesendete Rechnungen',
+      subtitle: 'Deine Versicherung behält sie, und dein Schutz läuft weiter',
+    },
+    commissions: {
+      title: 'Ausgezahlte Provisionen',
+      subtitle: 'Das Steuerrecht verlangt 8 Jahre Aufbewahrung',
+    },
+    exportSection: 'Bevor du gehst',
+    confirmTitle: 'Endgültig löschen?',
+    confirmMessage: 'Wir können deine Daten danach nicht wiederherstellen.',
+    confirm: 'Endgültig löschen',
+    done: 'Dein Konto ist geschlossen, und deine Daten werden gelöscht.',
+  },
+};

@@ -1,0 +1,9 @@
+import { hide } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+/** Hides the splash screen once the caller has rendered. */
+export function useHiddenSplashScreen(): void {
+  useEffect(() => {
+    hide();
+  }, []);
+}
