@@ -1,0 +1,102 @@
+import { test as baseTest, type Page, type TestInfo } from '@playwright/test';
+import path from 'node:path';
+import { previewSettingKeys } from '@/dev/preview-settings';
+import { de } from '@/lib/i18n/locales/de';
+import { en } from '@/lib/i18n/locales/en';
+import { DevServer, PINNED_TIME, type TestAccount } from '@/tests/dev-server';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+// Sheets and screens still fade in under reduced motion.
+const TRANSITION_DURATION_MS = 400;
+
+interface OpenOptions {
+  account?: TestAccount;
+  /** Gives the device a passcode and cancels the prompt, so that the lock screen stays. */
+  isLocked?: boolean;
+}
+
+/** The app's browser preview, laid out as on a phone. */
+class AppPreview {
+  constructor(
+    private readonly page: Page,
+    private readonly server: DevServer,
+    private readonly testInfo: TestInfo,
+  ) {}
+
+  /** Launches the app at `location`. Without `account`, the device keeps its earlier session. */
+  async open(location: string, { account, isLocked }: OpenOptions = {}) {
+    const settings = {
+      [previewSettingKeys.apiUrl]: this.server.url,
+      [previewSettingKeys.clockOffsetMs]: Date.parse(PINNED_TIME) - Date.now(),
+      ...(isLocked && { [previewSettingKeys.hasPasscode]: true }),
+      ...(account && {
+        [previewSettingKeys.signInResult]: JSON.stringify({
+          token: account.token,
+          profile: account.profile,
+        }),
+      }),
+    };
+    // The bundler's status page has the preview's origin but does not start the app.
+    await this.page.goto('/status');
+    await this.page.evaluate((entries) => void Object.assign(localStorage, entries), settings);
+    await this.page.goto(location);
+    await this.page.locator('#root [role]').first().waitFor({ state: 'attached' });
+    await this.page.waitForLoadState('networkidle');
+  }
+
+  /** Writes screenshots/<variant>/<feature>-<name>.png. `fullHeight` includes what scrolls. */
+  async capture(name: string, { fullHeight = false } = {}) {
+    const viewport = this.page.viewportSize()!;
+    if (fullHeight) {
+      const height = viewport.height + (await this.measureScrollOverflow());
+      await this.page.setViewportSize({ ...viewport, height });
+    }
+    await this.page.evaluate(() => document.fonts.ready);
+    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
+
+    const feature = path.basename(this.testInfo.file, '.spec.ts');
+    await this.page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, this.testInfo.project.name, `${feature}-${name}.png`),
+    });
+    await this.page.setViewportSize(viewport);
+  }
+
+  private measureScrollOverflow() {
+    return this.page.evaluate(() => {
+      const overflows = [...document.querySelectorAll('div')]
+        .filter((element) => getComputedStyle(element).overflowY === 'auto')
+        .filter((element) => !element.closest('[aria-hidden="true"]'))
+        .map((element) => element.scrollHeight - element.clientHeight);
+      return Math.max(0, ...overflows);
+    });
+  }
+}
+
+interface Fixtures {
+  app: AppPreview;
+  /** The app's texts in the variant's language, for finding controls. */
+  texts: typeof en;
+}
+
+export const test = baseTest.extend<Fixtures, { server: DevServer }>({
+  server: [
+    // Playwright reads a fixture's dependencies from its destructured first parameter.
+    async ({ browserName: _browserName }, provide) => {
+      const server = await DevServer.start();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  app: ({ page, server }, provide, testInfo) => provide(new AppPreview(page, server, testInfo)),
+  async page({ page }, provide) {
+    const devToolsSession = await page.context().newCDPSession(page);
+    await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await provide(page);
+    baseTest.expect(uncaughtErrors).toEqual([]);
+  },
+  texts: ({ locale }, provide) => provide(locale?.startsWith('de') ? de : en),
+});
