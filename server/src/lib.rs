@@ -1,11 +1,14 @@
 //! The Salbei server. An entry builds [`state::Services`] and passes them to [`server::serve`].
 
+pub mod advisor_requests;
 pub mod bonus;
 pub mod config;
+pub mod contracts;
 pub mod domain;
 pub mod health;
 pub mod http;
 pub mod infrastructure;
+pub mod insured_persons;
 pub mod jobs;
 pub mod legal;
 pub mod live_updates;

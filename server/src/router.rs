@@ -26,8 +26,11 @@ const MAX_BODY_BYTES: usize = 64 * 1024;
 
 fn build_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(crate::advisor_requests::build_router())
         .merge(crate::bonus::build_router())
+        .merge(crate::contracts::build_router())
         .merge(crate::health::build_router())
+        .merge(crate::insured_persons::build_router())
         .merge(crate::legal::build_router())
         .merge(crate::live_updates::build_router())
         .merge(crate::push::build_router())

@@ -1,10 +1,12 @@
 mod accounts;
 mod app;
 mod assertions;
+mod contracts;
 
 pub use accounts::{IBAN, TestUser};
 pub use app::TestApp;
 pub use assertions::ProblemAssertions;
+pub use contracts::{CLAIMS_EMAIL, format_contract_path};
 use serde_json::Value;
 
 /// Returns the object `defaults` with the fields of the object `overrides`.
