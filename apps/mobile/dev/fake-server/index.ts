@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
+import { addContractRoutes } from './contracts';
 import { addLegalRoutes } from './legal';
 import { addProfileRoutes } from './profile';
 import { addPushRoutes } from './push';
@@ -22,6 +23,7 @@ export function createFakeServer(
   };
 
   server.mock.onGet('/health').reply(200);
+  addContractRoutes(server);
   addLegalRoutes(server);
   addProfileRoutes(server);
   addPushRoutes(server);

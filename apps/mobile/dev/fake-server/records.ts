@@ -4,6 +4,11 @@ import { buildProfile } from './profile';
 
 /** What the in-memory server holds for its one account. */
 export interface FakeRecords {
+  advisorRequests: Schemas['AdvisorRequest'][];
+  /** The windows of every contract. */
+  budgets: Schemas['Budget'][];
+  contracts: Schemas['Contract'][];
+  insuredPersons: Schemas['InsuredPerson'][];
   operator: Schemas['Operator'];
   profile: Schemas['Profile'];
   pushToken: Schemas['PushTokenRequest'] | null;
@@ -11,6 +16,10 @@ export interface FakeRecords {
 
 export function buildRecords(overrides: Partial<FakeRecords>): FakeRecords {
   return {
+    advisorRequests: [],
+    budgets: [],
+    contracts: [],
+    insuredPersons: [],
     operator: buildOperator(),
     profile: buildProfile(),
     pushToken: null,

@@ -1,5 +1,9 @@
+import { advisor } from './advisor';
 import { common } from './common';
+import { contracts } from './contracts';
 import { errors } from './errors';
+import { family } from './family';
+import { home } from './home';
 import { legal } from './legal';
 import { lock } from './lock';
 import { navigation } from './navigation';
@@ -9,8 +13,12 @@ import { settings } from './settings';
 import { validation } from './validation';
 
 export const de = {
+  advisor,
   common,
+  contracts,
   errors,
+  family,
+  home,
   legal,
   lock,
   navigation,
