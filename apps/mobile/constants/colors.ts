@@ -82,7 +82,7 @@ export const colorsByScheme: Record<ColorScheme, Colors> = {
     secondaryButton: '#E0E0E5',
     switchTrack: '#B8B8C2',
     switchThumb: '#FFFFFF',
-    backdrop: '#CDEBDC',
+    backdrop: '#D0EDDE',
     scrim: '#0A0A0F66',
     graphic: {
       neutral: '#666674',

@@ -40,7 +40,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-const MAX_SCALED_FONT_SIZE = 40;
+const MAX_SCALED_FONT_SIZE = 38;
 
 /** Small text grows to 200 %. Headlines grow less, so that a German word still fits a line. */
 export function getMaxFontScale(variant: TextVariant): number {

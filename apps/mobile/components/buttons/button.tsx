@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../base/icon';
 import { Text } from '../base/text';
 import { useTheme } from '../base/theme-provider';
 import { Touchable } from '../base/touchable';
+import { useIsLargeText } from '../base/use-is-large-text';
 
 /** A labelled action that a component renders as a button. */
 export interface Action {
@@ -43,6 +44,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const labelColor = labelColors[variant];
   const isPlain = variant === 'plain';
   const backgroundColor = {
@@ -62,7 +64,7 @@ export function Button({
       style={[styles.button, isPlain && styles.plain, { backgroundColor }, style]}
     >
       {busy && <ActivityIndicator color={colors[labelColor]} />}
-      {!busy && icon && <Icon name={icon} color={labelColor} />}
+      {!busy && !isLargeText && icon && <Icon name={icon} color={labelColor} />}
       <Text
         variant={isPlain ? 'bodyStrong' : 'button'}
         color={labelColor}
@@ -82,11 +84,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.control,
   },
   // Without a fill, the touch target's own padding already separates it from its neighbours.
-  plain: { minHeight: sizes.touchTarget, marginVertical: -spacing.xs, paddingHorizontal: 0 },
+  plain: { minHeight: sizes.touchTarget, marginVertical: -spacing.xs },
   label: { flexShrink: 1 },
 });

@@ -30,7 +30,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, isFilled && { backgroundColor: colors.control }]}
     >
-      <Icon name={icon} size={isFilled ? 22 : 20} color={isFilled ? 'text' : 'muted'} />
+      <Icon name={icon} color={isFilled ? 'text' : 'muted'} />
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, type Tone } from '@/constants';
 
 import { Icon, type IconName } from '../base/icon';
+import { Subtitle } from '../base/subtitle';
 import { Text } from '../base/text';
 import { useTheme } from '../base/theme-provider';
 
@@ -41,11 +42,7 @@ export function Timeline({ items }: { items: readonly TimelineItem[] }): ReactEl
               <Text variant="rowTitle" color={isUpcoming ? 'muted' : 'text'}>
                 {title}
               </Text>
-              {subtitle ? (
-                <Text variant="caption" color="muted">
-                  {subtitle}
-                </Text>
-              ) : null}
+              <Subtitle text={subtitle} />
             </View>
           </View>
         );

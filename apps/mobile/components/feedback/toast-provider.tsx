@@ -11,6 +11,7 @@ import type { Tone } from '@/constants';
 import { useRequiredContext } from '@/lib/use-required-context';
 
 import { playSuccessHaptic } from '../base/haptics';
+import { ThemeProvider } from '../base/theme-provider';
 import type { Action } from '../buttons/button';
 import { Toast } from './toast';
 
@@ -28,7 +29,7 @@ type ShowToast = (options: ToastOptions) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
-/** Shows one toast at a time above its children. */
+/** Shows one toast at a time above its children, dark in both schemes to stand out from cards. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<(ToastOptions & { tone: Tone }) | null>(null);
 
@@ -49,7 +50,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <ThemeProvider preference="dark">
+          <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />
+        </ThemeProvider>
+      )}
     </ToastContext>
   );
 }

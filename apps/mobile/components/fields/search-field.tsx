@@ -48,6 +48,6 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: sizes.touchTarget, paddingLeft: spacing.inset },
-  input: { flex: 1, minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  box: { minHeight: sizes.touchTarget + 2 * sizes.border, paddingLeft: spacing.inset },
+  input: { flex: 1, alignSelf: 'stretch', padding: spacing.sm },
 });

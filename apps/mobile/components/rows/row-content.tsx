@@ -5,6 +5,7 @@ import { sizes, spacing, type TextColor, type Tone } from '@/constants';
 
 import type { IconName } from '../base/icon';
 import { IconContainer } from '../base/icon-container';
+import { Subtitle } from '../base/subtitle';
 import { Text } from '../base/text';
 import { useIsLargeText } from '../base/use-is-large-text';
 
@@ -44,11 +45,7 @@ export function RowContent({
           <Text variant={titleVariant} color={titleColor}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="caption" color="muted">
-              {subtitle}
-            </Text>
-          ) : null}
+          <Subtitle text={subtitle} />
         </View>
         {value || status ? (
           <View style={!isLargeText && styles.valueColumn}>

@@ -1,6 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Text } from '../base/text';
 import { Button } from '../buttons/button';
@@ -38,10 +37,6 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation('common');
-
-  useEffect(() => {
-    if (visible) Keyboard.dismiss();
-  }, [visible]);
 
   function closeUnlessBusy(): void {
     if (!busy) onClose();

@@ -21,7 +21,8 @@ export function Overlay({ onRequestClose, children }: OverlayProps): ReactElemen
   const isCovered = Boolean(cover);
 
   useEffect(() => {
-    if (isCovered) Keyboard.dismiss();
+    // An open keyboard belongs to a field that this layer or its cover now hides.
+    if (isCovered || Keyboard.isVisible()) Keyboard.dismiss();
   }, [isCovered]);
 
   function requestClose(): void {

@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { radii, sizes, spacing } from '@/constants';
 
+import { Subtitle } from '../base/subtitle';
 import { Text } from '../base/text';
 import { useTheme } from '../base/theme-provider';
 import { IconButton } from '../buttons/icon-button';
@@ -41,7 +42,7 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelPro
     });
 
   const surfaceStyle = {
-    paddingBottom: insets.bottom + spacing.md,
+    paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.lg),
     backgroundColor: colors.background,
     borderColor: colors.border,
   };
@@ -60,11 +61,7 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelPro
               >
                 {title}
               </Text>
-              {subtitle ? (
-                <Text variant="caption" color="muted">
-                  {subtitle}
-                </Text>
-              ) : null}
+              <Subtitle text={subtitle} />
             </View>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </View>

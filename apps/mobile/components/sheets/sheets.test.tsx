@@ -7,6 +7,9 @@ import { MenuSheet } from './menu-sheet';
 import { OptionSheet } from './option-sheet';
 import { SheetCoverContext } from './overlay';
 
+// FlatList renders further rows on a timer, which would update it outside act().
+jest.useFakeTimers();
+
 const onClose = jest.fn();
 beforeEach(() => onClose.mockClear());
 
