@@ -2,14 +2,18 @@ import { registerApp } from '@/register-app';
 import { deviceAppLifecycle } from '@/services/app-lifecycle';
 import { deviceClock } from '@/services/clock';
 import type { Services } from '@/services/context';
+import { deviceFilePicker } from '@/services/file-picker';
+import { deviceImageCompressor } from '@/services/image-compressor';
 import { createWebSockets } from '@/services/web-sockets';
 import { loadBrowserDatabaseFiles } from './browser/database-files';
 import { FakeBrowserFileSharing } from './browser/file-sharing';
 import { fakeBrowserAuthentication } from './browser/local-authentication';
 import { createBrowserNetwork } from './browser/network';
+import { fakeBrowserTemporaryFiles } from './browser/temporary-files';
 import { getDevServerUrl } from './dev-server-url';
 import { createFakeServices } from './fake-services';
 import { previewSettingKeys } from './preview-settings';
+import { FakeCamera, SAMPLE_INVOICE_URI } from './services/fake-camera';
 import { FakeDatabases } from './services/fake-databases';
 import { storeSession } from './store-session';
 
@@ -21,11 +25,15 @@ async function startPreview(): Promise<void> {
   const services: Services = {
     ...createFakeServices(apiUrl, localStorage),
     appLifecycle: deviceAppLifecycle,
+    camera: new FakeCamera(() => SAMPLE_INVOICE_URI),
     clock: { ...deviceClock, getTime: () => Date.now() + clockOffsetMs },
     databases: new FakeDatabases(await loadBrowserDatabaseFiles()),
+    filePicker: deviceFilePicker,
     fileSharing: new FakeBrowserFileSharing(),
+    imageCompressor: deviceImageCompressor,
     localAuthentication: fakeBrowserAuthentication,
     network: createBrowserNetwork(),
+    temporaryFiles: fakeBrowserTemporaryFiles,
     webSockets: createWebSockets(WebSocket),
   };
 

@@ -3,14 +3,18 @@ import type { Services } from '@/services/context';
 import { FakeAppLifecycle } from './services/fake-app-lifecycle';
 import { FakeAppSwitcher } from './services/fake-app-switcher';
 import { FakeAppearance } from './services/fake-appearance';
+import { FakeCamera } from './services/fake-camera';
 import { FakeClock } from './services/fake-clock';
 import { FakeDatabases } from './services/fake-databases';
 import { FakeDatePicker } from './services/fake-date-picker';
+import { FakeFilePicker } from './services/fake-file-picker';
 import { FakeFileSharing } from './services/fake-file-sharing';
+import { FakeImageCompressor } from './services/fake-image-compressor';
 import { FakeLocalAuthentication } from './services/fake-local-authentication';
 import { FakeNetwork } from './services/fake-network';
 import { FakeNotifications } from './services/fake-notifications';
 import { FakeSecureStore } from './services/fake-secure-store';
+import { FakeTemporaryFiles } from './services/fake-temporary-files';
 import { FakeWebSockets } from './services/fake-web-sockets';
 import { createMemoryStorage } from './services/memory-storage';
 
@@ -19,12 +23,15 @@ export interface FakeServices extends Services {
   appearance: FakeAppearance;
   appLifecycle: FakeAppLifecycle;
   appSwitcher: FakeAppSwitcher;
+  camera: FakeCamera;
   clock: FakeClock;
   databases: FakeDatabases;
+  filePicker: FakeFilePicker;
   fileSharing: FakeFileSharing;
   localAuthentication: FakeLocalAuthentication;
   network: FakeNetwork;
   notifications: FakeNotifications;
+  temporaryFiles: FakeTemporaryFiles;
   webSockets: FakeWebSockets;
 }
 
@@ -33,19 +40,24 @@ export function createFakeServices(
   apiUrl = 'https://api.salbei.test',
   storage = createMemoryStorage(),
 ): FakeServices {
+  const temporaryFiles = new FakeTemporaryFiles();
   return {
     appearance: new FakeAppearance(),
     appLifecycle: new FakeAppLifecycle(),
     appSwitcher: new FakeAppSwitcher(),
+    camera: new FakeCamera((number) => temporaryFiles.createFile(`photo ${number}`)),
     clock: new FakeClock(),
     databases: new FakeDatabases(),
     datePicker: new FakeDatePicker(),
+    filePicker: new FakeFilePicker(temporaryFiles),
     fileSharing: new FakeFileSharing(),
     httpClient: createHttpClient(apiUrl),
+    imageCompressor: new FakeImageCompressor(temporaryFiles),
     localAuthentication: new FakeLocalAuthentication(),
     network: new FakeNetwork(),
     notifications: new FakeNotifications(),
     secureStore: new FakeSecureStore(storage),
+    temporaryFiles,
     webSockets: new FakeWebSockets(),
   };
 }

@@ -4,14 +4,18 @@ import { useRequiredContext } from '@/lib/use-required-context';
 import type { AppLifecycle } from './app-lifecycle';
 import type { AppSwitcher } from './app-switcher';
 import type { Appearance } from './appearance';
+import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Databases } from './databases';
 import type { DatePicker } from './date-picker';
+import type { FilePicker } from './file-picker';
 import type { FileSharing } from './file-sharing';
+import type { ImageCompressor } from './image-compressor';
 import type { LocalAuthentication } from './local-authentication';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { SecureStore } from './secure-store';
+import type { TemporaryFiles } from './temporary-files';
 import type { WebSockets } from './web-sockets';
 
 /** Everything that the app needs from outside its JavaScript. The entry point supplies it. */
@@ -19,16 +23,20 @@ export interface Services {
   appearance: Appearance;
   appLifecycle: AppLifecycle;
   appSwitcher: AppSwitcher;
+  camera: Camera;
   clock: Clock;
   databases: Databases;
   datePicker: DatePicker;
+  filePicker: FilePicker;
   fileSharing: FileSharing;
   /** Carries the server's address and no session. Features call `useApiClient` instead. */
   httpClient: AxiosInstance;
+  imageCompressor: ImageCompressor;
   localAuthentication: LocalAuthentication;
   network: Network;
   notifications: Notifications;
   secureStore: SecureStore;
+  temporaryFiles: TemporaryFiles;
   webSockets: WebSockets;
 }
 

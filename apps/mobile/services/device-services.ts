@@ -2,15 +2,19 @@ import { createHttpClient } from '@/lib/api/http-client';
 import { deviceAppLifecycle } from './app-lifecycle';
 import { deviceAppSwitcher } from './app-switcher';
 import { deviceAppearance } from './appearance';
+import { deviceCamera } from './camera';
 import { deviceClock } from './clock';
 import type { Services } from './context';
 import { deviceDatabases } from './databases';
 import { deviceDatePicker } from './date-picker';
+import { deviceFilePicker } from './file-picker';
 import { deviceFileSharing } from './file-sharing';
+import { deviceImageCompressor } from './image-compressor';
 import { deviceLocalAuthentication } from './local-authentication';
 import { deviceNetwork } from './network';
 import { deviceNotifications } from './notifications';
 import { deviceSecureStore } from './secure-store';
+import { deviceTemporaryFiles } from './temporary-files';
 import { createWebSockets } from './web-sockets';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -18,15 +22,19 @@ export function createDeviceServices(apiUrl: string): Services {
     appearance: deviceAppearance,
     appLifecycle: deviceAppLifecycle,
     appSwitcher: deviceAppSwitcher,
+    camera: deviceCamera,
     clock: deviceClock,
     databases: deviceDatabases,
     datePicker: deviceDatePicker,
+    filePicker: deviceFilePicker,
     fileSharing: deviceFileSharing,
     httpClient: createHttpClient(apiUrl),
+    imageCompressor: deviceImageCompressor,
     localAuthentication: deviceLocalAuthentication,
     network: deviceNetwork,
     notifications: deviceNotifications,
     secureStore: deviceSecureStore,
+    temporaryFiles: deviceTemporaryFiles,
     webSockets: createWebSockets(WebSocket),
   };
 }

@@ -1,4 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
+import { encodeHex } from '@/lib/hex';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { Services } from '@/services/context';
 import type { SqlConnection, SqlValue } from '@/services/databases';
@@ -80,8 +81,7 @@ async function getOrCreateKey(services: StorageServices, accountId: string): Pro
   // A file restored from another device's backup has no key here and can never be opened.
   await deleteAccountDatabase(services, accountId);
 
-  const keyBytes = getRandomValues(new Uint8Array(KEY_SIZE_BYTES));
-  const hexKey = Array.from(keyBytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  const hexKey = encodeHex(getRandomValues(new Uint8Array(KEY_SIZE_BYTES)));
   await services.secureStore.setItem(getKeyName(accountId), hexKey);
   return hexKey;
 }

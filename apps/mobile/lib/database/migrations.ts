@@ -7,4 +7,22 @@ export const migrations: readonly string[] = [
      key TEXT PRIMARY KEY NOT NULL,
      value TEXT NOT NULL
    ) STRICT;`,
+  `CREATE TABLE scans (
+     position INTEGER PRIMARY KEY,
+     id TEXT NOT NULL UNIQUE,
+     status TEXT NOT NULL,
+     is_replacement INTEGER NOT NULL,
+     is_picker_target INTEGER NOT NULL DEFAULT 0,
+     refusal_code TEXT,
+     refused_upload_id TEXT
+   ) STRICT;
+   CREATE TABLE scan_pages (
+     position INTEGER PRIMARY KEY,
+     upload_id TEXT NOT NULL UNIQUE,
+     scan_id TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
+     content_type TEXT NOT NULL,
+     sha256 TEXT NOT NULL,
+     is_uploaded INTEGER NOT NULL DEFAULT 0,
+     bytes BLOB NOT NULL -- last, so that reading the other columns does not load it
+   ) STRICT;`,
 ];

@@ -8,8 +8,11 @@ import { legal } from './legal';
 import { lock } from './lock';
 import { navigation } from './navigation';
 import { offline } from './offline';
+import { pages } from './pages';
 import { push } from './push';
+import { scan } from './scan';
 import { settings } from './settings';
+import { uploads } from './uploads';
 import { validation } from './validation';
 
 export const en = {
@@ -23,7 +26,10 @@ export const en = {
   lock,
   navigation,
   offline,
+  pages,
   push,
+  scan,
   settings,
+  uploads,
   validation,
 };

@@ -1,0 +1,82 @@
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { router, usePathname } from 'expo-router';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '@/components';
+import { useAccountDatabase } from '@/features/session/session-context';
+import { useApiClient } from '@/lib/api/api-client';
+import type { Schemas } from '@/lib/api/schemas';
+import { useServices } from '@/services/context';
+import { ScanStore } from './scan-store';
+import { UploadQueue } from './upload-queue';
+import { UploadQueueContext, useUploadQueue } from './upload-queue-context';
+import { useScanRecovery } from './use-scan-recovery';
+
+/** Runs the signed-in patient's upload queue, whichever screen is open. */
+export function UploadQueueProvider({ children }: PropsWithChildren): ReactElement {
+  const database = useAccountDatabase();
+  const apiClient = useApiClient();
+  const contextValue = useMemo(() => {
+    const store = new ScanStore(database);
+    return { store, queue: new UploadQueue(store, apiClient) };
+  }, [apiClient, database]);
+
+  return (
+    <UploadQueueContext value={contextValue}>
+      {children}
+      <UploadQueueEffects />
+    </UploadQueueContext>
+  );
+}
+
+function UploadQueueEffects(): null {
+  const { queue } = useUploadQueue();
+  useEffect(() => queue.start(), [queue]);
+  useScanRecovery();
+  useImmediateRetries(queue);
+  useCompletionToast(queue);
+  return null;
+}
+
+function useImmediateRetries(queue: UploadQueue): void {
+  const { appLifecycle, network } = useServices();
+
+  useEffect(() => {
+    const unsubscribeFunctions = [
+      network.subscribe((isConnected) => isConnected && queue.retryAllScans()),
+      appLifecycle.subscribe((state) => state === 'active' && queue.retryAllScans()),
+      // The server can become reachable again without a change of the device's network.
+      onlineManager.subscribe((isOnline) => isOnline && queue.retryOfflineScans()),
+    ];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [appLifecycle, network, queue]);
+}
+
+function useCompletionToast(queue: UploadQueue): void {
+  const { t } = useTranslation('uploads');
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const pathname = usePathname();
+
+  const handleCompletion = useEffectEvent((invoice: Schemas['Invoice']) => {
+    void queryClient.invalidateQueries({ queryKey: ['invoices'] });
+    // The scan's progress screen opens Review by itself.
+    if (pathname !== `/uploads/${invoice.id}`) {
+      showToast({
+        message: t('completed.message'),
+        action: {
+          label: t('completed.action'),
+          onPress: () => router.push(`/invoice/${invoice.id}/review`),
+        },
+      });
+    }
+  });
+
+  useEffect(() => queue.subscribeToCompletions((invoice) => handleCompletion(invoice)), [queue]);
+}

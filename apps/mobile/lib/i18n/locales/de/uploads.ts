@@ -1,0 +1,52 @@
+export const uploads = {
+  newScan: 'Neuer Scan',
+  newPages: 'Neue Seiten',
+  pdf: 'PDF',
+  page: 'Seite {{pageNumber}}',
+  pageCount_one: '{{count}} Seite',
+  pageCount_other: '{{count}} Seiten',
+  rowStatus: {
+    unfinished: 'Noch nicht fertig',
+    waiting: 'Wartet auf Upload',
+    uploading: 'Wird hochgeladen',
+    extracting: 'Wird gelesen',
+    refused: 'Nicht angenommen',
+  },
+  pageStatus: {
+    waiting: 'Auf dem Handy gespeichert',
+    running: '{{percent}} % hochgeladen',
+    done: 'Hochgeladen',
+    refused: 'Nicht angenommen',
+  },
+  extractionStep: { title: 'Rechnung lesen', subtitle: 'Betrag, Praxis und Datum' },
+  summary: {
+    waiting: {
+      title: 'Wartet auf Upload',
+      message: 'Dein Scan ist sicher gespeichert. Wir versuchen es automatisch weiter.',
+    },
+    uploading: {
+      title: 'Wird hochgeladen',
+      message: 'Du musst hier nicht warten. Wir sagen dir, wenn dein Scan bereit ist.',
+    },
+    extracting: {
+      title: 'Wir lesen deine Rechnung',
+      message: 'Das dauert ein paar Sekunden. Danach kannst du die Angaben prüfen.',
+    },
+    refused: {
+      title: 'Dieser Scan braucht dich',
+      message: 'So konnten wir ihn nicht annehmen. Er bleibt auf diesem Handy.',
+    },
+  },
+  retryNow: 'Jetzt versuchen',
+  reviewLater: 'Später prüfen',
+  replacePage: 'Seite {{pageNumber}} ersetzen',
+  replacePdf: 'PDF ersetzen',
+  discard: {
+    action: 'Scan verwerfen',
+    title: 'Diesen Scan verwerfen?',
+    message:
+      'Seine Seiten werden von diesem Handy gelöscht. Das lässt sich nicht rückgängig machen.',
+    confirm: 'Verwerfen',
+  },
+  completed: { message: 'Dein Scan ist bereit zum Prüfen.', action: 'Prüfen' },
+};

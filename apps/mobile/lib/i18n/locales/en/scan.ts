@@ -1,0 +1,53 @@
+export const scan = {
+  title: 'Page {{pageNumber}} of up to {{maxPageCount}}',
+  retakeTitle: 'Replace page {{pageNumber}}',
+  edgeHint: 'Keep all four corners in the frame',
+  fullHint: 'That’s all 5 pages. Tap Done.',
+  shutter: 'Take photo',
+  turnTorchOn: 'Turn light on',
+  turnTorchOff: 'Turn light off',
+  gallery: 'Gallery',
+  pdf: 'PDF',
+  chooseFromGallery: 'Choose from gallery',
+  finish: 'Done ({{count}})',
+  openPages_one: 'Check {{count}} page',
+  openPages_other: 'Check {{count}} pages',
+  checkPages: 'Is everything easy to read?',
+  retake: 'Retake',
+  cancelRetake: 'Keep page',
+  removePage: 'Remove page',
+  permissionDenied: {
+    title: 'No camera access',
+    message:
+      'Salbei needs the camera to photograph your invoice. Allow it in Settings, or choose a photo you already have.',
+    action: 'Open Settings',
+  },
+  cameraFailed: {
+    title: 'The camera didn’t start',
+    message: 'Another app may be using it. Try again, or choose a photo you already have.',
+    action: 'Try again',
+  },
+  leave: {
+    title: 'Leave this scan?',
+    keep: 'Finish later',
+    keepDescription: 'Your pages stay on this phone.',
+    discard: 'Discard scan',
+  },
+  resume: {
+    title: 'Continue your scan?',
+    message_one: 'One page of your last scan is still here. It also stays if you start a new one.',
+    message_other:
+      '{{count}} pages of your last scan are still here. They also stay if you start a new one.',
+    confirm: 'Continue scan',
+    cancel: 'Start a new scan',
+  },
+  failures: {
+    captureFailed: 'That photo didn’t work. Please try again.',
+    photoUnreadable: 'We couldn’t open a photo. Please choose another picture or take a new one.',
+    pdfUnreadable: 'We couldn’t open this PDF. Please choose another file.',
+    pdfTooLarge: 'This PDF is larger than 7 MB. Please take photos of the invoice instead.',
+    pdfWithPhotos: 'A PDF can’t be combined with photos. Remove the photos first.',
+    tooManyPages: 'An invoice can have up to 5 pages. Further photos are not added.',
+    saveFailed: 'We couldn’t save that. Free up some storage on your phone and try again.',
+  },
+};
