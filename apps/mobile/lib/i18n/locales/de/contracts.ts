@@ -7,6 +7,8 @@ export const contracts = {
   coverageStates: { upcoming: 'Künftig', active: 'Aktiv', ended: 'Beendet' },
   windowModes: { start_date: 'Vertragsbeginn', calendar_year: 'Kalenderjahr' },
   months: '{{months}} Monate',
+  calendarYears_one: '1 Kalenderjahr',
+  calendarYears_other: '{{count}} Kalenderjahre',
   empty: {
     title: 'Füge deinen ersten Vertrag hinzu',
     message: 'Dann siehst du, wie viel Budget dir noch bleibt.',
@@ -88,7 +90,8 @@ export const contracts = {
   form: {
     newTitle: 'Neuer Vertrag',
     editTitle: 'Vertrag bearbeiten',
-    insurerPlaceholder: 'Wie auf dem Versicherungsschein',
+    insurerPlaceholder: 'Name deiner Versicherung',
+    policyNumberPlaceholder: 'Wie im Versicherungsschein',
     claimsEmailHint: 'Steht in deinen Unterlagen oder auf der Website deiner Versicherung.',
     capHint: 'Für {{months}} Monate. Lass das Feld leer, wenn dein Tarif kein Limit hat.',
     tariffDetails: 'Tarifdetails',

@@ -7,6 +7,8 @@ export const contracts = {
   coverageStates: { upcoming: 'Upcoming', active: 'Active', ended: 'Ended' },
   windowModes: { start_date: 'Start date', calendar_year: 'Calendar year' },
   months: '{{months}} months',
+  calendarYears_one: '1 calendar year',
+  calendarYears_other: '{{count}} calendar years',
   empty: {
     title: 'Add your first contract',
     message: 'Then you can see how much of your budget is left.',
@@ -86,7 +88,8 @@ export const contracts = {
   form: {
     newTitle: 'New contract',
     editTitle: 'Edit contract',
-    insurerPlaceholder: 'As on your policy',
+    insurerPlaceholder: 'Name of your insurer',
+    policyNumberPlaceholder: 'As on your policy',
     claimsEmailHint: 'You’ll find it in your policy documents or on your insurer’s website.',
     capHint: 'For {{months}} months. Leave it empty if your tariff has no cap.',
     tariffDetails: 'Tariff details',

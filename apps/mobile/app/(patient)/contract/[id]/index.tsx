@@ -1,0 +1,1 @@
+export { ContractDetailScreen as default } from '@/features/contracts/detail/contract-detail-screen';

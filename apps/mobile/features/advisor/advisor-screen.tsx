@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  Banner,
+  Button,
+  DiscardSheet,
+  EmptyState,
+  FormScreen,
+  FormTextField,
+  navigateBack,
+  PageIntro,
+  playSuccessHaptic,
+  Screen,
+  StackHeader,
+  useToast,
+} from '@/components';
+import { useProfile } from '@/features/session/profile';
+import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
+import { allowBlank, createTextSchema, useDiscardGuard } from '@/lib/forms';
+import { useSendAdvisorRequest } from './use-send-advisor-request';
+
+const schema = z.object({
+  message: createTextSchema(2000),
+  phone: allowBlank(createTextSchema(30)),
+});
+
+export function AdvisorScreen(): ReactElement {
+  const { t } = useTranslation(['advisor', 'common']);
+  const { email } = useProfile();
+  const getErrorMessage = useErrorMessage();
+  const showToast = useToast();
+  const { mutate, isPending, isSuccess } = useSendAdvisorRequest();
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { message: '', phone: '' },
+  });
+  const { discardPrompt } = useDiscardGuard(form.formState.isDirty && !isSuccess);
+
+  const sendRequest = form.handleSubmit((fields) =>
+    mutate(fields, {
+      onSuccess: playSuccessHaptic,
+      onError: (error) => {
+        if (!applyFieldErrors(error, form)) {
+          showToast({ message: getErrorMessage(error), tone: 'danger' });
+        }
+      },
+    }),
+  );
+
+  if (isSuccess) {
+    return (
+      <Screen centered footer={<Button label={t('common:done')} onPress={navigateBack} />}>
+        <EmptyState
+          icon="checkmark"
+          title={t('sent.title')}
+          message={t('sent.message', { email })}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      header={<StackHeader />}
+      footer={
+        <Button
+          icon="paper-plane-outline"
+          label={t('send')}
+          busy={isPending}
+          onPress={sendRequest}
+        />
+      }
+    >
+      <PageIntro title={t('title')} message={t('intro')} />
+      <FormTextField
+        control={form.control}
+        name="message"
+        label={t('message')}
+        placeholder={t('messagePlaceholder')}
+        multiline
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label={t('phone')}
+        hint={t('phoneHint')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <Banner tone="neutral" icon="lock-closed-outline" message={t('sharedData', { email })} />
+      <DiscardSheet {...discardPrompt} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, IconContainer, StatColumns, StatusPill, Text, useIsLargeText } from '@/components';
+import { spacing } from '@/constants';
+import { useFamilyMemberName } from '@/features/insured-persons/queries';
+import { useFormat } from '@/lib/format';
+import { categoryIcons, useCategoryLabel } from './categories';
+import type { Contract } from './queries';
+
+const coverageTones = { upcoming: 'info', active: 'success', ended: 'neutral' } as const;
+
+/** A contract in the Contracts tab. */
+export function ContractCard({ contract }: { contract: Contract }): ReactElement {
+  const { t } = useTranslation('contracts');
+  const { formatDate, formatShortMoney } = useFormat();
+  const getCategoryLabel = useCategoryLabel();
+  const personName = useFamilyMemberName(contract.insured_person_id);
+  const isLargeText = useIsLargeText();
+  const { budget_cap_eur: cap, coverage_state: coverageState } = contract;
+
+  return (
+    <Card onPress={() => router.navigate(`/contract/${contract.id}`)}>
+      <View style={isLargeText ? styles.headerColumn : styles.headerRow}>
+        {!isLargeText && <IconContainer icon={categoryIcons[contract.type]} />}
+        <View style={!isLargeText && styles.titles}>
+          <Text variant="rowTitle">{contract.insurer_name}</Text>
+          <Text variant="caption" color="muted">
+            {[getCategoryLabel(contract.type), personName].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <View>
+          <StatusPill
+            label={t(`coverageStates.${coverageState}`)}
+            tone={coverageTones[coverageState]}
+          />
+        </View>
+      </View>
+      <StatColumns
+        stats={[
+          { label: t('fields.policyNumber'), value: contract.policy_no },
+          { label: t('fields.startDate'), value: formatDate(contract.start_date) },
+          {
+            label: t('fields.cap'),
+            value: cap === null ? t('budget.noCap') : formatShortMoney(cap),
+          },
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headerColumn: { alignItems: 'flex-start', gap: spacing.sm },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,116 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  Button,
+  DiscardSheet,
+  FormCheckbox,
+  FormDateField,
+  FormScreen,
+  FormTextField,
+  navigateBack,
+  StackHeader,
+  Text,
+  useToast,
+} from '@/components';
+import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
+import { useFormat, useToday } from '@/lib/format';
+import { calendarDateSchema, createTextSchema, useDiscardGuard } from '@/lib/forms';
+import { useSaveInsuredPerson, type InsuredPerson } from './queries';
+import { RemovePersonRow } from './remove-person-row';
+
+/** Edits `person`, or adds a family member without one. */
+export function PersonForm({ person }: { person?: InsuredPerson }): ReactElement {
+  const { t } = useTranslation(['family', 'common']);
+  const { formatLongDate } = useFormat();
+  const today = useToday();
+  const getErrorMessage = useErrorMessage();
+  const showToast = useToast();
+  const { mutate, isPending } = useSaveInsuredPerson();
+  const [id] = useState(() => person?.id ?? randomUUID());
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({
+        name: createTextSchema(120),
+        birth_date: calendarDateSchema,
+        health_data_consent: z.boolean().refine(Boolean, t('form.consentRequired')),
+      }),
+    ),
+    defaultValues: {
+      name: person?.name ?? '',
+      birth_date: person?.birth_date ?? '',
+      health_data_consent: person !== undefined,
+    },
+  });
+  const { discardPrompt, allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  function leaveScreen(message: string): void {
+    showToast({ message });
+    allowLeave();
+    navigateBack();
+  }
+
+  function showError(error: Error): void {
+    if (!applyFieldErrors(error, form)) {
+      showToast({ message: getErrorMessage(error), tone: 'danger' });
+    }
+  }
+
+  const savePerson = form.handleSubmit((fields) =>
+    mutate(
+      { id, isNew: !person, fields },
+      { onSuccess: () => leaveScreen(t('form.saved')), onError: showError },
+    ),
+  );
+
+  return (
+    <FormScreen
+      header={<StackHeader title={t('form.title')} />}
+      footer={<Button label={t('common:save')} busy={isPending} onPress={savePerson} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('form.name')}
+        hint={t('form.nameHint')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <FormDateField
+        control={form.control}
+        name="birth_date"
+        label={t('form.birthDate')}
+        maximumDate={today}
+        birthDate
+      />
+      {person ? (
+        <>
+          <Text variant="caption" color="muted">
+            {t('form.consentRecorded', { date: formatLongDate(person.consented_at) })}
+          </Text>
+          <RemovePersonRow person={person} onRemoved={() => leaveScreen(t('remove.done'))} />
+        </>
+      ) : (
+        <>
+          <FormCheckbox
+            control={form.control}
+            name="health_data_consent"
+            label={t('form.consent')}
+          />
+          <Button
+            variant="plain"
+            label={t('form.privacy')}
+            onPress={() => router.navigate('/legal/privacy')}
+          />
+        </>
+      )}
+      <DiscardSheet {...discardPrompt} />
+    </FormScreen>
+  );
+}
