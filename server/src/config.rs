@@ -7,9 +7,12 @@ use lettre::{Address, message::Mailbox};
 use url::Url;
 
 use crate::{
+    app_links::AppLinks,
     infrastructure::{
         clock::SystemClock,
-        database, is_loopback,
+        database,
+        identity::{IdentityConfig, VendorIdentityGateway},
+        is_loopback,
         mail::{SmtpMailer, SmtpTimeouts},
         push::{PushConfig, VendorPushGateway},
         signer::Signer,
@@ -46,6 +49,10 @@ pub struct Config {
     storage: StorageConfig,
     #[command(flatten)]
     push: PushConfig,
+    #[command(flatten)]
+    identity: IdentityConfig,
+    #[command(flatten)]
+    app_links: AppLinks,
 }
 
 impl Config {
@@ -63,11 +70,16 @@ impl Config {
             clock: Arc::new(SystemClock),
             mailer: Arc::new(mailer),
             push_gateway: Arc::new(VendorPushGateway::new(self.push, Arc::new(SystemClock))?),
+            identity_gateway: Arc::new(VendorIdentityGateway::new(
+                self.identity,
+                Arc::new(SystemClock),
+            )?),
             settings: Settings {
                 public_url: self.public_url,
                 mail_from: self.mail_from,
                 advisor_email: self.advisor_email.to_string(),
                 operator: self.operator,
+                app_links: self.app_links,
                 timeouts: Timeouts::default(),
             },
             instance: Instance::default(),

@@ -13,6 +13,7 @@ const EVERY_MINUTE: &str = "0 * * * * *";
 enum Job {
     DeleteExpiredRateLimitEvents,
     DeleteExpiredSessions,
+    DeleteExpiredSignInCodes,
     ProcessOutbox,
 }
 
@@ -20,6 +21,7 @@ enum Job {
 const SCHEDULE: &[(Job, &str)] = &[
     (Job::DeleteExpiredRateLimitEvents, EVERY_MINUTE),
     (Job::DeleteExpiredSessions, EVERY_MINUTE),
+    (Job::DeleteExpiredSignInCodes, EVERY_MINUTE),
     (Job::ProcessOutbox, EVERY_SECOND),
 ];
 
@@ -27,6 +29,7 @@ async fn run_job(job: Job, state: &AppState) -> ApiResult<()> {
     match job {
         Job::DeleteExpiredRateLimitEvents => crate::rate_limit::delete_expired_events(state).await,
         Job::DeleteExpiredSessions => crate::sessions::delete_expired_sessions(state).await,
+        Job::DeleteExpiredSignInCodes => crate::auth::delete_expired_codes(state).await,
         Job::ProcessOutbox => crate::outbox::process_due_tasks(state).await,
     }
 }

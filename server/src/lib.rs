@@ -1,6 +1,8 @@
 //! The Salbei server. An entry builds [`state::Services`] and passes them to [`server::serve`].
 
 pub mod advisor_requests;
+pub mod app_links;
+pub mod auth;
 pub mod bonus;
 pub mod config;
 pub mod contracts;
@@ -14,6 +16,7 @@ pub mod legal;
 pub mod live_updates;
 pub mod outbox;
 pub mod pages;
+pub mod profiles;
 pub mod push;
 pub mod rate_limit;
 pub mod router;

@@ -8,6 +8,7 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 
 use crate::{
+    auth::apple_tokens::{self, CodeExchange},
     http::ApiResult,
     infrastructure::mail::{DeliveryOutcome, Mail},
     push::{self, PushTask},
@@ -24,6 +25,8 @@ const MAX_RETRY_DELAY: TimeDelta = TimeDelta::hours(1);
 pub enum Task {
     SendMail(Mail),
     SendPush(PushTask),
+    ExchangeAppleCode(CodeExchange),
+    RevokeAppleToken(String),
 }
 
 /// Stores `task` with the caller's transaction. It is retried until `lifetime` has passed.
@@ -91,6 +94,8 @@ async fn run_task(state: &Services, encrypted_task: &[u8]) -> Result<()> {
     match serde_json::from_slice(&state.cipher.decrypt(encrypted_task)?)? {
         Task::SendMail(mail) => send_mail(state, &mail).await,
         Task::SendPush(task) => push::send_push(state, &task).await,
+        Task::ExchangeAppleCode(exchange) => apple_tokens::exchange_code(state, &exchange).await,
+        Task::RevokeAppleToken(token) => state.identity_gateway.revoke_apple_token(&token).await,
     }
 }
 

@@ -7,8 +7,10 @@ use tokio_util::{sync::CancellationToken, task::TaskTracker};
 use url::Url;
 
 use crate::{
+    app_links::AppLinks,
     infrastructure::{
-        cipher::Cipher, clock::Clock, mail::Mailer, push::PushGateway, signer::Signer,
+        cipher::Cipher, clock::Clock, identity::IdentityGateway, mail::Mailer, push::PushGateway,
+        signer::Signer,
     },
     legal::Operator,
     live_updates::Subscribers,
@@ -25,6 +27,7 @@ pub struct Services {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub push_gateway: Arc<dyn PushGateway>,
+    pub identity_gateway: Arc<dyn IdentityGateway>,
     pub settings: Settings,
     pub instance: Instance,
 }
@@ -34,6 +37,7 @@ pub struct Settings {
     pub mail_from: Mailbox,
     pub advisor_email: String,
     pub operator: Operator,
+    pub app_links: AppLinks,
     pub timeouts: Timeouts,
 }
 

@@ -2,6 +2,7 @@ use std::{path::Path, sync::Arc};
 
 use anyhow::Result;
 use salbei_server::{
+    app_links::AppLinks,
     infrastructure::{signer::Signer, storage},
     legal::Operator,
     state::{Instance, Services, Settings, Timeouts},
@@ -9,7 +10,10 @@ use salbei_server::{
 use sqlx::PgPool;
 use url::Url;
 
-use crate::{fake_clock::FakeClock, fake_mailer::FakeMailer, fake_push_gateway::FakePushGateway};
+use crate::{
+    fake_clock::FakeClock, fake_identity_gateway::FakeIdentityGateway, fake_mailer::FakeMailer,
+    fake_push_gateway::FakePushGateway,
+};
 
 pub const ENCRYPTION_KEYS: &str = "1:AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA=";
 pub const SESSION_SECRET: &str = "a session secret for development only";
@@ -21,6 +25,7 @@ pub struct Fakes {
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<FakeMailer>,
     pub push_gateway: Arc<FakePushGateway>,
+    pub identity_gateway: Arc<FakeIdentityGateway>,
 }
 
 /// Builds services with real PostgreSQL and file storage, and stand-ins for the rest.
@@ -38,6 +43,7 @@ pub fn build_services(
         clock: fakes.clock.clone(),
         mailer: fakes.mailer.clone(),
         push_gateway: fakes.push_gateway.clone(),
+        identity_gateway: fakes.identity_gateway.clone(),
         settings: Settings {
             public_url,
             mail_from: "Salbei <post@salbei.example>".parse()?,
@@ -49,6 +55,7 @@ pub fn build_services(
                 representative: Some("Erika Mustermann".to_owned()),
                 ..Operator::default()
             },
+            app_links: AppLinks::default(),
             timeouts: Timeouts::default(),
         },
         instance: Instance::default(),

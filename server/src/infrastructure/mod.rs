@@ -3,6 +3,7 @@
 pub mod cipher;
 pub mod clock;
 pub mod database;
+pub mod identity;
 pub mod mail;
 pub mod push;
 pub mod signer;
