@@ -11,6 +11,7 @@ const EVERY_MINUTE: &str = "0 * * * * *";
 
 #[derive(Clone, Copy, Debug)]
 enum Job {
+    DeleteExpiredCommissions,
     DeleteExpiredRateLimitEvents,
     DeleteExpiredSessions,
     DeleteExpiredSignInCodes,
@@ -19,6 +20,7 @@ enum Job {
 
 /// [`run_all_jobs`] keeps this order, so a job stands after those that create work for it.
 const SCHEDULE: &[(Job, &str)] = &[
+    (Job::DeleteExpiredCommissions, EVERY_MINUTE),
     (Job::DeleteExpiredRateLimitEvents, EVERY_MINUTE),
     (Job::DeleteExpiredSessions, EVERY_MINUTE),
     (Job::DeleteExpiredSignInCodes, EVERY_MINUTE),
@@ -27,6 +29,9 @@ const SCHEDULE: &[(Job, &str)] = &[
 
 async fn run_job(job: Job, state: &AppState) -> ApiResult<()> {
     match job {
+        Job::DeleteExpiredCommissions => {
+            crate::commissions::delete_expired_commissions(state).await
+        }
         Job::DeleteExpiredRateLimitEvents => crate::rate_limit::delete_expired_events(state).await,
         Job::DeleteExpiredSessions => crate::sessions::delete_expired_sessions(state).await,
         Job::DeleteExpiredSignInCodes => crate::auth::delete_expired_codes(state).await,

@@ -30,12 +30,15 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::auth::build_router())
         .merge(crate::bonus::build_router())
         .merge(crate::contracts::build_router())
+        .merge(crate::dashboard::build_router())
+        .merge(crate::flyers::build_router())
         .merge(crate::health::build_router())
         .merge(crate::insured_persons::build_router())
         .merge(crate::legal::build_router())
         .merge(crate::live_updates::build_router())
         .merge(crate::profiles::build_router())
         .merge(crate::push::build_router())
+        .merge(crate::referrals::build_router())
 }
 
 pub fn build_openapi() -> OpenApi {
@@ -46,6 +49,7 @@ pub fn build_router(state: AppState) -> Router {
     Router::from(build_api_router())
         .merge(crate::pages::build_router())
         .merge(crate::app_links::build_router())
+        .merge(crate::referrals::build_page_router())
         .fallback(async || ApiError::from(ErrorCode::NotFound))
         .method_not_allowed_fallback(async || ApiError::from(ErrorCode::MethodNotAllowed))
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
