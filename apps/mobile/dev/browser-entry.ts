@@ -10,6 +10,7 @@ import { FakeBrowserFileSharing } from './browser/file-sharing';
 import { fakeBrowserAuthentication } from './browser/local-authentication';
 import { createBrowserNetwork } from './browser/network';
 import { fakeBrowserTemporaryFiles } from './browser/temporary-files';
+import { fakeBrowserPdfExport } from './browser/pdf-export';
 import { getDevServerUrl } from './dev-server-url';
 import { createFakeServices } from './fake-services';
 import { previewSettingKeys } from './preview-settings';
@@ -34,6 +35,7 @@ async function startPreview(): Promise<void> {
     localAuthentication: fakeBrowserAuthentication,
     network: createBrowserNetwork(),
     temporaryFiles: fakeBrowserTemporaryFiles,
+    pdfExport: fakeBrowserPdfExport,
     webSockets: createWebSockets(WebSocket),
   };
 

@@ -13,6 +13,7 @@ import { FakeImageCompressor } from './services/fake-image-compressor';
 import { FakeLocalAuthentication } from './services/fake-local-authentication';
 import { FakeNetwork } from './services/fake-network';
 import { FakeNotifications } from './services/fake-notifications';
+import { FakePdfExport } from './services/fake-pdf-export';
 import { FakeSecureStore } from './services/fake-secure-store';
 import { FakeTemporaryFiles } from './services/fake-temporary-files';
 import { FakeWebSockets } from './services/fake-web-sockets';
@@ -32,6 +33,7 @@ export interface FakeServices extends Services {
   network: FakeNetwork;
   notifications: FakeNotifications;
   temporaryFiles: FakeTemporaryFiles;
+  pdfExport: FakePdfExport;
   webSockets: FakeWebSockets;
 }
 
@@ -56,6 +58,7 @@ export function createFakeServices(
     localAuthentication: new FakeLocalAuthentication(),
     network: new FakeNetwork(),
     notifications: new FakeNotifications(),
+    pdfExport: new FakePdfExport(),
     secureStore: new FakeSecureStore(storage),
     temporaryFiles,
     webSockets: new FakeWebSockets(),

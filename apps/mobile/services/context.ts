@@ -14,6 +14,7 @@ import type { ImageCompressor } from './image-compressor';
 import type { LocalAuthentication } from './local-authentication';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
+import type { PdfExport } from './pdf-export';
 import type { SecureStore } from './secure-store';
 import type { TemporaryFiles } from './temporary-files';
 import type { WebSockets } from './web-sockets';
@@ -35,6 +36,7 @@ export interface Services {
   localAuthentication: LocalAuthentication;
   network: Network;
   notifications: Notifications;
+  pdfExport: PdfExport;
   secureStore: SecureStore;
   temporaryFiles: TemporaryFiles;
   webSockets: WebSockets;

@@ -13,6 +13,7 @@ import { deviceImageCompressor } from './image-compressor';
 import { deviceLocalAuthentication } from './local-authentication';
 import { deviceNetwork } from './network';
 import { deviceNotifications } from './notifications';
+import { devicePdfExport } from './pdf-export';
 import { deviceSecureStore } from './secure-store';
 import { deviceTemporaryFiles } from './temporary-files';
 import { createWebSockets } from './web-sockets';
@@ -33,6 +34,7 @@ export function createDeviceServices(apiUrl: string): Services {
     localAuthentication: deviceLocalAuthentication,
     network: deviceNetwork,
     notifications: deviceNotifications,
+    pdfExport: devicePdfExport,
     secureStore: deviceSecureStore,
     temporaryFiles: deviceTemporaryFiles,
     webSockets: createWebSockets(WebSocket),

@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 import { addContractRoutes } from './contracts';
 import { addLegalRoutes } from './legal';
+import { addPartnerRoutes } from './partners';
 import { addProfileRoutes } from './profile';
 import { addPushRoutes } from './push';
 import { buildRecords, type FakeRecords } from './records';
@@ -25,6 +26,7 @@ export function createFakeServer(
   server.mock.onGet('/health').reply(200);
   addContractRoutes(server);
   addLegalRoutes(server);
+  addPartnerRoutes(server);
   addProfileRoutes(server);
   addPushRoutes(server);
 

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/lib/api/schemas';
 import { buildOperator } from './legal';
+import { buildDashboard, buildReferralCode } from './partners';
 import { buildProfile } from './profile';
 
 /** What the in-memory server holds for its one account. */
@@ -9,9 +10,13 @@ export interface FakeRecords {
   budgets: Schemas['Budget'][];
   contracts: Schemas['Contract'][];
   insuredPersons: Schemas['InsuredPerson'][];
+  dashboard: Schemas['Dashboard'];
+  flyerOrders: Schemas['FlyerOrder'][];
   operator: Schemas['Operator'];
   profile: Schemas['Profile'];
   pushToken: Schemas['PushTokenRequest'] | null;
+  referralCode: Schemas['ReferralCode'];
+  referrals: Schemas['Referral'][];
 }
 
 export function buildRecords(overrides: Partial<FakeRecords>): FakeRecords {
@@ -20,9 +25,13 @@ export function buildRecords(overrides: Partial<FakeRecords>): FakeRecords {
     budgets: [],
     contracts: [],
     insuredPersons: [],
+    dashboard: buildDashboard(),
+    flyerOrders: [],
     operator: buildOperator(),
     profile: buildProfile(),
     pushToken: null,
+    referralCode: buildReferralCode(),
+    referrals: [],
     ...overrides,
   };
 }

@@ -4,6 +4,9 @@ import { contracts } from './contracts';
 import { errors } from './errors';
 import { family } from './family';
 import { home } from './home';
+import { dashboard } from './dashboard';
+import { errors } from './errors';
+import { flyers } from './flyers';
 import { legal } from './legal';
 import { lock } from './lock';
 import { navigation } from './navigation';
@@ -11,6 +14,7 @@ import { offline } from './offline';
 import { pages } from './pages';
 import { push } from './push';
 import { scan } from './scan';
+import { referrals } from './referrals';
 import { settings } from './settings';
 import { uploads } from './uploads';
 import { validation } from './validation';
@@ -22,6 +26,9 @@ export const en = {
   errors,
   family,
   home,
+  dashboard,
+  errors,
+  flyers,
   legal,
   lock,
   navigation,
@@ -29,6 +36,7 @@ export const en = {
   pages,
   push,
   scan,
+  referrals,
   settings,
   uploads,
   validation,

@@ -1,0 +1,1 @@
+export { FlyersScreen as default } from '@/features/flyers/flyers-screen';

@@ -1,0 +1,1 @@
+export { FlyerOrderScreen as default } from '@/features/flyers/flyer-order-screen';

@@ -1,0 +1,1 @@
+export { ReferralListScreen as default } from '@/features/referrals/referral-list-screen';

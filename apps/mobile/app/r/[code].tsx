@@ -1,0 +1,1 @@
+export { ReferralLinkScreen as default } from '@/features/referrals/referral-link-screen';

@@ -1,0 +1,138 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  Banner,
+  Button,
+  DiscardSheet,
+  FormScreen,
+  FormSegmentedControl,
+  FormTextField,
+  ListRow,
+  navigateBack,
+  playSuccessHaptic,
+  RowGroup,
+  StackHeader,
+  useToast,
+} from '@/components';
+import { OfflineBanner } from '@/features/offline/offline-banner';
+import { useRequestPushPermission } from '@/features/push/use-request-push-permission';
+import { useProfile } from '@/features/session/profile';
+import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
+import { normalizeIdentifier } from '@/lib/format';
+import { createTextSchema, useDiscardGuard } from '@/lib/forms';
+import { useCreateFlyerOrder, useFlyerOrders } from './queries';
+
+const MAX_LINE_LENGTH = 120;
+const quantityOptions = [50, 100, 200].map((value) => ({ value, label: String(value) }));
+
+const orderSchema = z.object({
+  quantity: z.number(),
+  street: createTextSchema(MAX_LINE_LENGTH),
+  postcode: z
+    .string()
+    .transform(normalizeIdentifier)
+    .refine((postcode) => /^\d{5}$/.test(postcode), 'invalid_postcode'),
+  city: createTextSchema(MAX_LINE_LENGTH),
+});
+
+export function FlyerOrderScreen(): ReactElement {
+  const { t } = useTranslation('flyers', { keyPrefix: 'form' });
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const requestPushPermission = useRequestPushPermission();
+  const profile = useProfile();
+  const [orderId] = useState(randomUUID);
+  const creation = useCreateFlyerOrder();
+  const latestOrder = useFlyerOrders().data?.[0];
+  const { quantity = 100, street = '', postcode = '', city = '' } = latestOrder ?? {};
+  const form = useForm({
+    resolver: zodResolver(orderSchema),
+    defaultValues: { quantity, street, postcode, city },
+  });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const { discardPrompt, allowLeave } = useDiscardGuard(isDirty);
+
+  const submitOrder = form.handleSubmit(async (values) => {
+    try {
+      await creation.mutateAsync({ id: orderId, ...values });
+    } catch (error) {
+      if (!applyFieldErrors(error, form))
+        form.setError('root', { message: getErrorMessage(error) });
+      return;
+    }
+    playSuccessHaptic();
+    showToast({ tone: 'success', message: t('ordered') });
+    requestPushPermission();
+    allowLeave();
+    navigateBack();
+  });
+
+  return (
+    <FormScreen
+      header={<StackHeader title={t('title')} />}
+      footer={
+        <>
+          {errors.root && <Banner tone="danger" message={errors.root.message} />}
+          <Button
+            icon="cube-outline"
+            label={t('submit')}
+            busy={isSubmitting}
+            onPress={() => void submitOrder()}
+          />
+        </>
+      }
+    >
+      <OfflineBanner />
+      <RowGroup>
+        <ListRow
+          icon="newspaper-outline"
+          title={profile.practice_name ?? ''}
+          subtitle={t('description')}
+        />
+      </RowGroup>
+      <FormSegmentedControl
+        control={form.control}
+        name="quantity"
+        label={t('quantity')}
+        options={quantityOptions}
+      />
+      <FormTextField
+        control={form.control}
+        name="street"
+        label={t('street')}
+        autoComplete="address-line1"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('postcode')}
+      />
+      <FormTextField
+        control={form.control}
+        name="postcode"
+        label={t('postcode')}
+        autoComplete="postal-code"
+        inputMode="numeric"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('city')}
+      />
+      <FormTextField
+        control={form.control}
+        name="city"
+        label={t('city')}
+        hint={t('deliveryHint')}
+        autoComplete="postal-address-locality"
+        textContentType="addressCity"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <DiscardSheet {...discardPrompt} />
+    </FormScreen>
+  );
+}
