@@ -9,8 +9,8 @@ import { loadBrowserDatabaseFiles } from './browser/database-files';
 import { FakeBrowserFileSharing } from './browser/file-sharing';
 import { fakeBrowserAuthentication } from './browser/local-authentication';
 import { createBrowserNetwork } from './browser/network';
-import { fakeBrowserTemporaryFiles } from './browser/temporary-files';
 import { fakeBrowserPdfExport } from './browser/pdf-export';
+import { fakeBrowserTemporaryFiles } from './browser/temporary-files';
 import { getDevServerUrl } from './dev-server-url';
 import { createFakeServices } from './fake-services';
 import { previewSettingKeys } from './preview-settings';
@@ -34,8 +34,8 @@ async function startPreview(): Promise<void> {
     imageCompressor: deviceImageCompressor,
     localAuthentication: fakeBrowserAuthentication,
     network: createBrowserNetwork(),
-    temporaryFiles: fakeBrowserTemporaryFiles,
     pdfExport: fakeBrowserPdfExport,
+    temporaryFiles: fakeBrowserTemporaryFiles,
     webSockets: createWebSockets(WebSocket),
   };
 

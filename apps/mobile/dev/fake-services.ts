@@ -21,9 +21,9 @@ import { createMemoryStorage } from './services/memory-storage';
 
 /** Narrows each service that tests control to the type of its stand-in. */
 export interface FakeServices extends Services {
-  appearance: FakeAppearance;
   appLifecycle: FakeAppLifecycle;
   appSwitcher: FakeAppSwitcher;
+  appearance: FakeAppearance;
   camera: FakeCamera;
   clock: FakeClock;
   databases: FakeDatabases;
@@ -32,8 +32,8 @@ export interface FakeServices extends Services {
   localAuthentication: FakeLocalAuthentication;
   network: FakeNetwork;
   notifications: FakeNotifications;
-  temporaryFiles: FakeTemporaryFiles;
   pdfExport: FakePdfExport;
+  temporaryFiles: FakeTemporaryFiles;
   webSockets: FakeWebSockets;
 }
 

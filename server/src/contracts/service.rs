@@ -17,6 +17,7 @@ use crate::{
     http::{ApiError, ApiResult, ErrorCode},
     insured_persons::list_insured_persons,
     live_updates::{self, Resource},
+    referrals,
     state::Services,
 };
 
@@ -111,6 +112,9 @@ pub(super) async fn save_contract(
         ContractStatus::Ended => terms.marked_ended_on.or(Some(state.clock.today())),
     };
     repository::upsert_contract(connection, state, profile_id, &terms).await?;
+    if terms.status == ContractStatus::Active {
+        referrals::record_contract_activation(connection, state, profile_id).await?;
+    }
     live_updates::publish_change(connection, profile_id, AFFECTED_RESOURCES).await
 }
 

@@ -9,9 +9,9 @@ export interface FakeRecords {
   /** The windows of every contract. */
   budgets: Schemas['Budget'][];
   contracts: Schemas['Contract'][];
-  insuredPersons: Schemas['InsuredPerson'][];
   dashboard: Schemas['Dashboard'];
   flyerOrders: Schemas['FlyerOrder'][];
+  insuredPersons: Schemas['InsuredPerson'][];
   operator: Schemas['Operator'];
   profile: Schemas['Profile'];
   pushToken: Schemas['PushTokenRequest'] | null;
@@ -24,9 +24,9 @@ export function buildRecords(overrides: Partial<FakeRecords>): FakeRecords {
     advisorRequests: [],
     budgets: [],
     contracts: [],
-    insuredPersons: [],
     dashboard: buildDashboard(),
     flyerOrders: [],
+    insuredPersons: [],
     operator: buildOperator(),
     profile: buildProfile(),
     pushToken: null,

@@ -1,20 +1,19 @@
 import { advisor } from './advisor';
 import { common } from './common';
 import { contracts } from './contracts';
-import { errors } from './errors';
-import { family } from './family';
-import { home } from './home';
 import { dashboard } from './dashboard';
 import { errors } from './errors';
+import { family } from './family';
 import { flyers } from './flyers';
+import { home } from './home';
 import { legal } from './legal';
 import { lock } from './lock';
 import { navigation } from './navigation';
 import { offline } from './offline';
 import { pages } from './pages';
 import { push } from './push';
-import { scan } from './scan';
 import { referrals } from './referrals';
+import { scan } from './scan';
 import { settings } from './settings';
 import { uploads } from './uploads';
 import { validation } from './validation';
@@ -23,20 +22,19 @@ export const de = {
   advisor,
   common,
   contracts,
-  errors,
-  family,
-  home,
   dashboard,
   errors,
+  family,
   flyers,
+  home,
   legal,
   lock,
   navigation,
   offline,
   pages,
   push,
-  scan,
   referrals,
+  scan,
   settings,
   uploads,
   validation,
