@@ -12,8 +12,8 @@ const TRANSITION_DURATION_MS = 400;
 
 interface OpenOptions {
   account?: TestAccount;
-  /** Gives the device a passcode and cancels the prompt, so that the lock screen stays. */
-  isLocked?: boolean;
+  /** The app then locks. Its prompt is a dialog, which Playwright dismisses by default. */
+  hasPasscode?: boolean;
 }
 
 /** The app's browser preview, laid out as on a phone. */
@@ -25,11 +25,11 @@ class AppPreview {
   ) {}
 
   /** Launches the app at `location`. Without `account`, the device keeps its earlier session. */
-  async open(location: string, { account, isLocked }: OpenOptions = {}) {
+  async open(location: string, { account, hasPasscode }: OpenOptions = {}) {
     const settings = {
       [previewSettingKeys.apiUrl]: this.server.url,
       [previewSettingKeys.clockOffsetMs]: Date.parse(PINNED_TIME) - Date.now(),
-      ...(isLocked && { [previewSettingKeys.hasPasscode]: true }),
+      ...(hasPasscode && { [previewSettingKeys.hasPasscode]: true }),
       ...(account && {
         [previewSettingKeys.signInResult]: JSON.stringify({
           token: account.token,
