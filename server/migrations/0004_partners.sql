@@ -74,7 +74,7 @@ CREATE TRIGGER count_referred_invoice AFTER UPDATE OF submitted_at ON invoices F
     EXECUTE FUNCTION count_referred_invoice();
 
 -- For the dashboard's count of active patients.
-CREATE INDEX ON contracts (profile_id) WHERE status = 'active';
+CREATE INDEX ON contracts (profile_id) INCLUDE (status, end_date);
 
 -- One row per practice or midwife and month with any activity.
 CREATE VIEW practice_stats AS

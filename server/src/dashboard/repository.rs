@@ -9,19 +9,23 @@ pub(super) struct PatientCounts {
     pub active: i64,
 }
 
+/// A contract with an end date is active through that day, whatever its status.
 pub(super) async fn count_patients(
     connection: &mut PgConnection,
     referrer_id: Uuid,
+    today: NaiveDate,
 ) -> sqlx::Result<PatientCounts> {
     sqlx::query_as!(
         PatientCounts,
         r#"SELECT count(*) AS "referred!", count(active_contract.profile_id) AS "active!"
         FROM referrals LEFT JOIN LATERAL (
             SELECT profile_id FROM contracts
-            WHERE profile_id = patient_id AND contracts.status = 'active' LIMIT 1
+            WHERE profile_id = patient_id AND coalesce(end_date >= $2, contracts.status = 'active')
+            LIMIT 1
         ) AS active_contract ON true
         WHERE referrer_id = $1"#,
         referrer_id,
+        today,
     )
     .fetch_one(connection)
     .await

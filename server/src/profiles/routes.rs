@@ -5,6 +5,7 @@ use super::{Profile, changes::ProfileChanges, repository};
 use crate::{
     http::{ApiResult, Json},
     live_updates::{self, Resource},
+    referrals,
     sessions::{CurrentUser, begin_account_transaction},
     state::AppState,
 };
@@ -30,6 +31,9 @@ async fn update_profile(
     repository::update_profile(&mut transaction, &state, user.id, &changes).await?;
     if let Some(is_given) = changes.health_data_consent {
         repository::set_consent(&mut transaction, &state, user.id, is_given).await?;
+    }
+    if let Some(code) = &changes.referred_by_code {
+        referrals::apply_referral_code(&mut transaction, &state, user.id, code).await?;
     }
     let profile = repository::get_profile(&mut transaction, &state, user.id).await?;
     live_updates::publish_change(&mut transaction, user.id, &[Resource::Profile]).await?;
