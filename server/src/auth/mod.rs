@@ -6,12 +6,14 @@
 pub mod apple_tokens;
 mod code_sign_in;
 mod identity_sign_in;
+mod link_page;
 mod mail;
 pub mod password;
 mod password_sign_in;
 mod repository;
 mod routes;
 
+pub use link_page::build_page_router;
 pub use repository::delete_expired_codes;
 pub use routes::build_router;
 use serde::Serialize;

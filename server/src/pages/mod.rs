@@ -4,12 +4,17 @@ use anyhow::Context;
 use askama::Template;
 use axum::{
     Router,
-    http::header::{CACHE_CONTROL, CONTENT_SECURITY_POLICY, CONTENT_TYPE, REFERRER_POLICY},
+    http::{
+        HeaderMap,
+        header::{
+            ACCEPT_LANGUAGE, CACHE_CONTROL, CONTENT_SECURITY_POLICY, CONTENT_TYPE, REFERRER_POLICY,
+        },
+    },
     response::{Html, IntoResponse, Response},
     routing::get,
 };
 
-use crate::{http::ApiResult, state::AppState};
+use crate::{domain::Language, http::ApiResult, state::AppState};
 
 const SECURITY_POLICY: &str = "default-src 'none'; style-src 'self'; img-src 'self'; font-src 'self'; \
     form-action 'self'; base-uri 'none'; frame-ancestors 'none'";
@@ -28,6 +33,14 @@ pub fn build_router() -> Router<AppState> {
 
 pub fn serve_asset(content_type: &'static str, content: &'static [u8]) -> Response {
     ([(CONTENT_TYPE, content_type), (CACHE_CONTROL, "max-age=3600")], content).into_response()
+}
+
+/// Returns English when it is the browser's first language, and German otherwise.
+pub fn get_language(headers: &HeaderMap) -> Language {
+    match headers.get(ACCEPT_LANGUAGE) {
+        Some(value) if value.as_bytes().starts_with(b"en") => Language::En,
+        _ => Language::De,
+    }
 }
 
 pub fn render_page(template: &impl Template) -> ApiResult<Response> {

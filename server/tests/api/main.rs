@@ -1,4 +1,6 @@
 //! Black-box tests of the real router, each on its own PostgreSQL database.
 
+mod auth;
 mod bonus;
+mod profiles;
 mod support;

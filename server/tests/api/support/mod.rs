@@ -1,12 +1,16 @@
 mod accounts;
 mod app;
 mod assertions;
+mod auth;
 mod contracts;
+mod keys;
 
 pub use accounts::{IBAN, TestUser};
 pub use app::TestApp;
 pub use assertions::ProblemAssertions;
+pub use auth::{PASSWORD, SignInMail};
 pub use contracts::{CLAIMS_EMAIL, format_contract_path};
+pub use keys::{P256_KEY, RSA_KEY, TestKey};
 use serde_json::Value;
 
 /// Returns the object `defaults` with the fields of the object `overrides`.
