@@ -46,6 +46,7 @@ export { FormSegmentedControl } from './form/form-segmented-control';
 export { FormSelectField } from './form/form-select-field';
 export { FormSwitchRow } from './form/form-switch-row';
 export { FormTextField } from './form/form-text-field';
+export { SubmitButton } from './form/submit-button';
 export { useFormField } from './form/use-form-field';
 
 export { Card } from './layout/card';

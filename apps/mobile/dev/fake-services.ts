@@ -10,6 +10,7 @@ import { FakeDatePicker } from './services/fake-date-picker';
 import { FakeFilePicker } from './services/fake-file-picker';
 import { FakeFileSharing } from './services/fake-file-sharing';
 import { FakeImageCompressor } from './services/fake-image-compressor';
+import { FakeIdentityProvider } from './services/fake-identity-provider';
 import { FakeLocalAuthentication } from './services/fake-local-authentication';
 import { FakeNetwork } from './services/fake-network';
 import { FakeNotifications } from './services/fake-notifications';
@@ -54,6 +55,7 @@ export function createFakeServices(
     filePicker: new FakeFilePicker(temporaryFiles),
     fileSharing: new FakeFileSharing(),
     httpClient: createHttpClient(apiUrl),
+    identityProviders: [new FakeIdentityProvider('apple'), new FakeIdentityProvider('google')],
     imageCompressor: new FakeImageCompressor(temporaryFiles),
     localAuthentication: new FakeLocalAuthentication(),
     network: new FakeNetwork(),

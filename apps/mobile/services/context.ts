@@ -11,6 +11,7 @@ import type { DatePicker } from './date-picker';
 import type { FilePicker } from './file-picker';
 import type { FileSharing } from './file-sharing';
 import type { ImageCompressor } from './image-compressor';
+import type { IdentityProvider } from './identity-provider';
 import type { LocalAuthentication } from './local-authentication';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
@@ -32,6 +33,8 @@ export interface Services {
   fileSharing: FileSharing;
   /** Carries the server's address and no session. Features call `useApiClient` instead. */
   httpClient: AxiosInstance;
+  /** Only those that work on this device and in this build. */
+  identityProviders: IdentityProvider[];
   imageCompressor: ImageCompressor;
   localAuthentication: LocalAuthentication;
   network: Network;

@@ -2,6 +2,7 @@ import { createHttpClient } from '@/lib/api/http-client';
 import { deviceAppLifecycle } from './app-lifecycle';
 import { deviceAppSwitcher } from './app-switcher';
 import { deviceAppearance } from './appearance';
+import { createAppleSignIn } from './apple-sign-in';
 import { deviceCamera } from './camera';
 import { deviceClock } from './clock';
 import type { Services } from './context';
@@ -9,6 +10,7 @@ import { deviceDatabases } from './databases';
 import { deviceDatePicker } from './date-picker';
 import { deviceFilePicker } from './file-picker';
 import { deviceFileSharing } from './file-sharing';
+import { createGoogleSignIn } from './google-sign-in';
 import { deviceImageCompressor } from './image-compressor';
 import { deviceLocalAuthentication } from './local-authentication';
 import { deviceNetwork } from './network';
@@ -30,6 +32,13 @@ export function createDeviceServices(apiUrl: string): Services {
     filePicker: deviceFilePicker,
     fileSharing: deviceFileSharing,
     httpClient: createHttpClient(apiUrl),
+    identityProviders: [
+      createAppleSignIn(),
+      createGoogleSignIn({
+        webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+        iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+      }),
+    ].filter((provider) => provider !== null),
     imageCompressor: deviceImageCompressor,
     localAuthentication: deviceLocalAuthentication,
     network: deviceNetwork,

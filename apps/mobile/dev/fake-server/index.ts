@@ -1,5 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
+import { addAuthRoutes } from './auth';
+import { addBonusRoutes } from './bonus';
 import { addContractRoutes } from './contracts';
 import { addLegalRoutes } from './legal';
 import { addPartnerRoutes } from './partners';
@@ -24,6 +26,8 @@ export function createFakeServer(
   };
 
   server.mock.onGet('/health').reply(200);
+  addAuthRoutes(server);
+  addBonusRoutes(server);
   addContractRoutes(server);
   addLegalRoutes(server);
   addPartnerRoutes(server);

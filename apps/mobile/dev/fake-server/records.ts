@@ -6,6 +6,7 @@ import { buildProfile } from './profile';
 /** What the in-memory server holds for its one account. */
 export interface FakeRecords {
   advisorRequests: Schemas['AdvisorRequest'][];
+  bonusProgram: Schemas['BonusProgram'] | null;
   /** The windows of every contract. */
   budgets: Schemas['Budget'][];
   contracts: Schemas['Contract'][];
@@ -22,6 +23,7 @@ export interface FakeRecords {
 export function buildRecords(overrides: Partial<FakeRecords>): FakeRecords {
   return {
     advisorRequests: [],
+    bonusProgram: null,
     budgets: [],
     contracts: [],
     dashboard: buildDashboard(),

@@ -1,4 +1,6 @@
 import { advisor } from './advisor';
+import { auth } from './auth';
+import { bonus } from './bonus';
 import { common } from './common';
 import { contracts } from './contracts';
 import { dashboard } from './dashboard';
@@ -10,7 +12,9 @@ import { legal } from './legal';
 import { lock } from './lock';
 import { navigation } from './navigation';
 import { offline } from './offline';
+import { onboarding } from './onboarding';
 import { pages } from './pages';
+import { profile } from './profile';
 import { push } from './push';
 import { referrals } from './referrals';
 import { scan } from './scan';
@@ -20,6 +24,8 @@ import { validation } from './validation';
 
 export const en = {
   advisor,
+  auth,
+  bonus,
   common,
   contracts,
   dashboard,
@@ -31,7 +37,9 @@ export const en = {
   lock,
   navigation,
   offline,
+  onboarding,
   pages,
+  profile,
   push,
   referrals,
   scan,

@@ -1,0 +1,1 @@
+export { BonusFormScreen as default } from '@/features/bonus/bonus-form-screen';

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, useToast } from '@/components';
+import { useErrorMessage } from '@/lib/api/error-messages';
+import { useServices } from '@/services/context';
+import type { PendingSignIn } from './pending-sign-in';
+import { useSendSignInMail } from './requests';
+
+/** Keeps repeated taps from using up the few mails that an address may receive. */
+const COOLDOWN_MS = 30_000;
+
+export function ResendButton({ email, role }: Pick<PendingSignIn, 'email' | 'role'>): ReactElement {
+  const { t } = useTranslation('auth', { keyPrefix: 'code' });
+  const { clock } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const sendSignInMail = useSendSignInMail();
+  const showToast = useToast();
+  const [currentTime, setCurrentTime] = useState(() => clock.getMonotonicTime());
+  const [sentTime, setSentTime] = useState(currentTime);
+  const remainingSeconds = Math.ceil((COOLDOWN_MS - (currentTime - sentTime)) / 1000);
+
+  useEffect(() => {
+    const interval = setInterval(() => setCurrentTime(clock.getMonotonicTime()), 1000);
+    return () => clearInterval(interval);
+  }, [clock]);
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => sendSignInMail(email, role),
+    onSuccess: () => {
+      setSentTime(currentTime);
+      showToast({ tone: 'success', message: t('resent') });
+    },
+    onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
+  });
+
+  return (
+    <Button
+      variant="plain"
+      label={remainingSeconds > 0 ? t('resendIn', { seconds: remainingSeconds }) : t('resend')}
+      busy={isPending}
+      disabled={remainingSeconds > 0}
+      onPress={mutate}
+    />
+  );
+}

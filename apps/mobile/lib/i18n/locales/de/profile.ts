@@ -1,0 +1,25 @@
+export const profile = {
+  title: 'Profil',
+  saved: 'Profil gespeichert',
+  name: 'Vor- und Nachname',
+  nameHint: 'So wie im Versicherungsschein.',
+  birthDate: 'Geburtsdatum',
+  practiceName: 'Name der Praxis',
+  practiceNameHint: 'Steht auf deinen Flyern.',
+  iban: {
+    title: 'Wohin soll dein Geld?',
+    message: 'Deine Versicherung überweist Erstattungen direkt auf dein Konto.',
+    label: 'Deine IBAN',
+    patientHint: 'Nicht die IBAN von der Rechnung.',
+    optionalHint: 'Nicht die IBAN von der Rechnung. Geht auch später.',
+    midwifeHint: 'Auf dieses Konto zahlen wir deine Provisionen.',
+    submit: 'Speichern und weiter',
+  },
+  account: {
+    title: 'Konto',
+    email: 'E-Mail',
+    role: 'Kontoart',
+    roles: { patient: 'Patientin oder Patient', practice: 'Praxis', midwife: 'Hebamme' },
+    hint: 'Wenn du die Kontoart ändern möchtest, schreib uns. Die Adresse steht im Impressum.',
+  },
+};

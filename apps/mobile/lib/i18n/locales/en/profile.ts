@@ -1,0 +1,25 @@
+export const profile = {
+  title: 'Profile',
+  saved: 'Profile saved',
+  name: 'First and last name',
+  nameHint: 'As it appears on your policy.',
+  birthDate: 'Date of birth',
+  practiceName: 'Practice name',
+  practiceNameHint: 'Appears on your flyers.',
+  iban: {
+    title: 'Where should your money go?',
+    message: 'Your insurer pays reimbursements straight into your account.',
+    label: 'Your IBAN',
+    patientHint: 'Not the IBAN on the invoice.',
+    optionalHint: 'Not the IBAN on the invoice. You can also add it later.',
+    midwifeHint: 'We pay your commissions into this account.',
+    submit: 'Save and continue',
+  },
+  account: {
+    title: 'Account',
+    email: 'Email',
+    role: 'Account type',
+    roles: { patient: 'Patient', practice: 'Practice', midwife: 'Midwife' },
+    hint: 'To change your account type, write to us. The address is in the legal notice.',
+  },
+};
