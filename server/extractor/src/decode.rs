@@ -58,7 +58,9 @@ fn decode_jpeg(
         .set_max_width(usize::MAX)
         .set_max_height(usize::MAX);
     let mut decoder = JpegDecoder::new_with_options(ZCursor::new(bytes), options);
-    decoder.decode_headers().or(Err(FileError::UndecodableImage))?;
+    decoder
+        .decode_headers()
+        .or(Err(FileError::UndecodableImage))?;
     let info = decoder.info().ok_or(FileError::UndecodableImage)?;
     let (width, height) = (u32::from(info.width), u32::from(info.height));
     check_dimensions(width, height)?;

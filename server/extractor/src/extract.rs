@@ -21,12 +21,17 @@ pub async fn extract_invoice(
         }
         text.extend(match info.format {
             FileFormat::Pdf => {
-                Tool::spawn("pdftotext", &["-layout", "-", "-"])?.read_stdout(&file).await?
+                Tool::spawn("pdftotext", &["-layout", "-", "-"])?
+                    .read_stdout(&file)
+                    .await?
             }
             FileFormat::Jpeg | FileFormat::Png => recognize_page(file).await?,
         });
     }
-    Ok(fields::find_fields(&String::from_utf8_lossy(&text), context))
+    Ok(fields::find_fields(
+        &String::from_utf8_lossy(&text),
+        context,
+    ))
 }
 
 async fn recognize_page(file: Vec<u8>) -> Result<Vec<u8>, Error> {
@@ -34,5 +39,7 @@ async fn recognize_page(file: Vec<u8>) -> Result<Vec<u8>, Error> {
         tokio::task::spawn_blocking(move || decode::decode_gray_image(&file, 2400)).await??;
     let mut pgm = format!("P5\n{} {}\n255\n", image.width(), image.height()).into_bytes();
     pgm.extend(image.into_raw());
-    Tool::spawn("tesseract", &["-", "-", "-l", "deu"])?.read_stdout(&pgm).await
+    Tool::spawn("tesseract", &["-", "-", "-l", "deu"])?
+        .read_stdout(&pgm)
+        .await
 }

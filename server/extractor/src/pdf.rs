@@ -19,7 +19,9 @@ pub async fn render_jpeg(pdf: &[u8], page: u32, long_edge: u32) -> Result<Vec<u8
         ["-jpegopt", "quality=88"],
         ["-jpeg", "-"],
     ];
-    Tool::spawn("pdftoppm", arguments.as_flattened())?.read_stdout(pdf).await
+    Tool::spawn("pdftoppm", arguments.as_flattened())?
+        .read_stdout(pdf)
+        .await
 }
 
 pub async fn count_pages(pdf: &[u8]) -> Result<u32, Error> {

@@ -69,7 +69,11 @@ async fn exchange_data(child: &mut Child, input: &[u8]) -> io::Result<Output> {
         read_bounded(child.stderr.take().expect("stderr is piped")),
     )?;
     let status = child.wait().await?;
-    Ok(Output { status, stdout, stderr })
+    Ok(Output {
+        status,
+        stdout,
+        stderr,
+    })
 }
 
 /// Closes the pipe at the limit, so a process that writes more fails on its next write.

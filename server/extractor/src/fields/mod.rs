@@ -8,8 +8,9 @@ use rust_decimal::Decimal;
 
 use crate::{Category, Confidence, ExtractedFields, ExtractionContext};
 
-const MONTHS: [&str; 12] =
-    ["Jan", "Feb", "Mär", "Apr", "Mai", "Jun", "Jul", "Aug", "Sep", "Okt", "Nov", "Dez"];
+const MONTHS: [&str; 12] = [
+    "Jan", "Feb", "Mär", "Apr", "Mai", "Jun", "Jul", "Aug", "Sep", "Okt", "Nov", "Dez",
+];
 /// No value is cross-checked, so each stays below the review threshold.
 const UNCHECKED_CONFIDENCE: f32 = 0.6;
 
@@ -34,7 +35,12 @@ pub fn find_fields(text: &str, context: &ExtractionContext) -> ExtractedFields {
         .filter(|line| !line.to_lowercase().contains("geb"))
         .flat_map(|line| DATE.captures_iter(line).filter_map(parse_date))
         .filter(|&date| date <= context.today)
-        .filter(|&date| context.known_persons.iter().all(|person| person.birth_date != Some(date)))
+        .filter(|&date| {
+            context
+                .known_persons
+                .iter()
+                .all(|person| person.birth_date != Some(date))
+        })
         .min();
     let rate_field = |is_found: bool| if is_found { UNCHECKED_CONFIDENCE } else { 0.0 };
     ExtractedFields {
@@ -52,7 +58,9 @@ pub fn find_fields(text: &str, context: &ExtractionContext) -> ExtractedFields {
 
 fn parse_amount(captures: Captures) -> Option<Decimal> {
     let cents = captures.get(2).map_or("00", |cents| cents.as_str());
-    format!("{}.{cents}", captures[1].replace('.', "")).parse().ok()
+    format!("{}.{cents}", captures[1].replace('.', ""))
+        .parse()
+        .ok()
 }
 
 fn parse_date(captures: Captures) -> Option<NaiveDate> {

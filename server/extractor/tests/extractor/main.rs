@@ -9,11 +9,15 @@ const PDF: &[u8] = include_bytes!("../fixtures/osteopath-120.pdf");
 #[tokio::test]
 async fn reads_a_photo_and_a_pdf() {
     check_prerequisites().await.unwrap();
-    let context =
-        ExtractionContext { today: "2027-01-01".parse().unwrap(), known_persons: Vec::new() };
+    let context = ExtractionContext {
+        today: "2027-01-01".parse().unwrap(),
+        known_persons: Vec::new(),
+    };
     for file in [PHOTO, PDF] {
         assert_eq!(inspect_file(file).await.unwrap().page_count, 1);
-        let fields = extract_invoice(vec![file.to_vec()], &context).await.unwrap();
+        let fields = extract_invoice(vec![file.to_vec()], &context)
+            .await
+            .unwrap();
         assert_eq!(fields.amount_eur.unwrap().to_string(), "120.00");
         assert_eq!(fields.service_date.unwrap().to_string(), "2026-02-04");
         assert!(fields.provider_name.unwrap().contains("Tiefenthal"));
