@@ -14,6 +14,7 @@ pub mod health;
 pub mod http;
 pub mod infrastructure;
 pub mod insured_persons;
+pub mod invoices;
 pub mod jobs;
 pub mod legal;
 pub mod live_updates;

@@ -34,6 +34,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::flyers::build_router())
         .merge(crate::health::build_router())
         .merge(crate::insured_persons::build_router())
+        .merge(crate::invoices::build_router())
         .merge(crate::legal::build_router())
         .merge(crate::live_updates::build_router())
         .merge(crate::profiles::build_router())

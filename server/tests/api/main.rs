@@ -2,5 +2,6 @@
 
 mod auth;
 mod bonus;
+mod invoices;
 mod profiles;
 mod support;

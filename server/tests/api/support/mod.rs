@@ -3,6 +3,7 @@ mod app;
 mod assertions;
 mod auth;
 mod contracts;
+mod invoices;
 mod keys;
 
 pub use accounts::{IBAN, TestUser};
@@ -10,11 +11,19 @@ pub use app::TestApp;
 pub use assertions::ProblemAssertions;
 pub use auth::{PASSWORD, SignInMail};
 pub use contracts::{CLAIMS_EMAIL, format_contract_path};
+pub use invoices::format_invoice_path;
 pub use keys::{P256_KEY, RSA_KEY, TestKey};
 use serde_json::Value;
 
 /// Returns the object `defaults` with the fields of the object `overrides`.
 pub fn merge_json(mut defaults: Value, mut overrides: Value) -> Value {
-    defaults.as_object_mut().unwrap().append(overrides.as_object_mut().unwrap());
     defaults
+        .as_object_mut()
+        .unwrap()
+        .append(overrides.as_object_mut().unwrap());
+    defaults
+}
+
+pub fn get_id(resource: &Value) -> &str {
+    resource["id"].as_str().unwrap()
 }
