@@ -55,6 +55,7 @@ CREATE TABLE invoice_images (
     invoice_id uuid NOT NULL REFERENCES invoices ON DELETE CASCADE,
     page integer NOT NULL CHECK (page BETWEEN 1 AND 5),
     upload_id uuid NOT NULL,
+    replaced_upload_ids uuid[] NOT NULL DEFAULT '{}', -- a late retry of one of these changes nothing
     storage_path text NOT NULL,
     content_type text NOT NULL,
     size_bytes integer NOT NULL,

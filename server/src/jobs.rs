@@ -12,10 +12,12 @@ const EVERY_MINUTE: &str = "0 * * * * *";
 #[derive(Clone, Copy, Debug)]
 enum Job {
     DeleteExpiredCommissions,
+    DeleteDueFiles,
     DeleteExpiredRateLimitEvents,
     DeleteExpiredSessions,
     DeleteExpiredSignInCodes,
     ProcessOutbox,
+    RecoverStuckExtractions,
 }
 
 /// [`run_all_jobs`] keeps this order, so a job stands after those that create work for it.
@@ -24,11 +26,14 @@ const SCHEDULE: &[(Job, &str)] = &[
     (Job::DeleteExpiredRateLimitEvents, EVERY_MINUTE),
     (Job::DeleteExpiredSessions, EVERY_MINUTE),
     (Job::DeleteExpiredSignInCodes, EVERY_MINUTE),
+    (Job::RecoverStuckExtractions, EVERY_MINUTE),
+    (Job::DeleteDueFiles, EVERY_MINUTE),
     (Job::ProcessOutbox, EVERY_SECOND),
 ];
 
 async fn run_job(job: Job, state: &AppState) -> ApiResult<()> {
     match job {
+        Job::DeleteDueFiles => crate::images::delete_due_files(state).await,
         Job::DeleteExpiredCommissions => {
             crate::commissions::delete_expired_commissions(state).await
         }
@@ -36,6 +41,7 @@ async fn run_job(job: Job, state: &AppState) -> ApiResult<()> {
         Job::DeleteExpiredSessions => crate::sessions::delete_expired_sessions(state).await,
         Job::DeleteExpiredSignInCodes => crate::auth::delete_expired_codes(state).await,
         Job::ProcessOutbox => crate::outbox::process_due_tasks(state).await,
+        Job::RecoverStuckExtractions => crate::extraction::recover_stuck_extractions(state).await,
     }
 }
 

@@ -1,16 +1,19 @@
 use std::{sync::Arc, time::Duration};
 
+use anyhow::Context;
 use lettre::message::Mailbox;
 use object_store::ObjectStore;
 use sqlx::PgPool;
 use tokio_util::{sync::CancellationToken, task::TaskTracker};
+use tracing::Instrument;
 use url::Url;
 
 use crate::{
     app_links::AppLinks,
+    http::ApiResult,
     infrastructure::{
-        cipher::Cipher, clock::Clock, identity::IdentityGateway, mail::Mailer, push::PushGateway,
-        signer::Signer,
+        cipher::Cipher, clock::Clock, concurrency_limit::ConcurrencyLimit,
+        identity::IdentityGateway, mail::Mailer, push::PushGateway, signer::Signer,
     },
     legal::Operator,
     live_updates::Subscribers,
@@ -60,4 +63,17 @@ pub struct Instance {
     pub tasks: TaskTracker,
     pub shutdown: CancellationToken,
     pub subscribers: Subscribers,
+    pub extraction_limit: ConcurrencyLimit,
+    /// For decoding images and rendering PDF pages outside of an extraction.
+    pub decoding_limit: ConcurrencyLimit,
+}
+
+impl Instance {
+    /// Runs `work` in its own task, which continues when the client disconnects.
+    pub async fn run_to_completion<T: Send + 'static>(
+        &self,
+        work: impl Future<Output = ApiResult<T>> + Send + 'static,
+    ) -> ApiResult<T> {
+        self.tasks.spawn(work.in_current_span()).await.context("the task panicked")?
+    }
 }

@@ -2,6 +2,7 @@
 
 pub mod cipher;
 pub mod clock;
+pub mod concurrency_limit;
 pub mod database;
 pub mod identity;
 pub mod mail;

@@ -2,6 +2,8 @@
 
 mod auth;
 mod bonus;
+mod extraction;
+mod images;
 mod invoices;
 mod profiles;
 mod support;

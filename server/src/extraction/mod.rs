@@ -1,0 +1,116 @@
+//! Reads an invoice's fields from its pages. Whatever happens, the invoice ends in review.
+
+mod recovery;
+mod repository;
+mod routes;
+mod values;
+
+use anyhow::Context;
+use chrono::{DateTime, Utc};
+pub use recovery::recover_stuck_extractions;
+pub use routes::build_router;
+use salbei_extractor::ExtractionContext;
+use tokio::time::timeout;
+use uuid::Uuid;
+use values::ExtractedValues;
+
+use crate::{
+    domain::{Actor, InvoiceStatus},
+    http::{ApiResult, ErrorCode},
+    images,
+    invoices::{self, Invoice},
+    sessions::begin_account_transaction,
+    state::{AppState, Services},
+};
+
+/// One run on an invoice. Its deadline distinguishes it from a later run on the same invoice.
+struct Extraction {
+    profile_id: Uuid,
+    invoice_id: Uuid,
+    deadline_at: DateTime<Utc>,
+}
+
+async fn run_extraction(state: AppState, profile_id: Uuid, invoice_id: Uuid) -> ApiResult<Invoice> {
+    let extraction = begin_extraction(&state, profile_id, invoice_id).await?;
+    // Dropping the future at the deadline kills its child processes.
+    let result = timeout(state.settings.timeouts.extraction, read_values(&state, &extraction))
+        .await
+        .unwrap_or_else(|elapsed| Err(anyhow::Error::new(elapsed).into()));
+
+    match result {
+        Ok(values) => finish_extraction(&state, &extraction, values).await,
+        Err(error) => {
+            tracing::warn!(%error, "extraction failed");
+            let invoice =
+                finish_extraction(&state, &extraction, ExtractedValues::default()).await?;
+            // An outage says nothing about the pages, so the client is told to try again.
+            if error.code() == ErrorCode::ServiceUnavailable { Err(error) } else { Ok(invoice) }
+        }
+    }
+}
+
+async fn begin_extraction(
+    state: &Services,
+    profile_id: Uuid,
+    invoice_id: Uuid,
+) -> ApiResult<Extraction> {
+    let mut transaction = begin_account_transaction(state, profile_id).await?;
+    let invoice =
+        invoices::get_editable_invoice(&mut transaction, state, profile_id, invoice_id).await?;
+    if invoice.was_sent {
+        return Err(ErrorCode::IllegalTransition.into());
+    }
+    if invoice.status == InvoiceStatus::Extracting {
+        return Err(ErrorCode::ExtractionInProgress.into());
+    }
+    if repository::count_images(&mut transaction, invoice_id).await? < invoice.page_count.into() {
+        return Err(ErrorCode::PagesMissing.into());
+    }
+
+    let status = InvoiceStatus::Extracting;
+    invoices::set_status(&mut transaction, state, profile_id, invoice_id, status, Actor::System)
+        .await?;
+    let deadline_at = repository::get_deadline(&mut transaction, invoice_id).await?;
+    transaction.commit().await?;
+    Ok(Extraction { profile_id, invoice_id, deadline_at })
+}
+
+async fn read_values(state: &Services, extraction: &Extraction) -> ApiResult<ExtractedValues> {
+    // The permit comes first, so that a waiting extraction holds no pages in memory.
+    let _permit = state.instance.extraction_limit.acquire_permit().await;
+    let context = ExtractionContext {
+        today: state.clock.today(),
+        known_persons: repository::list_known_persons(&state.pool, extraction.profile_id).await?,
+    };
+    let files = images::read_files(state, extraction.invoice_id).await?;
+    let contents = files.into_iter().map(|file| file.bytes).collect();
+    let fields = salbei_extractor::extract_invoice(contents, &context)
+        .await
+        .context("cannot read the pages")?;
+    Ok(ExtractedValues::from_fields(fields, context.today))
+}
+
+/// Drops `values` if `extraction` is no longer the invoice's current run.
+async fn finish_extraction(
+    state: &Services,
+    extraction: &Extraction,
+    values: ExtractedValues,
+) -> ApiResult<Invoice> {
+    let Extraction { profile_id, invoice_id, .. } = *extraction;
+    let mut transaction = begin_account_transaction(state, profile_id).await?;
+    if repository::store_values(&mut transaction, state, extraction, values).await? {
+        let status = InvoiceStatus::Review;
+        invoices::set_status(
+            &mut transaction,
+            state,
+            profile_id,
+            invoice_id,
+            status,
+            Actor::System,
+        )
+        .await?;
+    }
+    let invoice = invoices::get_invoice(&mut transaction, state, profile_id, invoice_id).await?;
+    transaction.commit().await?;
+    Ok(invoice)
+}

@@ -1,0 +1,87 @@
+use chrono::{DateTime, Utc};
+use salbei_extractor::KnownPerson;
+use sqlx::{PgConnection, PgPool, types::Json};
+use uuid::Uuid;
+
+use super::{Extraction, values::ExtractedValues};
+use crate::state::Services;
+
+pub async fn count_images(connection: &mut PgConnection, invoice_id: Uuid) -> sqlx::Result<i64> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM invoice_images WHERE invoice_id = $1"#,
+        invoice_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
+/// The invoice must have the status extracting.
+pub async fn get_deadline(
+    connection: &mut PgConnection,
+    invoice_id: Uuid,
+) -> sqlx::Result<DateTime<Utc>> {
+    sqlx::query_scalar!(
+        r#"SELECT extraction_deadline_at AS "deadline_at!" FROM invoices WHERE id = $1"#,
+        invoice_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
+/// Returns the patient and their insured family members.
+pub async fn list_known_persons(pool: &PgPool, profile_id: Uuid) -> sqlx::Result<Vec<KnownPerson>> {
+    sqlx::query_as!(
+        KnownPerson,
+        r#"SELECT name AS "name!", birth_date FROM profiles WHERE id = $1 AND name IS NOT NULL
+        UNION ALL SELECT name, birth_date FROM insured_persons WHERE profile_id = $1"#,
+        profile_id,
+    )
+    .fetch_all(pool)
+    .await
+}
+
+/// Keeps each field that the patient has edited. Returns false if `extraction` is not current.
+pub(super) async fn store_values(
+    connection: &mut PgConnection,
+    state: &Services,
+    extraction: &Extraction,
+    values: ExtractedValues,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE invoices SET
+            amount_eur = CASE WHEN 'amount_eur' = ANY (edited_fields) THEN amount_eur ELSE $3 END,
+            provider_name =
+                CASE WHEN 'provider_name' = ANY (edited_fields) THEN provider_name ELSE $4 END,
+            service_date =
+                CASE WHEN 'service_date' = ANY (edited_fields) THEN service_date ELSE $5 END,
+            category = CASE WHEN 'category' = ANY (edited_fields) THEN category ELSE $6 END,
+            confidence = $7
+        WHERE id = $1 AND status = 'extracting' AND extraction_deadline_at = $2",
+        extraction.invoice_id,
+        extraction.deadline_at,
+        values.amount_eur,
+        state.cipher.encrypt_optional(values.provider_name.as_deref()),
+        values.service_date,
+        values.category,
+        values.confidence.map(Json) as _,
+    )
+    .execute(connection)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
+
+pub(super) async fn list_overdue_extractions(
+    pool: &PgPool,
+    cutoff: DateTime<Utc>,
+) -> sqlx::Result<Vec<Extraction>> {
+    sqlx::query_as!(
+        Extraction,
+        r#"SELECT profile_id, invoices.id AS invoice_id, extraction_deadline_at AS "deadline_at!"
+        FROM invoices JOIN profiles ON profiles.id = profile_id
+        WHERE status = 'extracting' AND extraction_deadline_at <= $1
+            AND deletion_requested_at IS NULL"#,
+        cutoff,
+    )
+    .fetch_all(pool)
+    .await
+}

@@ -1,0 +1,91 @@
+use sqlx::{PgConnection, PgExecutor};
+use uuid::Uuid;
+
+pub struct ImageRow {
+    pub page: i32,
+    pub upload_id: Uuid,
+    pub replaced_upload_ids: Vec<Uuid>,
+    pub storage_path: String,
+    pub content_type: String,
+    pub size_bytes: i32,
+    pub sha256: Vec<u8>,
+}
+
+pub struct NewImage<'a> {
+    pub invoice_id: Uuid,
+    pub page: i32,
+    pub upload_id: Uuid,
+    pub storage_path: &'a str,
+    pub content_type: &'a str,
+    pub size_bytes: i32,
+    pub sha256: &'a [u8],
+    pub preview_count: i32,
+}
+
+pub async fn list_images(
+    executor: impl PgExecutor<'_>,
+    invoice_id: Uuid,
+) -> sqlx::Result<Vec<ImageRow>> {
+    sqlx::query_as!(
+        ImageRow,
+        "SELECT page, upload_id, replaced_upload_ids, storage_path, content_type, size_bytes, sha256
+        FROM invoice_images WHERE invoice_id = $1 ORDER BY page",
+        invoice_id,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+/// Finds the image that is page `number`, or the PDF that contains it.
+pub async fn find_image(
+    executor: impl PgExecutor<'_>,
+    profile_id: Uuid,
+    invoice_id: Uuid,
+    number: i32,
+) -> sqlx::Result<Option<ImageRow>> {
+    sqlx::query_as!(
+        ImageRow,
+        "SELECT page, upload_id, replaced_upload_ids, storage_path, content_type, size_bytes, sha256
+        FROM invoice_images JOIN invoices ON invoices.id = invoice_id
+        WHERE profile_id = $1 AND invoice_id = $2 AND $3 BETWEEN page AND page + preview_count - 1",
+        profile_id,
+        invoice_id,
+        number,
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+/// Deletes an earlier row of the page instead of updating it, so the trigger schedules its file.
+pub async fn replace_image(
+    connection: &mut PgConnection,
+    image: &NewImage<'_>,
+) -> sqlx::Result<()> {
+    let replaced_upload_ids = sqlx::query_scalar!(
+        r#"DELETE FROM invoice_images WHERE invoice_id = $1 AND page = $2
+        RETURNING replaced_upload_ids || upload_id AS "upload_ids!""#,
+        image.invoice_id,
+        image.page,
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .unwrap_or_default();
+    sqlx::query!(
+        "INSERT INTO invoice_images (id, invoice_id, page, upload_id, replaced_upload_ids,
+            storage_path, content_type, size_bytes, sha256, preview_count)
+        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)",
+        Uuid::new_v4(),
+        image.invoice_id,
+        image.page,
+        image.upload_id,
+        &replaced_upload_ids,
+        image.storage_path,
+        image.content_type,
+        image.size_bytes,
+        image.sha256,
+        image.preview_count,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

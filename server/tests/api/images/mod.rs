@@ -1,0 +1,4 @@
+mod faults;
+mod previews;
+mod refusals;
+mod uploads;
