@@ -11,6 +11,7 @@ import { fakeBrowserAuthentication } from './browser/local-authentication';
 import { createBrowserNetwork } from './browser/network';
 import { fakeBrowserPdfExport } from './browser/pdf-export';
 import { fakeBrowserTemporaryFiles } from './browser/temporary-files';
+import './browser/switch.css';
 import { getDevServerUrl } from './dev-server-url';
 import { createFakeServices } from './fake-services';
 import { previewSettingKeys } from './preview-settings';
