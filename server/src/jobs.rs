@@ -16,6 +16,10 @@ enum Job {
     DeleteExpiredRateLimitEvents,
     DeleteExpiredSessions,
     DeleteExpiredSignInCodes,
+    DeleteExpiredStaffSessions,
+    DeleteImagesOfPaidInvoices,
+    EraseDueAccounts,
+    ExpireOverdueSubmissions,
     ProcessOutbox,
     RecoverStuckExtractions,
 }
@@ -28,6 +32,10 @@ const SCHEDULE: &[(Job, &str)] = &[
     (Job::DeleteExpiredSignInCodes, EVERY_MINUTE),
     (Job::RecoverStuckExtractions, EVERY_MINUTE),
     (Job::DeleteDueFiles, EVERY_MINUTE),
+    (Job::DeleteExpiredStaffSessions, EVERY_MINUTE),
+    (Job::DeleteImagesOfPaidInvoices, EVERY_MINUTE),
+    (Job::EraseDueAccounts, EVERY_MINUTE),
+    (Job::ExpireOverdueSubmissions, EVERY_MINUTE),
     (Job::ProcessOutbox, EVERY_SECOND),
 ];
 
@@ -40,6 +48,10 @@ async fn run_job(job: Job, state: &AppState) -> ApiResult<()> {
         Job::DeleteExpiredRateLimitEvents => crate::rate_limit::delete_expired_events(state).await,
         Job::DeleteExpiredSessions => crate::sessions::delete_expired_sessions(state).await,
         Job::DeleteExpiredSignInCodes => crate::auth::delete_expired_codes(state).await,
+        Job::DeleteExpiredStaffSessions => crate::back_office::delete_expired_sessions(state).await,
+        Job::DeleteImagesOfPaidInvoices => crate::privacy::delete_images_of_paid_invoices(state).await,
+        Job::EraseDueAccounts => crate::privacy::erase_due_accounts(state).await,
+        Job::ExpireOverdueSubmissions => crate::submissions::expire_overdue_submissions(state).await,
         Job::ProcessOutbox => crate::outbox::process_due_tasks(state).await,
         Job::RecoverStuckExtractions => crate::extraction::recover_stuck_extractions(state).await,
     }

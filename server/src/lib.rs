@@ -3,7 +3,10 @@
 pub mod advisor_requests;
 pub mod app_links;
 pub mod auth;
+pub mod back_office;
 pub mod bonus;
+pub mod privacy;
+pub mod submissions;
 pub mod commissions;
 pub mod config;
 pub mod contracts;

@@ -40,8 +40,10 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::legal::build_router())
         .merge(crate::live_updates::build_router())
         .merge(crate::profiles::build_router())
+        .merge(crate::privacy::build_router())
         .merge(crate::push::build_router())
         .merge(crate::referrals::build_router())
+        .merge(crate::submissions::build_router())
 }
 
 pub fn build_openapi() -> OpenApi {
@@ -50,6 +52,7 @@ pub fn build_openapi() -> OpenApi {
 
 pub fn build_router(state: AppState) -> Router {
     Router::from(build_api_router())
+        .merge(crate::back_office::build_router())
         .merge(crate::pages::build_router())
         .merge(crate::app_links::build_router())
         .merge(crate::referrals::build_page_router())

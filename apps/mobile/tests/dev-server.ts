@@ -9,6 +9,8 @@ import type { Schemas } from '../lib/api/schemas';
 /** The time at which the server's clock stands still until a test advances it. */
 export const PINNED_TIME = '2027-01-09T10:00:00Z';
 
+export const staffLogin = { email: 'staff@salbei.example', password: 'salbei-test' };
+
 const targetDirectory =
   process.env.CARGO_TARGET_DIR ?? path.resolve(__dirname, '../../../server/target');
 const binaryPath = path.join(targetDirectory, 'debug/salbei-dev');
@@ -121,6 +123,20 @@ export class DevServer {
     const account = await this.signUp(role);
     const fields = { ...onboardingFieldsByRole[role], ...profileFields };
     return { ...account, profile: (await account.apiClient.patch('/me', fields)).data };
+  }
+
+  /** Posts the outcome form of the back office as a signed-in staff user. */
+  async recordStaffOutcome(invoice: Schemas['Invoice'], outcome: Schemas['OutcomeRequest']) {
+    const browser = this.httpClient.create({
+      headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+      maxRedirects: 0,
+      validateStatus: (status) => status === 303,
+    });
+    const { headers } = await browser.post('/back-office/sign-in', staffLogin);
+    browser.defaults.headers.common.Cookie = headers['set-cookie']?.[0]?.split(';')[0];
+    await browser.post('/back-office/code', { code: await this.getLatestCode(staffLogin.email) });
+    const version = invoice.timeline.at(-1)?.id;
+    await browser.post(`/back-office/invoices/${invoice.id}`, { ...outcome, version });
   }
 
   private async openSession(route: string, credentials: object): Promise<TestAccount> {

@@ -5,4 +5,5 @@ pub mod fake_identity_gateway;
 pub mod fake_mailer;
 pub mod fake_push_gateway;
 pub mod routes;
+pub mod seed;
 pub mod services;

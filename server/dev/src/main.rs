@@ -6,10 +6,10 @@ use anyhow::{Context, Result};
 use chrono::{DateTime, Utc};
 use clap::Parser;
 use salbei_dev::{
-    routes,
+    routes, seed,
     services::{Fakes, build_services},
 };
-use salbei_server::{infrastructure::database, router, server};
+use salbei_server::{back_office::staff_users::save_staff_user, infrastructure::database, router, server};
 use sqlx::{Postgres, migrate::MigrateDatabase};
 use tokio::net::TcpListener;
 use tower_http::cors::{AllowOrigin, CorsLayer};
@@ -39,10 +39,6 @@ struct Options {
 
 #[tokio::main]
 async fn main() -> Result<()> {
-    let log_filter =
-        EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,salbei_dev=info".into());
-    tracing_subscriber::fmt().with_env_filter(log_filter).with_writer(std::io::stderr).init();
-
     let mut options = Options::parse();
     if options.create_database {
         return create_missing_database(options.database_url.as_str()).await;
@@ -71,6 +67,14 @@ async fn run_server(options: &Options, address: Ipv4Addr, storage_directory: &Pa
         .with_context(|| format!("cannot listen on port {}; set SALBEI_DEV_PORT", options.port))?;
     let origin = format!("http://127.0.0.1:{}", listener.local_addr()?.port());
 
+    save_staff_user(&pool, seed::STAFF_EMAIL, seed::PASSWORD).await?;
+    if !options.temporary {
+        // Separate stand-ins keep the seed's mails out of the mailbox.
+        let fakes = Fakes::default();
+        let services = build_services(pool.clone(), storage_directory, origin.parse()?, &fakes)?;
+        seed::seed_empty_database(Arc::new(services), fakes).await?;
+    }
+
     let fakes = Fakes::default();
     if let Some(time) = options.now {
         fakes.clock.pin_time(time);
@@ -81,6 +85,13 @@ async fn run_server(options: &Options, address: Ipv4Addr, storage_directory: &Pa
         .layer(build_preview_cors_layer());
 
     println!("Listening on {origin}");
+    if !options.temporary {
+        print_test_logins(&origin);
+    }
+    let log_filter =
+        EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,salbei_dev=info".into());
+    tracing_subscriber::fmt().with_env_filter(log_filter).with_writer(std::io::stderr).init();
+
     server::serve(listener, router, state).await
 }
 
@@ -92,6 +103,14 @@ async fn create_missing_database(database_url: &str) -> Result<()> {
         Postgres::create_database(database_url).await?;
     }
     Ok(())
+}
+
+fn print_test_logins(origin: &str) {
+    println!("Mailbox:     {origin}/dev/mailbox");
+    println!("Back office: {origin}/back-office as {}", seed::STAFF_EMAIL);
+    let app_logins = [seed::PATIENT_EMAIL, seed::PRACTICE_EMAIL, seed::MIDWIFE_EMAIL];
+    println!("App logins:  {}", app_logins.join(", "));
+    println!("Password:    {}", seed::PASSWORD);
 }
 
 /// Lets the browser preview, which has its own port, call the API.

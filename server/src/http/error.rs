@@ -39,6 +39,12 @@ impl ApiError {
         Self::InvalidFields(vec![FieldError { field: field.to_owned(), code }])
     }
 
+    pub fn log_server_error(&self) {
+        if self.code().status().is_server_error() {
+            tracing::error!(error = %self, "request failed");
+        }
+    }
+
     pub fn code(&self) -> ErrorCode {
         match self {
             Self::Refused(code) => *code,
@@ -60,9 +66,7 @@ impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
         let code = self.code();
         let status = code.status();
-        if status.is_server_error() {
-            tracing::error!(error = %self, "request failed");
-        }
+        self.log_server_error();
         let problem = Problem {
             title: status.canonical_reason().unwrap_or_default(),
             status: status.as_u16(),

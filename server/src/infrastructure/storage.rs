@@ -35,7 +35,9 @@ pub fn open_store(config: StorageConfig) -> Result<Arc<dyn ObjectStore>> {
 pub fn open_directory(directory: &std::path::Path) -> Result<Arc<dyn ObjectStore>> {
     std::fs::create_dir_all(directory)?;
     // The app deletes its copy of a page once the upload is confirmed, so the write must be durable.
-    Ok(Arc::new(LocalFileSystem::new_with_prefix(directory)?.with_fsync(true)))
+    let store = LocalFileSystem::new_with_prefix(directory)?.with_fsync(true);
+    // An empty directory would keep the id of a deleted account.
+    Ok(Arc::new(store.with_automatic_cleanup(true)))
 }
 
 /// Requires explicit credentials, because the builder would otherwise query a metadata address.

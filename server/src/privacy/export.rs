@@ -1,0 +1,52 @@
+//! Everything that is stored about an account (GDPR Art. 15 and 20).
+
+use serde::Serialize;
+use uuid::Uuid;
+
+use crate::{
+    advisor_requests::{self, AdvisorRequest},
+    bonus::{self, BonusProgram},
+    commissions::{self, Commission},
+    contracts::{self, Contract},
+    flyers::{self, FlyerOrder},
+    http::ApiResult,
+    insured_persons::{self, InsuredPerson},
+    invoices::{self, Invoice},
+    profiles::{self, Profile},
+    referrals::{self, Referral},
+    state::Services,
+};
+
+/// Covers the records of every role, because staff can change an account's role.
+#[derive(Serialize)]
+pub struct AccountData {
+    profile: Profile,
+    bonus_program: Option<BonusProgram>,
+    insured_persons: Vec<InsuredPerson>,
+    contracts: Vec<Contract>,
+    pub invoices: Vec<Invoice>,
+    advisor_requests: Vec<AdvisorRequest>,
+    referrals: Vec<Referral>,
+    #[serde(skip_serializing_if = "Vec::is_empty")]
+    commissions: Vec<Commission>,
+    flyer_orders: Vec<FlyerOrder>,
+}
+
+pub async fn collect_account_data(state: &Services, id: Uuid) -> ApiResult<AccountData> {
+    let connection = &mut state.pool.acquire().await?;
+    let mut invoices = Vec::new();
+    for summary in invoices::list_invoices(connection, state, id, None).await? {
+        invoices.push(invoices::get_invoice(connection, state, id, summary.id).await?);
+    }
+    Ok(AccountData {
+        profile: profiles::get_profile(connection, state, id).await?,
+        bonus_program: bonus::find_bonus_program(connection, state, id).await?,
+        insured_persons: insured_persons::list_insured_persons(connection, id).await?,
+        contracts: contracts::list_contracts(connection, state, id).await?,
+        invoices,
+        advisor_requests: advisor_requests::list_advisor_requests(connection, state, id).await?,
+        referrals: referrals::list_referrals(connection, id, Default::default()).await?,
+        commissions: commissions::list_commissions(connection, state, id).await?,
+        flyer_orders: flyers::list_flyer_orders(connection, id).await?,
+    })
+}

@@ -1,0 +1,5 @@
+{% extends "base.html" %}
+
+{% block head %}
+    <link rel="stylesheet" href="/back-office/style.css">
+{% endblock %}
