@@ -47,6 +47,7 @@ export { FormSelectField } from './form/form-select-field';
 export { FormSwitchRow } from './form/form-switch-row';
 export { FormTextField } from './form/form-text-field';
 export { SubmitButton } from './form/submit-button';
+export { useAmountField } from './form/use-amount-field';
 export { useFormField } from './form/use-form-field';
 
 export { Card } from './layout/card';

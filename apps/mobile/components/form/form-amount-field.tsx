@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { parseAmount, useFormat } from '@/lib/format';
-
 import { AmountField } from '../fields/amount-field';
 import type { TextFieldProps } from '../fields/text-field';
-import { useFormField, type FormFieldProps } from './use-form-field';
+import { useAmountField } from './use-amount-field';
+import type { FormFieldProps } from './use-form-field';
 
 /** An `AmountField` bound to react-hook-form. On blur it shows how the amount was understood. */
 export function FormAmountField<Values extends FieldValues, Output>({
@@ -13,16 +12,7 @@ export function FormAmountField<Values extends FieldValues, Output>({
   name,
   ...props
 }: FormFieldProps<Omit<TextFieldProps, 'onBlur'>, Values, Output>): ReactElement {
-  const { ref, value, onChange, onBlur, error } = useFormField(control, name);
-  const { formatAmountInput } = useFormat();
-
-  function normalizeText(): void {
-    const amount = parseAmount(value);
-    const text = amount === null ? value : formatAmountInput(amount);
-    if (text !== value) onChange(text);
-    onBlur();
-  }
-
+  const { ref, value, onChange, onBlur, error } = useAmountField(control, name);
   return (
     <AmountField
       {...props}
@@ -30,7 +20,7 @@ export function FormAmountField<Values extends FieldValues, Output>({
       value={value}
       error={error}
       onChangeText={onChange}
-      onBlur={normalizeText}
+      onBlur={onBlur}
     />
   );
 }

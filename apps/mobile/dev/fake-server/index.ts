@@ -3,6 +3,7 @@ import MockAdapter from 'axios-mock-adapter';
 import { addAuthRoutes } from './auth';
 import { addBonusRoutes } from './bonus';
 import { addContractRoutes } from './contracts';
+import { addInvoiceRoutes } from './invoices';
 import { addLegalRoutes } from './legal';
 import { addPartnerRoutes } from './partners';
 import { addProfileRoutes } from './profile';
@@ -29,6 +30,7 @@ export function createFakeServer(
   addAuthRoutes(server);
   addBonusRoutes(server);
   addContractRoutes(server);
+  addInvoiceRoutes(server);
   addLegalRoutes(server);
   addPartnerRoutes(server);
   addProfileRoutes(server);

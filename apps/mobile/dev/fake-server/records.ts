@@ -13,6 +13,7 @@ export interface FakeRecords {
   dashboard: Schemas['Dashboard'];
   flyerOrders: Schemas['FlyerOrder'][];
   insuredPersons: Schemas['InsuredPerson'][];
+  invoices: Schemas['Invoice'][];
   operator: Schemas['Operator'];
   profile: Schemas['Profile'];
   pushToken: Schemas['PushTokenRequest'] | null;
@@ -29,6 +30,7 @@ export function buildRecords(overrides: Partial<FakeRecords>): FakeRecords {
     dashboard: buildDashboard(),
     flyerOrders: [],
     insuredPersons: [],
+    invoices: [],
     operator: buildOperator(),
     profile: buildProfile(),
     pushToken: null,

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, SkeletonCard, TabHeader } from '@/components';
 import { useContracts } from '@/features/contracts/queries';
+import { RecentInvoices } from '@/features/invoices/recent-invoices';
 import { OfflineBanner } from '@/features/offline/offline-banner';
 import { QueryFallback } from '@/features/offline/query-fallback';
 import { useProfile } from '@/features/session/profile';
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactElement {
       ) : (
         <QueryFallback query={query} skeleton={<SkeletonCard />} />
       )}
+      <RecentInvoices />
       {hasNoContracts && <HowItWorks onScan={openScan} />}
     </Screen>
   );

@@ -11,6 +11,7 @@ interface InsuredPersonFieldProps<Values extends FieldValues, Output> {
   /** The field's value is a person's id, or an empty string for the account holder. */
   name: FieldPath<Values>;
   label: string;
+  disabled?: boolean;
 }
 
 /** Chooses between the account holder and the family members. Renders nothing without any. */

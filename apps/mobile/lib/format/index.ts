@@ -1,5 +1,6 @@
 export { parseAmount } from './amount';
 export { clampCalendarDate, isCalendarDate, toCalendarDate, toLocalDate } from './date';
 export { formatIban, maskIban, normalizeIdentifier, removeWhitespace } from './identifiers';
+export { createSearchMatcher } from './search';
 export { useFormat } from './use-format';
 export { useToday } from './use-today';

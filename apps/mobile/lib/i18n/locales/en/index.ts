@@ -8,6 +8,7 @@ import { errors } from './errors';
 import { family } from './family';
 import { flyers } from './flyers';
 import { home } from './home';
+import { invoices } from './invoices';
 import { legal } from './legal';
 import { lock } from './lock';
 import { navigation } from './navigation';
@@ -17,6 +18,7 @@ import { pages } from './pages';
 import { profile } from './profile';
 import { push } from './push';
 import { referrals } from './referrals';
+import { review } from './review';
 import { scan } from './scan';
 import { settings } from './settings';
 import { uploads } from './uploads';
@@ -33,6 +35,7 @@ export const en = {
   family,
   flyers,
   home,
+  invoices,
   legal,
   lock,
   navigation,
@@ -42,6 +45,7 @@ export const en = {
   profile,
   push,
   referrals,
+  review,
   scan,
   settings,
   uploads,

@@ -1,0 +1,1 @@
+export { SubmittedScreen as default } from '@/features/review/submitted-screen';

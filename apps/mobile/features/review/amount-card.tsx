@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Card,
+  FieldMessage,
+  Icon,
+  Text,
+  TextInput,
+  useAmountField,
+  useIsLargeText,
+  useTheme,
+} from '@/components';
+import { sizes, spacing, typography } from '@/constants';
+import type { Invoice } from '@/features/invoices/queries';
+import { PageThumbnail } from '@/features/pages/page-thumbnail';
+import { countPreviews } from '@/features/pages/previews';
+import { useFormat } from '@/lib/format';
+import type { ReviewForm } from './use-review-form';
+
+const MIN_WINDOW_WIDTH_FOR_HERO = 360;
+
+interface AmountCardProps {
+  invoice: Invoice;
+  control: ReviewForm['form']['control'];
+  warning: string | undefined;
+  disabled: boolean;
+  onBlur: () => void;
+}
+
+/** The first page beside the amount, which is edited in place. */
+export function AmountCard({
+  invoice,
+  control,
+  warning,
+  disabled,
+  onBlur,
+}: AmountCardProps): ReactElement {
+  const { t } = useTranslation('review');
+  const { colors } = useTheme();
+  const { formatAmountInput } = useFormat();
+  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const { ref, value, error, onChange, onBlur: blurField } = useAmountField(control, 'amount_eur');
+  const variant = width < MIN_WINDOW_WIDTH_FOR_HERO ? 'amountLarge' : 'amountHero';
+  const { letterSpacing, fontVariant } = typography[variant];
+  const placeholder = formatAmountInput('0.00');
+  const previewCount = countPreviews(invoice);
+  const warningStyle = {
+    borderColor: colors.graphic.warning,
+    backgroundColor: colors.tint.warning,
+  };
+  const messageStyle = error ? { borderColor: colors.graphic.danger } : !!warning && warningStyle;
+
+  return (
+    <View style={styles.field}>
+      <Card style={[styles.card, !isLargeText && styles.columns, messageStyle]}>
+        <PageThumbnail invoice={invoice} page={1} />
+        <View style={!isLargeText && styles.details}>
+          <Text variant="label" color="muted">
+            {t('fields.amount')}
+          </Text>
+          <View style={styles.amountRow}>
+            {/* An invisible copy of the typed text puts the euro sign right after it. */}
+            <View aria-hidden style={styles.unit}>
+              <Text variant={variant} numberOfLines={1} style={styles.invisibleCopy}>
+                {value || placeholder}
+              </Text>
+              <Text variant={variant} color={value && !disabled ? 'text' : 'muted'}>
+                €
+              </Text>
+            </View>
+            {!disabled && <Icon name="pencil" size={16} color="muted" />}
+            <TextInput
+              ref={ref}
+              aria-label={t('fields.amount')}
+              accessibilityHint={error ?? warning}
+              variant={variant}
+              inputMode="decimal"
+              autoCorrect={false}
+              placeholder={placeholder}
+              editable={!disabled}
+              value={value}
+              onChangeText={onChange}
+              onBlur={() => {
+                blurField();
+                onBlur();
+              }}
+              style={[StyleSheet.absoluteFill, styles.input, { letterSpacing, fontVariant }]}
+            />
+          </View>
+          <Text variant="caption" color="muted">
+            {previewCount > 0 ? t('pageCount', { count: previewCount }) : t('noPages')}
+          </Text>
+        </View>
+      </Card>
+      <FieldMessage warning={warning} error={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  card: { padding: spacing.inset, gap: spacing.lg },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1 },
+  amountRow: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  unit: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  invisibleCopy: { flexShrink: 1, opacity: 0 },
+  input: { padding: 0 },
+});

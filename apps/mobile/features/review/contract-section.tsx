@@ -1,0 +1,148 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Field, ListRow, RowGroup, SelectField, SkeletonRows } from '@/components';
+import { ContractRow } from '@/features/contracts/contract-row';
+import { useContracts, type Contract } from '@/features/contracts/queries';
+import { useUpdateInvoice, type Invoice } from '@/features/invoices/queries';
+import { useInvoiceContract } from '@/features/invoices/use-invoice-contract';
+import { QueryFallback } from '@/features/offline/query-fallback';
+import { useErrorMessage } from '@/lib/api/error-messages';
+import { useFormat } from '@/lib/format';
+import { ContractPickerSheet } from './contract-picker-sheet';
+import { EstimateRow } from './estimate-row';
+import type { ReviewForm } from './use-review-form';
+
+interface ContractSectionProps {
+  invoice: Invoice;
+  review: ReviewForm;
+  disabled: boolean;
+}
+
+/** The server's contract suggestion. It is hidden while an unsaved edit could change it. */
+export function ContractSection({ invoice, review, disabled }: ContractSectionProps): ReactElement {
+  const { t } = useTranslation(['review', 'errors']);
+  const getErrorMessage = useErrorMessage();
+  const contractsQuery = useContracts();
+  const contract = useInvoiceContract(invoice);
+  const update = useUpdateInvoice(invoice.id);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const { unsavedFields } = review;
+  const isOutdated = unsavedFields.some(
+    (name) => name !== 'amount_eur' && name !== 'provider_name',
+  );
+  const estimate = unsavedFields.includes('amount_eur') ? null : invoice.expected_reimbursement_eur;
+  const matchCount = invoice.matching_contract_ids.length;
+  const openPicker = matchCount > 1 && !disabled ? () => setIsPickerOpen(true) : undefined;
+
+  function renderSuggestion(): ReactElement {
+    if (update.isPending || (isOutdated && review.isSaving)) {
+      return <SkeletonRows count={1} />;
+    }
+    if (isOutdated || !invoice.service_date || !invoice.category) {
+      const subtitle = t(isOutdated ? 'contract.unsaved' : 'contract.incomplete');
+      return (
+        <RowGroup>
+          <ListRow icon="shield-outline" title={t('contract.undecided')} subtitle={subtitle} />
+        </RowGroup>
+      );
+    }
+    if (contract) {
+      return (
+        <RowGroup>
+          <ContractRow contract={contract} onPress={openPicker} />
+          {estimate !== null && <EstimateRow amount={estimate} />}
+        </RowGroup>
+      );
+    }
+    if (invoice.contract_id) {
+      return <QueryFallback query={contractsQuery} skeleton={<SkeletonRows count={1} />} />;
+    }
+    if (matchCount === 0) {
+      return (
+        <Banner
+          tone="warning"
+          title={t('errors:codes.no_matching_contract')}
+          message={t('noContract.message')}
+          action={{
+            label: t('noContract.action'),
+            onPress: () => router.navigate('/contract/new'),
+          }}
+        />
+      );
+    }
+    return (
+      <RowGroup>
+        <ListRow
+          icon="shield-half-outline"
+          title={t('contract.choose')}
+          subtitle={t('contract.matchCount', { matchCount })}
+          onPress={openPicker}
+        />
+      </RowGroup>
+    );
+  }
+
+  return (
+    <>
+      <Field
+        label={t('contract.label')}
+        error={update.error ? getErrorMessage(update.error) : undefined}
+      >
+        {renderSuggestion()}
+      </Field>
+      {contract && contract.sub_limits.length > 0 && !isOutdated && (
+        <SubLimitField
+          key={contract.id}
+          invoice={invoice}
+          contract={contract}
+          disabled={disabled}
+        />
+      )}
+      {isPickerOpen && (
+        <ContractPickerSheet
+          invoice={invoice}
+          purpose="choose"
+          onConfirm={(contractId) => {
+            setIsPickerOpen(false);
+            update.mutate({ contract_id: contractId });
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface SubLimitFieldProps {
+  invoice: Invoice;
+  contract: Contract;
+  disabled: boolean;
+}
+
+function SubLimitField({ invoice, contract, disabled }: SubLimitFieldProps): ReactElement {
+  const { t } = useTranslation('review', { keyPrefix: 'subLimit' });
+  const { formatShortMoney } = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const update = useUpdateInvoice(invoice.id);
+  const options = contract.sub_limits.map(({ id, name, cap_eur }) => ({
+    value: id,
+    label: name,
+    description: t('cap', { amount: formatShortMoney(cap_eur) }),
+  }));
+  // The server stores "none of these" like no answer, so null shows the placeholder until chosen.
+  const storedValue = invoice.sub_limit_id ?? (update.isSuccess ? null : undefined);
+
+  return (
+    <SelectField<string | null>
+      label={t('label')}
+      hint={t('hint')}
+      error={update.error ? getErrorMessage(update.error) : undefined}
+      options={[...options, { value: null, label: t('none') }]}
+      value={update.isPending ? update.variables.sub_limit_id : storedValue}
+      disabled={disabled}
+      onChange={(subLimitId) => update.mutate({ sub_limit_id: subLimitId })}
+    />
+  );
+}

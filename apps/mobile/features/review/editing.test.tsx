@@ -1,0 +1,160 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildContract, buildInsuredPerson } from '@/dev/fake-server/contracts';
+import { buildProblemReply } from '@/dev/fake-server/replies';
+import { pickDate } from '@/tests/pick-date';
+import { renderInvoice } from '@/tests/render-invoice';
+import { fillField, pressButton } from '@/tests/user-actions';
+
+const invoiceUrl = /^\/invoices\/[^/]+$/;
+const blankFields = { amount_eur: null, provider_name: null, service_date: null, category: null };
+
+test('the fields, the suggested contract and the estimate are shown', async () => {
+  await renderInvoice('/review');
+
+  expect(await screen.findByText('Nordlicht Kranken')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('120.00');
+  expect(screen.getByLabelText('Provider')).toHaveDisplayValue('Osteopathie Lindner');
+  expect(screen.getByText('4 Jan 2027')).toBeOnTheScreen();
+  expect(screen.getByText('about €108.00')).toBeOnTheScreen();
+});
+
+test('only a field with a confidence below 0.7 is highlighted', async () => {
+  await renderInvoice('/review', { confidence: { amount: 0.7, provider: 0.69, date: 1 } });
+
+  const highlightedField = await screen.findByHintText(/Hard to read/);
+
+  expect(highlightedField).toHaveDisplayValue('Osteopathie Lindner');
+});
+
+test('a failed extraction opens an empty form with a note', async () => {
+  await renderInvoice('/review', { ...blankFields, confidence: null });
+
+  expect(await screen.findByText('We couldn’t read this invoice')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
+
+test('Submit names every blank field and sends nothing', async () => {
+  const { listPostedBodies } = await renderInvoice('/review', blankFields);
+
+  await pressButton('Submit to insurer');
+
+  expect(await screen.findAllByText('Please fill this in.')).toHaveLength(4);
+  expect(listPostedBodies('submit')).toEqual([]);
+});
+
+test('an incomplete invoice can be saved as a draft', async () => {
+  const { invoice } = await renderInvoice('/review', blankFields);
+
+  await fillField('Amount', '14,99');
+  await pressButton('Save draft');
+
+  await screen.findByText('Draft saved');
+  expect(invoice).toMatchObject({ status: 'draft', amount_eur: '14.99', provider_name: null });
+});
+
+test('a malformed amount is named beside its field and not saved', async () => {
+  const { invoice } = await renderInvoice('/review');
+
+  await fillField('Amount', '12,3,4');
+
+  expect(await screen.findByText('Enter an amount like 120.00.')).toBeOnTheScreen();
+  expect(invoice.amount_eur).toBe('120.00');
+});
+
+test('an amount that the server refuses stays in its field beside the reason', async () => {
+  const { server } = await renderInvoice('/review');
+  const error = { field: 'amount_eur', code: 'amount_out_of_range' } as const;
+  server.mock.onPatch(invoiceUrl).reply(...buildProblemReply(422, 'validation_failed', [error]));
+
+  await fillField('Amount', '20000');
+
+  expect(await screen.findByText('This amount is too low or too high.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20000.00');
+});
+
+test("the suggestion follows the server's answer to a new date", async () => {
+  const { server, invoice } = await renderInvoice('/review');
+  await screen.findByText('Nordlicht Kranken');
+  const noMatch = { contract_id: null, matching_contract_ids: [] };
+  server.mock
+    .onPatch(invoiceUrl)
+    .reply(({ data }) => [200, Object.assign(invoice, JSON.parse(data), noMatch)]);
+
+  await pickDate('Service date', '2025-02-20');
+
+  expect(await screen.findByText('No contract covers this date')).toBeOnTheScreen();
+});
+
+test('no contract is suggested while a change of the category is unsaved', async () => {
+  const { user, services } = await renderInvoice('/review');
+  await screen.findByText('Nordlicht Kranken');
+  services.network.setConnected(false);
+
+  await user.press(screen.getByRole('radio', { name: 'Dental' }));
+
+  expect(await screen.findByText('We’ll check once your changes are saved.')).toBeOnTheScreen();
+  expect(screen.queryByText('Nordlicht Kranken')).toBeNull();
+});
+
+test('an edit made offline is saved on reconnect', async () => {
+  const { invoice, services } = await renderInvoice('/review');
+  await screen.findByText('Nordlicht Kranken');
+  services.network.setConnected(false);
+  await fillField('Provider', 'Praxis Sommer');
+  await screen.findByText('You are offline');
+
+  services.network.setConnected(true);
+
+  await waitFor(() => expect(invoice.provider_name).toBe('Praxis Sommer'));
+});
+
+test('new values from the server fill only the fields that the user has not edited', async () => {
+  const { user, invoice, publishChange } = await renderInvoice('/review', blankFields);
+  await user.type(await screen.findByLabelText('Amount'), '75', { skipBlur: true });
+
+  Object.assign(invoice, { amount_eur: '120.00', provider_name: 'Praxis Sommer' });
+  publishChange();
+
+  expect(await screen.findByDisplayValue('Praxis Sommer')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('75');
+});
+
+test('leaving with unsaved input asks first', async () => {
+  const { user } = await renderInvoice('', { status: 'draft' });
+  await pressButton('Review and submit');
+  await user.type(await screen.findByLabelText('Provider'), 'x', { skipBlur: true });
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('person and sub-limit are not asked for where none exist', async () => {
+  await renderInvoice('/review');
+  await screen.findByText('Nordlicht Kranken');
+
+  expect(screen.queryByText('Treated person')).toBeNull();
+  expect(screen.queryByText('Sub-limit')).toBeNull();
+});
+
+test('the chosen family member is saved', async () => {
+  const child = buildInsuredPerson();
+  const app = await renderInvoice('/review', {}, { insuredPersons: [child] });
+
+  await pressButton('Treated person');
+  await app.user.press(screen.getByRole('radio', { name: /Mia Hoffmann/ }));
+
+  await waitFor(() => expect(app.invoice.insured_person_id).toBe(child.id));
+});
+
+test('the chosen sub-limit is saved', async () => {
+  const contracts = [
+    buildContract({ sub_limits: [{ id: '1', name: 'Glasses', cap_eur: '500.00' }] }),
+  ];
+  const app = await renderInvoice('/review', {}, { contracts });
+
+  await pressButton('Sub-limit');
+  await app.user.press(screen.getByRole('radio', { name: /Glasses/ }));
+
+  await waitFor(() => expect(app.invoice.sub_limit_id).toBe('1'));
+});

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components';
+import type { Invoice } from '@/features/invoices/queries';
+import { useIsOnline } from '@/features/offline/connectivity';
+
+/** What the user should know about the connection, the extraction and duplicates. */
+export function ReviewBanners({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation(['review', 'offline']);
+  const isOnline = useIsOnline();
+  const { status, duplicate_of: duplicate } = invoice;
+  const hasExtractionFailed =
+    status === 'review' && invoice.confidence === null && invoice.latest_submission === null;
+
+  return (
+    <>
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={t('offline:title')}
+          message={t('offline')}
+        />
+      )}
+      {status === 'extracting' && (
+        <Banner tone="info" icon="scan-outline" message={t('extracting')} />
+      )}
+      {hasExtractionFailed && (
+        <Banner tone="info" title={t('unreadable.title')} message={t('unreadable.message')} />
+      )}
+      {duplicate && (
+        <Banner
+          tone="warning"
+          icon="copy-outline"
+          title={t('duplicate.title')}
+          message={t('duplicate.message', { reference: duplicate.reference })}
+          action={{
+            label: t('duplicate.action'),
+            onPress: () => router.push(`/invoice/${duplicate.id}`),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenFrame } from '@/components';
+import { InvoiceLoader } from '@/features/invoices/invoice-loader';
+import { isWithInsurer } from '@/features/invoices/invoice-state';
+import type { Invoice } from '@/features/invoices/queries';
+import { ReviewEditor } from './review-editor';
+
+export function ReviewScreen(): ReactElement {
+  const { t } = useTranslation('review');
+  return (
+    <InvoiceLoader title={t('title')}>
+      {(invoice) => <ReviewUntilSent invoice={invoice} />}
+    </InvoiceLoader>
+  );
+}
+
+/**
+ * The invoice's status ends the review, not the reply to Submit. That way a late acceptance and a
+ * lost reply lead to the confirmation too.
+ */
+function ReviewUntilSent({ invoice }: { invoice: Invoice }): ReactElement {
+  const { id, status, latest_submission: submission } = invoice;
+  const isSent = isWithInsurer(invoice);
+  const [initialSubmittedAt] = useState(invoice.submitted_at);
+  const isNewlyAccepted =
+    status === 'submitted' &&
+    submission?.outcome === 'accepted' &&
+    invoice.submitted_at !== initialSubmittedAt;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isNewlyAccepted) router.replace(`/invoice/${id}/submitted`);
+      else if (isSent) router.dismissTo(`/invoice/${id}`);
+    }, [id, isNewlyAccepted, isSent]),
+  );
+
+  return isSent ? <ScreenFrame /> : <ReviewEditor invoice={invoice} />;
+}

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components';
+import type { Invoice } from '@/features/invoices/queries';
+import { IbanSheet } from '@/features/profile/iban-sheet';
+import { ContractPickerSheet } from './contract-picker-sheet';
+import type { SubmitFlow } from './use-submit-flow';
+
+interface SubmitPromptsProps {
+  invoice: Invoice;
+  flow: SubmitFlow;
+}
+
+/** The sheets that can stand between pressing Submit and the send. */
+export function SubmitPrompts({ invoice, flow }: SubmitPromptsProps): ReactElement {
+  const { t } = useTranslation(['review', 'errors']);
+  const { prompt, answerPrompt, closePrompt } = flow;
+
+  return (
+    <>
+      <ConfirmSheet
+        visible={prompt === 'noContract'}
+        title={t('errors:codes.no_matching_contract')}
+        message={t('noContract.blocked')}
+        confirmLabel={t('noContract.action')}
+        cancelLabel={t('noContract.back')}
+        onConfirm={() => {
+          closePrompt();
+          router.navigate('/contract/new');
+        }}
+        onClose={closePrompt}
+      />
+      <ConfirmSheet
+        visible={prompt === 'resend'}
+        title={t('resend.title')}
+        message={t('resend.message')}
+        confirmLabel={t('resend.confirm')}
+        onConfirm={() => answerPrompt({ isResendConfirmed: true })}
+        onClose={closePrompt}
+      />
+      <ConfirmSheet
+        visible={prompt === 'duplicate'}
+        title={t('duplicate.question')}
+        message={t('duplicate.message', { reference: invoice.duplicate_of?.reference })}
+        confirmLabel={t('duplicate.confirm')}
+        onConfirm={() => answerPrompt({ isDuplicateConfirmed: true })}
+        onClose={closePrompt}
+      />
+      <IbanSheet
+        visible={prompt === 'iban'}
+        onSaved={() => answerPrompt({ hasIban: true })}
+        onClose={closePrompt}
+      />
+      {prompt === 'contract' && (
+        <ContractPickerSheet
+          invoice={invoice}
+          purpose="send"
+          onConfirm={(contractId) => answerPrompt({ contractId })}
+          onClose={closePrompt}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useUpdateInvoice, type Invoice } from '@/features/invoices/queries';
+import { useIsOnline } from '@/features/offline/connectivity';
+import { getProblem } from '@/lib/api/problem';
+import { useFormat } from '@/lib/format';
+import {
+  fieldNames,
+  listUnsavedFields,
+  reviewSchema,
+  toReviewValues,
+  type ReviewFieldName,
+  type ReviewFields,
+  type ReviewValues,
+} from './review-schema';
+
+export interface ReviewForm {
+  form: UseFormReturn<ReviewValues, unknown, ReviewFields>;
+  unsavedFields: ReviewFieldName[];
+  isSaving: boolean;
+  /** A text field calls this on blur. The other fields are saved when they change. */
+  saveField: (name: ReviewFieldName) => Promise<void>;
+}
+
+/**
+ * Saves each edit by itself, so that the server's contract suggestion and estimate stay current.
+ * A field follows the server's value until the user edits it, and is never overwritten afterwards.
+ */
+export function useReviewForm(invoice: Invoice): ReviewForm {
+  const { formatAmountInput } = useFormat();
+  const isOnline = useIsOnline();
+  const update = useUpdateInvoice(invoice.id);
+  const editedFields = useRef(new Set<ReviewFieldName>());
+  const form = useForm({
+    resolver: zodResolver(reviewSchema),
+    defaultValues: toReviewValues(invoice, formatAmountInput),
+  });
+  const unsavedFields = listUnsavedFields(useWatch({ control: form.control }), invoice);
+
+  async function saveField(name: ReviewFieldName): Promise<void> {
+    if (!editedFields.current.has(name)) return;
+    const result = reviewSchema.shape[name].safeParse(form.getValues(name));
+    if (!result.success) {
+      await form.trigger(name);
+      return;
+    }
+    try {
+      await update.mutateAsync({ [name]: result.data });
+    } catch (error) {
+      // After any other failure the field stays unsaved, and Submit or Save draft reports it.
+      const fieldError = getProblem(error)?.errors.find(({ field }) => field === name);
+      if (fieldError) form.setError(name, { message: fieldError.code });
+    }
+  }
+
+  const handleEdit = useEffectEvent((name: ReviewFieldName) => {
+    editedFields.current.add(name);
+    form.clearErrors(name);
+    if (name !== 'amount_eur' && name !== 'provider_name') void saveField(name);
+  });
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name, type }) => {
+          const fieldName = fieldNames.find((candidate) => candidate === name);
+          if (fieldName && type === 'change') handleEdit(fieldName);
+        },
+      }),
+    [form],
+  );
+
+  useEffect(() => {
+    const serverValues = toReviewValues(invoice, formatAmountInput);
+    for (const name of fieldNames) {
+      if (!editedFields.current.has(name)) form.setValue(name, serverValues[name]);
+    }
+  }, [form, formatAmountInput, invoice]);
+
+  const saveUnsavedFields = useEffectEvent(() => unsavedFields.forEach(saveField));
+  useEffect(() => {
+    if (isOnline) saveUnsavedFields();
+  }, [isOnline]);
+
+  return { form, unsavedFields, isSaving: update.isPending, saveField };
+}

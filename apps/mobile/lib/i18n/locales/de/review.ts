@@ -1,0 +1,82 @@
+export const review = {
+  title: 'Rechnung prüfen',
+  submit: 'An Versicherung senden',
+  saveDraft: 'Entwurf speichern',
+  draftSaved: 'Entwurf gespeichert',
+  saveChanges: 'Änderungen speichern',
+  changesSaved: 'Änderungen gespeichert',
+  delete: 'Rechnung löschen',
+  pageCount_one: '{{count}} Seite · zum Vergrößern tippen',
+  pageCount_other: '{{count}} Seiten · zum Vergrößern tippen',
+  noPages: 'Keine Seiten. Bitte scanne sie neu.',
+  offline: 'Zum Senden brauchst du eine Verbindung. Dein Entwurf bleibt erhalten.',
+  replyLost:
+    'Die Verbindung ist abgebrochen. Sobald du wieder online bist, siehst du, ob die Rechnung gesendet wurde.',
+  extracting: 'Wir lesen die Rechnung noch. Die Felder füllen sich gleich von selbst.',
+  unreadable: {
+    title: 'Wir konnten die Rechnung nicht lesen',
+    message: 'Dein Scan ist gespeichert. Bitte trag die Angaben selbst ein.',
+  },
+  fields: {
+    amount: 'Betrag',
+    provider: 'Praxis',
+    serviceDate: 'Behandlungsdatum',
+    category: 'Art der Leistung',
+    person: 'Behandelte Person',
+    lowConfidence: 'Schwer lesbar. Bitte kurz vergleichen.',
+    notFound: 'Nicht gefunden. Bitte selbst eintragen.',
+  },
+  contract: {
+    label: 'Passender Vertrag',
+    undecided: 'Noch offen',
+    incomplete: 'Gib das Datum und die Art der Leistung an.',
+    unsaved: 'Wir prüfen das, sobald deine Änderungen gespeichert sind.',
+    choose: 'Vertrag wählen',
+    matchCount: '{{matchCount}} Verträge decken dieses Datum ab',
+  },
+  noContract: {
+    message: 'Prüfe die Angaben oben oder füge den passenden Vertrag hinzu.',
+    blocked:
+      'Es wurde nichts gesendet. Prüfe das Datum und die Art der Leistung oder füge den passenden Vertrag hinzu.',
+    action: 'Vertrag hinzufügen',
+    back: 'Zurück zur Rechnung',
+  },
+  picker: {
+    title: 'Welcher Vertrag?',
+    subtitle_one: 'Ein Vertrag deckt den {{date}} ab.',
+    subtitle_other: '{{count}} Verträge decken den {{date}} ab.',
+    noSelection: 'Wähle einen Vertrag',
+    choose: 'Diesen Vertrag nehmen',
+    send: 'An {{insurer}} senden',
+  },
+  subLimit: {
+    label: 'Teilbudget',
+    hint: 'Zu welchem Teil deines Budgets zählt diese Leistung?',
+    cap: 'Bis {{amount}}',
+    none: 'Keins davon',
+  },
+  newPages: { title: 'Neu scannen', description: 'Ersetzt die Seiten, deine Eingaben bleiben' },
+  duplicate: {
+    title: 'Vielleicht schon eingereicht',
+    question: 'Ein zweites Mal senden?',
+    message: 'Diese Rechnung stimmt mit dem Vorgang {{reference}} überein.',
+    action: 'Vorgang ansehen',
+    confirm: 'Trotzdem senden',
+  },
+  resend: {
+    title: 'Noch einmal senden?',
+    message:
+      'Vielleicht hat deine Versicherung die Rechnung schon. Sende sie nur noch einmal, wenn sie dort nicht angekommen ist.',
+    confirm: 'Noch einmal senden',
+  },
+  submitted: {
+    title: 'Eingereicht',
+    message: 'Deine Rechnung ist auf dem Weg zu {{insurer}}.',
+    yourInsurer: 'deiner Versicherung',
+    account: 'Auf dein Konto',
+    advice:
+      'Die Praxis bezahlst du wie gewohnt selbst.\nBewahre das Original bis zur Erstattung auf.',
+    done: 'Fertig',
+    scanNext: 'Nächste Rechnung scannen',
+  },
+};
