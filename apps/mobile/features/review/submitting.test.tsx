@@ -183,7 +183,7 @@ test('a missing IBAN is asked for, and then the invoice is sent', async () => {
   await renderInvoice('/review', {}, { profile });
 
   await pressButton(SUBMIT);
-  await fillField('IBAN', 'de89 3704 0044 0532 0130 00');
+  await fillField('Your IBAN', 'de89 3704 0044 0532 0130 00');
   await pressButton(/^Save and/);
 
   expect(await screen.findByText('DE89 •••• 3000')).toBeOnTheScreen();
