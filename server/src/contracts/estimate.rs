@@ -41,3 +41,43 @@ fn sum_reserved<'a>(invoices: impl Iterator<Item = &'a ClaimedInvoice>, percent:
         })
         .sum()
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::{collection, prelude::*};
+
+    use super::*;
+    use crate::contracts::test_support::{build_seeded_config, build_terms};
+
+    prop_compose! {
+        fn generate_amount()(cents in 1..200_000) -> Money {
+            format!("{}.{:02}", cents / 100, cents % 100).parse().unwrap()
+        }
+    }
+
+    proptest! {
+        #![proptest_config(build_seeded_config())]
+
+        #[test]
+        fn successive_estimates_add_up_to_the_rate_until_the_cap_is_reached(
+            amounts in collection::vec(generate_amount(), 1..8),
+            cap in generate_amount(),
+            percent in 1..=100,
+        ) {
+            let mut terms = build_terms("2025-03-01");
+            terms.budget_cap_eur = Some(cap);
+            terms.reimbursement_percent = percent;
+            let mut invoices = Vec::new();
+            let mut total = Money::ZERO;
+
+            for &amount_eur in &amounts {
+                total = total + compute_estimate(&terms, amount_eur, None, &invoices);
+                let invoice = ClaimedInvoice { sub_limit_id: None, amount_eur, reimbursed_eur: None };
+                invoices.push(invoice);
+            }
+
+            let uncapped: Money = amounts.iter().map(|amount| amount.apply_percent(percent)).sum();
+            prop_assert_eq!(total, uncapped.min(cap));
+        }
+    }
+}

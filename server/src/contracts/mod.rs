@@ -7,6 +7,8 @@ mod requests;
 mod routes;
 mod service;
 mod terms;
+#[cfg(test)]
+mod test_support;
 mod usage_repository;
 mod validation;
 mod window;

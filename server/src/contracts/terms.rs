@@ -125,3 +125,58 @@ impl ContractTerms {
         self.end_date.is_some_and(|end_date| end_date < date)
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::contracts::test_support::{build_terms, parse_date};
+
+    fn covers_date(terms: &ContractTerms, service_date: &str) -> bool {
+        terms.covers(Category::Outpatient, parse_date(service_date), None)
+    }
+
+    #[test]
+    fn coverage_begins_on_the_start_date() {
+        let terms = build_terms("2025-03-01");
+        assert!(!covers_date(&terms, "2025-02-28"));
+        assert!(covers_date(&terms, "2025-03-01"));
+    }
+
+    #[test]
+    fn another_category_is_not_covered() {
+        let terms = build_terms("2025-03-01");
+        assert!(!terms.covers(Category::Dental, terms.start_date, None));
+    }
+
+    #[test]
+    fn another_person_is_not_covered() {
+        let terms = build_terms("2025-03-01");
+        assert!(!terms.covers(terms.category, terms.start_date, Some(Uuid::new_v4())));
+    }
+
+    #[test]
+    fn contract_ended_without_a_date_covers_nothing() {
+        let terms = ContractTerms { status: ContractStatus::Ended, ..build_terms("2025-03-01") };
+        assert!(!covers_date(&terms, "2025-03-01"));
+    }
+
+    #[test]
+    fn end_date_limits_an_active_contract() {
+        let end_date = Some(parse_date("2026-10-31"));
+        let terms = ContractTerms { end_date, ..build_terms("2025-03-01") };
+        assert!(!covers_date(&terms, "2026-11-01"));
+    }
+
+    #[test]
+    fn coverage_state_follows_both_dates() {
+        let end_date = Some(parse_date("2026-10-31"));
+        let terms =
+            ContractTerms { end_date, status: ContractStatus::Ended, ..build_terms("2025-03-01") };
+
+        let states = ["2025-02-28", "2025-03-01", "2026-10-31", "2026-11-01"]
+            .map(|today| terms.get_coverage_state(parse_date(today)));
+
+        use CoverageState::{Active, Ended, Upcoming};
+        assert_eq!(states, [Upcoming, Active, Active, Ended]);
+    }
+}

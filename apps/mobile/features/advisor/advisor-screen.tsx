@@ -15,11 +15,10 @@ import {
   playSuccessHaptic,
   Screen,
   StackHeader,
-  useToast,
+  SubmitButton,
 } from '@/components';
 import { useProfile } from '@/features/session/profile';
-import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
-import { allowBlank, createTextSchema, useDiscardGuard } from '@/lib/forms';
+import { allowBlank, createTextSchema, useDiscardGuard, useFormSubmit } from '@/lib/forms';
 import { useSendAdvisorRequest } from './use-send-advisor-request';
 
 const schema = z.object({
@@ -30,24 +29,14 @@ const schema = z.object({
 export function AdvisorScreen(): ReactElement {
   const { t } = useTranslation(['advisor', 'common']);
   const { email } = useProfile();
-  const getErrorMessage = useErrorMessage();
-  const showToast = useToast();
-  const { mutate, isPending, isSuccess } = useSendAdvisorRequest();
+  const { mutateAsync, isSuccess } = useSendAdvisorRequest();
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { message: '', phone: '' },
   });
   const { discardPrompt } = useDiscardGuard(form.formState.isDirty && !isSuccess);
-
-  const sendRequest = form.handleSubmit((fields) =>
-    mutate(fields, {
-      onSuccess: playSuccessHaptic,
-      onError: (error) => {
-        if (!applyFieldErrors(error, form)) {
-          showToast({ message: getErrorMessage(error), tone: 'danger' });
-        }
-      },
-    }),
+  const submit = useFormSubmit(form, (fields) =>
+    mutateAsync(fields, { onSuccess: playSuccessHaptic }),
   );
 
   if (isSuccess) {
@@ -64,14 +53,7 @@ export function AdvisorScreen(): ReactElement {
   return (
     <FormScreen
       header={<StackHeader />}
-      footer={
-        <Button
-          icon="paper-plane-outline"
-          label={t('send')}
-          busy={isPending}
-          onPress={sendRequest}
-        />
-      }
+      footer={<SubmitButton {...submit} icon="paper-plane-outline" label={t('send')} />}
     >
       <PageIntro title={t('title')} message={t('intro')} />
       <FormTextField

@@ -14,12 +14,12 @@ import {
   FormTextField,
   navigateBack,
   StackHeader,
+  SubmitButton,
   Text,
   useToast,
 } from '@/components';
-import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
 import { useFormat, useToday } from '@/lib/format';
-import { calendarDateSchema, createTextSchema, useDiscardGuard } from '@/lib/forms';
+import { calendarDateSchema, createTextSchema, useDiscardGuard, useFormSubmit } from '@/lib/forms';
 import { useSaveInsuredPerson, type InsuredPerson } from './queries';
 import { RemovePersonRow } from './remove-person-row';
 
@@ -28,9 +28,8 @@ export function PersonForm({ person }: { person?: InsuredPerson }): ReactElement
   const { t } = useTranslation(['family', 'common']);
   const { formatLongDate } = useFormat();
   const today = useToday();
-  const getErrorMessage = useErrorMessage();
   const showToast = useToast();
-  const { mutate, isPending } = useSaveInsuredPerson();
+  const { mutateAsync } = useSaveInsuredPerson();
   const [id] = useState(() => person?.id ?? randomUUID());
   const form = useForm({
     resolver: zodResolver(
@@ -54,23 +53,14 @@ export function PersonForm({ person }: { person?: InsuredPerson }): ReactElement
     navigateBack();
   }
 
-  function showError(error: Error): void {
-    if (!applyFieldErrors(error, form)) {
-      showToast({ message: getErrorMessage(error), tone: 'danger' });
-    }
-  }
-
-  const savePerson = form.handleSubmit((fields) =>
-    mutate(
-      { id, isNew: !person, fields },
-      { onSuccess: () => leaveScreen(t('form.saved')), onError: showError },
-    ),
+  const submit = useFormSubmit(form, (fields) =>
+    mutateAsync({ id, isNew: !person, fields }, { onSuccess: () => leaveScreen(t('form.saved')) }),
   );
 
   return (
     <FormScreen
       header={<StackHeader title={t('form.title')} />}
-      footer={<Button label={t('common:save')} busy={isPending} onPress={savePerson} />}
+      footer={<SubmitButton {...submit} label={t('common:save')} />}
     >
       <FormTextField
         control={form.control}

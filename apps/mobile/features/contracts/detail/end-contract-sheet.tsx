@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, FormDateField, useToast } from '@/components';
-import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
 import { clampCalendarDate, useToday } from '@/lib/format';
+import { useFormSubmit } from '@/lib/forms';
 import { useSaveContract, type Contract } from '../queries';
 
 export interface ContractSheetProps {
@@ -14,31 +14,20 @@ export interface ContractSheetProps {
 /** Asks for the last covered day, which keeps earlier treatment claimable. */
 export function EndContractSheet({ contract, onClose }: ContractSheetProps): ReactElement {
   const { t } = useTranslation('contracts');
-  const getErrorMessage = useErrorMessage();
   const showToast = useToast();
   const today = useToday();
-  const { mutate, isPending } = useSaveContract();
+  const { mutateAsync } = useSaveContract();
   const form = useForm({
     defaultValues: { end_date: contract.end_date ?? clampCalendarDate(today, contract.start_date) },
   });
   const endDate = useWatch({ control: form.control, name: 'end_date' });
 
-  function endContract(): void {
-    mutate(
-      { id: contract.id, isNew: false, fields: { status: 'ended', end_date: endDate || null } },
-      {
-        onSuccess: () => {
-          onClose();
-          showToast({ message: t('end.done') });
-        },
-        onError: (error) => {
-          if (!applyFieldErrors(error, form)) {
-            form.setError('root', { message: getErrorMessage(error) });
-          }
-        },
-      },
-    );
-  }
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async () => {
+    const fields = { status: 'ended', end_date: endDate || null } as const;
+    await mutateAsync({ id: contract.id, isNew: false, fields });
+    onClose();
+    showToast({ message: t('end.done') });
+  });
 
   return (
     <ConfirmSheet
@@ -46,9 +35,9 @@ export function EndContractSheet({ contract, onClose }: ContractSheetProps): Rea
       title={t('end.title')}
       message={t('end.message')}
       confirmLabel={t('end.confirm')}
-      busy={isPending}
-      error={form.formState.errors.root?.message}
-      onConfirm={form.handleSubmit(endContract)}
+      busy={isSubmitting}
+      error={errorMessage}
+      onConfirm={submitForm}
       onClose={onClose}
     >
       <FormDateField

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Card,
   ConfirmSheet,
   DiscardSheet,
@@ -13,71 +12,65 @@ import {
   navigateBack,
   RowGroup,
   StackHeader,
+  SubmitButton,
   Text,
   useToast,
 } from '@/components';
-import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
 import { useFormat } from '@/lib/format';
-import { useDiscardGuard } from '@/lib/forms';
+import { useDiscardGuard, useFormSubmit } from '@/lib/forms';
 import { useSaveContract, type Contract } from '../queries';
 import { BasicFields } from './basic-fields';
-import { buildFormValues, contractSchema, type ContractFields } from './schema';
+import { buildFormValues, contractSchema } from './schema';
 import { TariffFields } from './tariff-fields';
+
+// An error in a text field scrolls to it by focusing it. These fields cannot take the focus.
+const unfocusableFields = ['type', 'insured_person_id', 'start_date', 'end_date'] as const;
 
 /** Edits `contract`, or creates a contract without one. */
 export function ContractForm({ contract }: { contract?: Contract }): ReactElement {
   const { t } = useTranslation(['contracts', 'errors']);
   const { formatAmountInput } = useFormat();
-  const getErrorMessage = useErrorMessage();
   const showToast = useToast();
-  const { mutate, isPending } = useSaveContract();
+  const { mutateAsync } = useSaveContract();
   const [id] = useState(() => contract?.id ?? randomUUID());
   const [isTariffShown, setIsTariffShown] = useState(contract !== undefined);
-  const [confirmedEmail, setConfirmedEmail] = useState(contract?.insurer_claims_email);
-  const [unconfirmedFields, setUnconfirmedFields] = useState<ContractFields | null>(null);
+  const confirmedEmail = useRef(contract?.insurer_claims_email);
+  const [unconfirmedEmail, setUnconfirmedEmail] = useState<string>();
   const form = useForm({
     resolver: zodResolver(contractSchema),
     defaultValues: buildFormValues(contract, formatAmountInput),
   });
   const { discardPrompt, allowLeave } = useDiscardGuard(form.formState.isDirty);
 
-  function saveContract(fields: ContractFields): void {
-    mutate(
-      { id, isNew: !contract, fields },
-      {
-        onSuccess: () => {
-          showToast({ message: t('form.saved') });
-          allowLeave();
-          navigateBack();
-        },
-        onError: (error) => {
-          applyFieldErrors(error, form);
-          showToast({ message: getErrorMessage(error), tone: 'danger' });
-        },
-      },
-    );
+  const submit = useFormSubmit(form, async (fields) => {
+    // A typo in the address would send health data to a stranger.
+    if (fields.insurer_claims_email !== confirmedEmail.current) {
+      setUnconfirmedEmail(fields.insurer_claims_email);
+      return;
+    }
+    await mutateAsync({ id, isNew: !contract, fields }, { onSuccess: leaveScreen });
+  });
+
+  function leaveScreen(): void {
+    showToast({ message: t('form.saved') });
+    allowLeave();
+    navigateBack();
   }
 
-  function confirmEmail(fields: ContractFields): void {
-    setUnconfirmedFields(null);
-    setConfirmedEmail(fields.insurer_claims_email);
-    saveContract(fields);
+  function confirmEmail(): void {
+    confirmedEmail.current = unconfirmedEmail;
+    setUnconfirmedEmail(undefined);
+    void submit.submitForm();
   }
 
-  const submitForm = form.handleSubmit(
-    (fields) => {
-      // A typo in the address would send health data to a stranger.
-      if (fields.insurer_claims_email === confirmedEmail) saveContract(fields);
-      else setUnconfirmedFields(fields);
-    },
-    // The invalid field may be scrolled out of view.
-    () => showToast({ message: t('errors:codes.validation_failed'), tone: 'danger' }),
-  );
+  const errorMessage = unfocusableFields.some((name) => form.formState.errors[name])
+    ? t('errors:codes.validation_failed')
+    : submit.errorMessage;
 
   return (
     <FormScreen
       header={<StackHeader title={t(contract ? 'form.editTitle' : 'form.newTitle')} />}
-      footer={<Button label={t('form.save')} busy={isPending} onPress={submitForm} />}
+      footer={<SubmitButton {...submit} errorMessage={errorMessage} label={t('form.save')} />}
     >
       <BasicFields control={form.control} onFocusField={form.setFocus} />
       {isTariffShown ? (
@@ -92,23 +85,21 @@ export function ContractForm({ contract }: { contract?: Contract }): ReactElemen
           />
         </RowGroup>
       )}
-      {unconfirmedFields && (
-        <ConfirmSheet
-          visible
-          title={t('form.confirmEmail.title')}
-          message={t('form.confirmEmail.message')}
-          confirmLabel={t('form.confirmEmail.confirm')}
-          cancelLabel={t('form.confirmEmail.cancel')}
-          onConfirm={() => confirmEmail(unconfirmedFields)}
-          onClose={() => setUnconfirmedFields(null)}
-        >
-          <Card>
-            <Text variant="bodyStrong" align="center">
-              {unconfirmedFields.insurer_claims_email}
-            </Text>
-          </Card>
-        </ConfirmSheet>
-      )}
+      <ConfirmSheet
+        visible={unconfirmedEmail !== undefined}
+        title={t('form.confirmEmail.title')}
+        message={t('form.confirmEmail.message')}
+        confirmLabel={t('form.confirmEmail.confirm')}
+        cancelLabel={t('form.confirmEmail.cancel')}
+        onConfirm={confirmEmail}
+        onClose={() => setUnconfirmedEmail(undefined)}
+      >
+        <Card>
+          <Text variant="bodyStrong" align="center">
+            {unconfirmedEmail}
+          </Text>
+        </Card>
+      </ConfirmSheet>
       <DiscardSheet {...discardPrompt} />
     </FormScreen>
   );

@@ -34,7 +34,7 @@ export const contractSchema = z.object({
 });
 
 type ContractFormValues = z.input<typeof contractSchema>;
-export type ContractFields = z.output<typeof contractSchema>;
+type ContractFields = z.output<typeof contractSchema>;
 export type ContractFormControl = Control<ContractFormValues, unknown, ContractFields>;
 
 const newContractFields: ContractFields = {
