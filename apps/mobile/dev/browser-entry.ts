@@ -23,11 +23,13 @@ async function startPreview(): Promise<void> {
   const apiUrl =
     localStorage.getItem(previewSettingKeys.apiUrl) ?? getDevServerUrl(location.hostname);
   const clockOffsetMs = Number(localStorage.getItem(previewSettingKeys.clockOffsetMs));
+  const camera = new FakeCamera(() => SAMPLE_INVOICE_URI);
+  camera.isPermitted = localStorage.getItem(previewSettingKeys.isCameraDenied) === null;
 
   const services: Services = {
     ...createFakeServices(apiUrl, localStorage),
     appLifecycle: deviceAppLifecycle,
-    camera: new FakeCamera(() => SAMPLE_INVOICE_URI),
+    camera,
     clock: { ...deviceClock, getTime: () => Date.now() + clockOffsetMs },
     databases: new FakeDatabases(await loadBrowserDatabaseFiles()),
     filePicker: deviceFilePicker,

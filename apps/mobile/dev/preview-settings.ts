@@ -8,4 +8,6 @@ export const previewSettingKeys = {
   signInResult: 'preview.sign-in-result',
   /** With any value, the simulated device has a passcode and the app locks. */
   hasPasscode: 'preview.has-passcode',
+  /** With any value, the user has denied the camera permission. */
+  isCameraDenied: 'preview.is-camera-denied',
 };

@@ -1,8 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { FakeServices } from '@/dev/fake-services';
+import { pressButton } from './user-actions';
 
-/** Waits until the button exists and is enabled. */
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+/** Makes each photo an osteopath's invoice for €120, with treatment on 2026-02-04. */
+export function setSampleInvoicePhoto({ camera, temporaryFiles }: FakeServices) {
+  const photo = readFileSync(path.resolve(__dirname, '../dev/public/sample-invoice.jpg'));
+  camera.createPhoto = () => temporaryFiles.createFile(photo);
 }
 
 /** Takes the first `pageCount` photos on the scan screen, and waits until they are stored. */

@@ -9,6 +9,7 @@ import { addPartnerRoutes } from './partners';
 import { addProfileRoutes } from './profile';
 import { addPushRoutes } from './push';
 import { buildRecords, type FakeRecords } from './records';
+import { addUploadRoutes } from './uploads';
 
 export interface FakeServer {
   /** Replaces a route, as in `mock.onGet('/me').networkError()`, and lists requests in `history`. */
@@ -35,6 +36,7 @@ export function createFakeServer(
   addPartnerRoutes(server);
   addProfileRoutes(server);
   addPushRoutes(server);
+  addUploadRoutes(server);
 
   return server;
 }

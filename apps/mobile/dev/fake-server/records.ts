@@ -2,6 +2,7 @@ import type { Schemas } from '@/lib/api/schemas';
 import { buildOperator } from './legal';
 import { buildDashboard, buildReferralCode } from './partners';
 import { buildProfile } from './profile';
+import type { FakeUpload } from './uploads';
 
 /** What the in-memory server holds for its one account. */
 export interface FakeRecords {
@@ -19,6 +20,8 @@ export interface FakeRecords {
   pushToken: Schemas['PushTokenRequest'] | null;
   referralCode: Schemas['ReferralCode'];
   referrals: Schemas['Referral'][];
+  /** Every file that was stored, in the order of arrival. */
+  uploads: FakeUpload[];
 }
 
 export function buildRecords(overrides: Partial<FakeRecords>): FakeRecords {
@@ -36,6 +39,7 @@ export function buildRecords(overrides: Partial<FakeRecords>): FakeRecords {
     pushToken: null,
     referralCode: buildReferralCode(),
     referrals: [],
+    uploads: [],
     ...overrides,
   };
 }

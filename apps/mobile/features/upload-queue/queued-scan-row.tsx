@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Icon, ListRow, useTheme, type IconName } from '@/components';
 import { isPdf, type Scan } from './scan';
-import { getScanPhase, type ScanPhase } from './scan-phase';
-import { useUploadProgress } from './upload-queue-context';
+import { useScanPhase, type ScanPhase } from './scan-phase';
 
 const phaseIcons: Record<ScanPhase, IconName> = {
   unfinished: 'scan-outline',
@@ -19,7 +18,7 @@ const phaseIcons: Record<ScanPhase, IconName> = {
 export function QueuedScanRow({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation('uploads');
   const { colors } = useTheme();
-  const phase = getScanPhase(scan, useUploadProgress(scan.id));
+  const phase = useScanPhase(scan);
   const contents = scan.pages.some(isPdf) ? t('pdf') : t('pageCount', { count: scan.pages.length });
   const spinner = <ActivityIndicator color={colors.muted} />;
   const trailingByPhase: Partial<Record<ScanPhase, ReactElement>> = {

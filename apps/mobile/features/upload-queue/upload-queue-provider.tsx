@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components';
+import { invoiceKeys } from '@/features/invoices/queries';
 import { useAccountDatabase } from '@/features/session/session-context';
 import { useApiClient } from '@/lib/api/api-client';
 import type { Schemas } from '@/lib/api/schemas';
@@ -65,7 +66,8 @@ function useCompletionToast(queue: UploadQueue): void {
   const pathname = usePathname();
 
   const handleCompletion = useEffectEvent((invoice: Schemas['Invoice']) => {
-    void queryClient.invalidateQueries({ queryKey: ['invoices'] });
+    queryClient.setQueryData(invoiceKeys.detail(invoice.id), invoice);
+    void queryClient.invalidateQueries({ queryKey: invoiceKeys.all });
     // The scan's progress screen opens Review by itself.
     if (pathname !== `/uploads/${invoice.id}`) {
       showToast({

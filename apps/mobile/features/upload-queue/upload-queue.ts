@@ -136,7 +136,7 @@ export class UploadQueue {
 
   private scheduleRetry(scanId: string, error: unknown): void {
     this.retrySchedule.recordFailure(scanId);
-    if (isConnectionError(error) && !this.progressByScanId[scanId]) {
+    if (isConnectionError(error) && this.progressByScanId[scanId]?.step === 'connecting') {
       this.offlineScanIds.add(scanId);
     }
   }

@@ -7,7 +7,9 @@ import type { ScanStore } from './scan-store';
 type Invoice = Schemas['Invoice'];
 
 export type UploadProgress =
-  { step: 'uploading'; pageNumber: number; fraction: number } | { step: 'extracting' };
+  | { step: 'connecting' }
+  | { step: 'uploading'; pageNumber: number; fraction: number }
+  | { step: 'extracting' };
 
 export interface UploadContext {
   apiClient: AxiosInstance;
@@ -24,6 +26,7 @@ const MIN_UPLOAD_BYTES_PER_MS = 8;
 /** Returns the invoice once it has all pages. Every request may be repeated after a lost reply. */
 export async function uploadScan(context: UploadContext): Promise<Invoice> {
   const pageCount = context.scan.pages.length;
+  context.onProgress({ step: 'connecting' });
   let invoice = await createInvoice(context);
   if (invoice.page_count < pageCount) {
     invoice = await setPageCount(context);

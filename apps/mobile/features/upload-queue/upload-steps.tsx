@@ -5,14 +5,10 @@ import { Icon, ListRow, RowGroup, SplitBar, useTheme } from '@/components';
 import { sizes, spacing } from '@/constants';
 import { isPdf, type Scan, type ScanPage } from './scan';
 import { ScanPageThumbnail } from './scan-page-image';
+import { useUploadProgress } from './upload-queue-context';
 import type { UploadProgress } from './upload-scan';
 
 type StepState = 'waiting' | 'running' | 'done' | 'refused';
-
-interface UploadStepsProps {
-  scan: Scan;
-  progress: UploadProgress | undefined;
-}
 
 const stepIcons = {
   waiting: { name: 'time-outline', color: 'muted' },
@@ -21,8 +17,9 @@ const stepIcons = {
 } as const;
 
 /** One row for each page, and one for the extraction. */
-export function UploadSteps({ scan, progress }: UploadStepsProps): ReactElement {
+export function UploadSteps({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation('uploads');
+  const progress = useUploadProgress(scan.id);
 
   return (
     <RowGroup>
@@ -45,10 +42,11 @@ export function UploadSteps({ scan, progress }: UploadStepsProps): ReactElement 
   );
 }
 
-interface PageStepProps extends Pick<UploadStepsProps, 'progress'> {
+interface PageStepProps {
   page: ScanPage;
   pageNumber: number;
   isRefused: boolean;
+  progress: UploadProgress | undefined;
 }
 
 function PageStep({ page, pageNumber, isRefused, progress }: PageStepProps): ReactElement {

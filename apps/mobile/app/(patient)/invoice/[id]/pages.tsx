@@ -1,0 +1,1 @@
+export { PageViewerScreen as default } from '@/features/pages/page-viewer-screen';
