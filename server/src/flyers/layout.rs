@@ -99,7 +99,11 @@ mod tests {
     }
 
     #[test]
-    fn contains_no_text_element() {
-        assert!(!render_svg(&create_content(None)).unwrap().contains("<text"));
+    fn consists_only_of_groups_and_paths() {
+        let svg = render_svg(&create_content(None)).unwrap();
+        let document = usvg::roxmltree::Document::parse(&svg).unwrap();
+        for node in document.root_element().descendants().skip(1) {
+            assert!(["g", "path"].contains(&node.tag_name().name()), "{:?}", node.tag_name());
+        }
     }
 }

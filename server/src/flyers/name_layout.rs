@@ -70,15 +70,22 @@ fn wrap_name(name: &str) -> Vec<String> {
 /// Removes what no available font can draw, such as an emoji, which would print as a box.
 fn remove_unprintable_characters(name: &str) -> Result<String> {
     let mut name = name.replace(CHARACTERS_INVALID_IN_XML, "");
-    let single_line = NameLayout { lines: vec![name.clone()], font_size: MAX_FONT_SIZE };
-    let tree = convert_to_outlines(&NameTemplate { name: &single_line })?;
-    if let [Node::Text(text)] = tree.root().children() {
-        let glyphs = text.layouted().iter().flat_map(|span| &span.positioned_glyphs);
-        for glyph in glyphs.filter(|glyph| glyph.id == MISSING_GLYPH) {
-            name = name.replace(&glyph.text, "");
-        }
+    // One at a time, because usvg stops its font fallback at the first missing glyph.
+    while let Some(unprintable) = find_unprintable_text(&name)? {
+        name = name.replace(&unprintable, "");
     }
     Ok(name)
+}
+
+fn find_unprintable_text(name: &str) -> Result<Option<String>> {
+    let single_line = NameLayout { lines: vec![name.to_owned()], font_size: MAX_FONT_SIZE };
+    let tree = convert_to_outlines(&NameTemplate { name: &single_line })?;
+    let [Node::Text(text)] = tree.root().children() else { return Ok(None) };
+    let glyphs = text.layouted().iter().flat_map(|span| &span.positioned_glyphs);
+    Ok(glyphs
+        .filter(|glyph| glyph.id == MISSING_GLYPH)
+        .map(|glyph| glyph.text.clone())
+        .find(|glyph_text| !glyph_text.is_empty() && name.contains(glyph_text)))
 }
 
 #[cfg(test)]
