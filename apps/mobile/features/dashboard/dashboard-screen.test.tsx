@@ -3,6 +3,7 @@ import { buildDashboard, buildFlyerOrder } from '@/dev/fake-server/partners';
 import { buildProfile } from '@/dev/fake-server/profile';
 import { buildProblemReply } from '@/dev/fake-server/replies';
 import { renderScreen } from '@/tests/render-screen';
+import { pressButton } from '@/tests/user-actions';
 
 const practice = buildProfile({ role: 'practice' });
 const midwife = buildProfile({ role: 'midwife' });
@@ -31,21 +32,21 @@ test('shows a midwife the sum of her commissions', async () => {
 });
 
 test('leads a new practice to its flyer', async () => {
-  const { user } = await renderScreen('/dashboard', {
+  await renderScreen('/dashboard', {
     records: { profile: practice, dashboard: emptyDashboard },
   });
 
-  await user.press(await screen.findByRole('button', { name: 'View your flyer' }));
+  await pressButton('View your flyer');
 
   expect(await screen.findByRole('button', { name: 'Save PDF' })).toBeOnTheScreen();
 });
 
 test('leads a new midwife to her code', async () => {
-  const { user } = await renderScreen('/dashboard', {
+  await renderScreen('/dashboard', {
     records: { profile: midwife, dashboard: emptyDashboard },
   });
 
-  await user.press(await screen.findByRole('button', { name: 'Show your code' }));
+  await pressButton('Show your code');
 
   expect(await screen.findByText('K7M4QX')).toBeOnTheScreen();
 });

@@ -5,8 +5,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
-  Banner,
-  Button,
   DiscardSheet,
   FormScreen,
   FormSegmentedControl,
@@ -16,14 +14,14 @@ import {
   playSuccessHaptic,
   RowGroup,
   StackHeader,
+  SubmitButton,
   useToast,
 } from '@/components';
 import { OfflineBanner } from '@/features/offline/offline-banner';
 import { useRequestPushPermission } from '@/features/push/use-request-push-permission';
 import { useProfile } from '@/features/session/profile';
-import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
 import { normalizeIdentifier } from '@/lib/format';
-import { createTextSchema, useDiscardGuard } from '@/lib/forms';
+import { createTextSchema, useDiscardGuard, useFormSubmit } from '@/lib/forms';
 import { useCreateFlyerOrder, useFlyerOrders } from './queries';
 
 const MAX_LINE_LENGTH = 120;
@@ -42,7 +40,6 @@ const orderSchema = z.object({
 export function FlyerOrderScreen(): ReactElement {
   const { t } = useTranslation('flyers', { keyPrefix: 'form' });
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const requestPushPermission = useRequestPushPermission();
   const profile = useProfile();
   const [orderId] = useState(randomUUID);
@@ -53,17 +50,10 @@ export function FlyerOrderScreen(): ReactElement {
     resolver: zodResolver(orderSchema),
     defaultValues: { quantity, street, postcode, city },
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const { discardPrompt, allowLeave } = useDiscardGuard(isDirty);
+  const { discardPrompt, allowLeave } = useDiscardGuard(form.formState.isDirty);
 
-  const submitOrder = form.handleSubmit(async (values) => {
-    try {
-      await creation.mutateAsync({ id: orderId, ...values });
-    } catch (error) {
-      if (!applyFieldErrors(error, form))
-        form.setError('root', { message: getErrorMessage(error) });
-      return;
-    }
+  const submit = useFormSubmit(form, async (values) => {
+    await creation.mutateAsync({ id: orderId, ...values });
     playSuccessHaptic();
     showToast({ tone: 'success', message: t('ordered') });
     requestPushPermission();
@@ -74,17 +64,7 @@ export function FlyerOrderScreen(): ReactElement {
   return (
     <FormScreen
       header={<StackHeader title={t('title')} />}
-      footer={
-        <>
-          {errors.root && <Banner tone="danger" message={errors.root.message} />}
-          <Button
-            icon="cube-outline"
-            label={t('submit')}
-            busy={isSubmitting}
-            onPress={() => void submitOrder()}
-          />
-        </>
-      }
+      footer={<SubmitButton {...submit} icon="cube-outline" label={t('submit')} />}
     >
       <OfflineBanner />
       <RowGroup>

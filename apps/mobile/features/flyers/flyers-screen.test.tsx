@@ -4,20 +4,17 @@ import { buildProfile } from '@/dev/fake-server/profile';
 import { buildProblemReply } from '@/dev/fake-server/replies';
 import type { Schemas } from '@/lib/api/schemas';
 import { renderScreen } from '@/tests/render-screen';
+import { fillField, pressButton } from '@/tests/user-actions';
 
-async function renderFlyers(flyerOrders: Schemas['FlyerOrder'][] = []) {
-  const context = await renderScreen('/flyers', {
+function renderFlyers(flyerOrders: Schemas['FlyerOrder'][] = []) {
+  return renderScreen('/flyers', {
     records: { profile: buildProfile({ role: 'practice' }), flyerOrders },
   });
-  async function pressButton(name: string | RegExp) {
-    await context.user.press(await screen.findByRole('button', { name }));
-  }
-  return { ...context, pressButton };
 }
 
 describe('PDF', () => {
   test('is the server’s flyer on an A5 page', async () => {
-    const { pressButton, services } = await renderFlyers();
+    const { services } = await renderFlyers();
 
     await pressButton('Save PDF');
 
@@ -30,7 +27,7 @@ describe('PDF', () => {
   });
 
   test('shows a failure', async () => {
-    const { pressButton, services } = await renderFlyers();
+    const { services } = await renderFlyers();
     jest.spyOn(services.pdfExport, 'sharePdf').mockRejectedValue(new Error('disk full'));
 
     await pressButton('Save PDF');
@@ -49,13 +46,13 @@ describe('order form', () => {
   }
 
   test('leads to the history with the new order', async () => {
-    const { pressButton, user } = await renderFlyers();
+    const { user } = await renderFlyers();
 
     await pressButton('Order printed');
     await user.press(await screen.findByRole('radio', { name: '200' }));
-    await user.paste(screen.getByLabelText('Street and number'), 'Altmarkt 1');
-    await user.paste(screen.getByLabelText('Postcode'), '01 067');
-    await user.paste(screen.getByLabelText('City'), 'Dresden');
+    await fillField('Street and number', 'Altmarkt 1');
+    await fillField('Postcode', '01 067');
+    await fillField('City', 'Dresden');
     await pressButton('Order for free');
 
     expect(
@@ -70,16 +67,16 @@ describe('order form', () => {
   });
 
   test('refuses a postcode of four digits', async () => {
-    const { pressButton, user } = await renderOrderForm();
+    await renderOrderForm();
 
-    await user.paste(screen.getByLabelText('Postcode'), '2009');
+    await fillField('Postcode', '2009');
     await pressButton('Order for free');
 
     expect(await screen.findByText('Enter a five-digit postcode.')).toBeOnTheScreen();
   });
 
   test('repeats the same request after a failure', async () => {
-    const { pressButton, server } = await renderOrderForm();
+    const { server } = await renderOrderForm();
     server.mock.onPost('/flyer-orders').reply(...buildProblemReply(500, 'internal_error'));
     await pressButton('Order for free');
     await screen.findByRole('alert');
@@ -92,9 +89,9 @@ describe('order form', () => {
   });
 
   test('asks before discarding typed input', async () => {
-    const { pressButton, user } = await renderOrderForm();
+    await renderOrderForm();
 
-    await user.paste(screen.getByLabelText('City'), 'Kiel');
+    await fillField('City', 'Kiel');
     await pressButton('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
@@ -103,7 +100,7 @@ describe('order form', () => {
 
 describe('open order', () => {
   test('is shown in place of the order form', async () => {
-    const { pressButton } = await renderFlyers([buildFlyerOrder()]);
+    await renderFlyers([buildFlyerOrder()]);
 
     await pressButton('Order printed');
 
@@ -111,7 +108,7 @@ describe('open order', () => {
   });
 
   test('can be cancelled', async () => {
-    const { pressButton } = await renderFlyers([buildFlyerOrder()]);
+    await renderFlyers([buildFlyerOrder()]);
 
     await pressButton(/^100 flyers/);
     await pressButton('Cancel order');
@@ -122,7 +119,7 @@ describe('open order', () => {
   });
 
   test('says so when it was shipped before the cancellation', async () => {
-    const { pressButton, server } = await renderFlyers([buildFlyerOrder()]);
+    const { server } = await renderFlyers([buildFlyerOrder()]);
     server.mock.onPost(CANCEL_ORDER_PATH).reply(...buildProblemReply(409, 'illegal_transition'));
 
     await pressButton(/^100 flyers/);

@@ -5,6 +5,7 @@ import { buildReferral } from '@/dev/fake-server/partners';
 import { buildProfile } from '@/dev/fake-server/profile';
 import type { Schemas } from '@/lib/api/schemas';
 import { renderScreen } from '@/tests/render-screen';
+import { pressButton } from '@/tests/user-actions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -18,9 +19,9 @@ function renderReferralTab(referrals: Schemas['Referral'][] = []) {
 
 test('shares the code and the link with the disclosure', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: 'sharedAction' });
-  const { user } = await renderReferralTab();
+  await renderReferralTab();
 
-  await user.press(await screen.findByRole('button', { name: 'Share code' }));
+  await pressButton('Share code');
 
   const message = expect.stringMatching(
     /K7M4QX: https:\/\/salbei.example\/r\/K7M4QX\n\n.*commission of €50/,
@@ -30,18 +31,18 @@ test('shares the code and the link with the disclosure', async () => {
 
 test('copies the invitation when the share sheet fails', async () => {
   jest.spyOn(Share, 'share').mockRejectedValueOnce(new Error('no share target'));
-  const { user } = await renderReferralTab();
+  await renderReferralTab();
 
-  await user.press(await screen.findByRole('button', { name: 'Share code' }));
+  await pressButton('Share code');
 
   await screen.findByText(/Invitation copied/);
   expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringContaining('/r/K7M4QX'));
 });
 
 test('copies the code', async () => {
-  const { user } = await renderReferralTab();
+  await renderReferralTab();
 
-  await user.press(await screen.findByRole('button', { name: 'Copy code' }));
+  await pressButton('Copy code');
 
   await screen.findByText('Code copied');
   expect(setStringAsync).toHaveBeenLastCalledWith('K7M4QX');
@@ -82,9 +83,9 @@ test('lists the referral of a practice without an amount', async () => {
 });
 
 test('leads a practice without referrals to its flyer', async () => {
-  const { user } = await renderScreen('/referrals', { records: { profile: practice } });
+  await renderScreen('/referrals', { records: { profile: practice } });
 
-  await user.press(await screen.findByRole('button', { name: 'View your flyer' }));
+  await pressButton('View your flyer');
 
   expect(await screen.findByRole('button', { name: 'Save PDF' })).toBeOnTheScreen();
 });
