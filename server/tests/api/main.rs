@@ -2,8 +2,12 @@
 
 mod auth;
 mod bonus;
+mod commissions;
+mod dashboard;
 mod extraction;
+mod flyers;
 mod images;
 mod invoices;
 mod profiles;
+mod referrals;
 mod support;

@@ -2,6 +2,7 @@ use std::sync::Arc;
 
 use axum_test::TestServer;
 use chrono::TimeDelta;
+use futures_util::future::try_join_all;
 use salbei_dev::services::{Fakes, build_services};
 use salbei_server::{
     jobs, router,
@@ -57,6 +58,13 @@ impl TestApp {
         let state = Arc::new(services);
         let server = Arc::new(TestServer::new(router::build_router(state.clone())));
         Self { server, state, fakes, storage_directory }
+    }
+
+    /// On a cold pool, simultaneous requests would run one after another on its one connection.
+    pub async fn open_all_connections(&self) {
+        let pool = &self.state.pool;
+        let connection_count = pool.options().get_max_connections();
+        try_join_all((0..connection_count).map(|_| pool.acquire())).await.unwrap();
     }
 
     pub async fn run_jobs(&self) {

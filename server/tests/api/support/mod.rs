@@ -6,6 +6,8 @@ mod contracts;
 mod images;
 mod invoices;
 mod keys;
+mod partners;
+mod push;
 mod waiting;
 
 pub use accounts::{IBAN, TestUser};
