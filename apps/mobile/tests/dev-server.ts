@@ -1,7 +1,8 @@
 import { create, type AxiosInstance } from 'axios';
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Schemas } from '../lib/api/schemas';
@@ -51,6 +52,7 @@ export class DevServer {
   private constructor(
     readonly url: string,
     private readonly serverProcess: ChildProcess,
+    private readonly temporaryDirectory: string,
   ) {
     this.httpClient = create({ baseURL: url, adapter: 'http', proxy: false });
   }
@@ -60,14 +62,17 @@ export class DevServer {
       throw new Error(`${binaryPath} is missing; run "cargo build --bin salbei-dev" in server/`);
     }
     const serverArguments = ['--temporary', '--port', '0', '--now', PINNED_TIME, ...extraArguments];
+    const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'salbei-'));
     const serverProcess = spawn(binaryPath, serverArguments, {
+      // The server creates its storage directory inside TMPDIR.
+      env: { RUST_LOG: 'error', ...process.env, TMPDIR: temporaryDirectory },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
 
     for await (const line of createInterface(serverProcess.stdout)) {
       const url = /^Listening on (\S+)/.exec(line)?.[1];
       if (url) {
-        return new DevServer(url, serverProcess);
+        return new DevServer(url, serverProcess, temporaryDirectory);
       }
     }
     throw new Error('salbei-dev exited before it listened; its error is printed above');
@@ -78,6 +83,12 @@ export class DevServer {
     if (this.serverProcess.kill('SIGTERM')) {
       await once(this.serverProcess, 'exit');
     }
+    rmSync(this.temporaryDirectory, { recursive: true, force: true });
+  }
+
+  countStoredFiles() {
+    const entries = readdirSync(this.temporaryDirectory, { recursive: true, withFileTypes: true });
+    return entries.filter((entry) => entry.isFile()).length;
   }
 
   /** Returns the mails to `address`, oldest first. */

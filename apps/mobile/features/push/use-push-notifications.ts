@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/features/offline/connectivity';
@@ -32,6 +32,7 @@ export function usePushNotifications(): void {
   const apiClient = useApiClient();
   const isOnline = useIsOnline();
   const { role } = useProfile();
+  const isAtRootRoute = usePathname() === '/';
 
   useEffect(() => {
     void notifications.configurePresentation(t('channelName'));
@@ -44,14 +45,16 @@ export function usePushNotifications(): void {
     }
   }, [apiClient, isOnline, notifications]);
 
-  useEffect(
-    () =>
-      notifications.subscribeToTaps((data) => {
-        const href = role === 'patient' ? getPatientHref(data) : getPartnerHref(data);
-        if (href) {
-          router.navigate(href, { withAnchor: true });
-        }
-      }),
-    [notifications, role],
-  );
+  useEffect(() => {
+    // The root route's redirect would replace the screen that a tap opens.
+    if (isAtRootRoute) {
+      return undefined;
+    }
+    return notifications.subscribeToTaps((data) => {
+      const href = role === 'patient' ? getPatientHref(data) : getPartnerHref(data);
+      if (href) {
+        router.navigate(href);
+      }
+    });
+  }, [isAtRootRoute, notifications, role]);
 }
