@@ -49,9 +49,13 @@ async fn run_job(job: Job, state: &AppState) -> ApiResult<()> {
         Job::DeleteExpiredSessions => crate::sessions::delete_expired_sessions(state).await,
         Job::DeleteExpiredSignInCodes => crate::auth::delete_expired_codes(state).await,
         Job::DeleteExpiredStaffSessions => crate::back_office::delete_expired_sessions(state).await,
-        Job::DeleteImagesOfPaidInvoices => crate::privacy::delete_images_of_paid_invoices(state).await,
+        Job::DeleteImagesOfPaidInvoices => {
+            crate::privacy::delete_images_of_paid_invoices(state).await
+        }
         Job::EraseDueAccounts => crate::privacy::erase_due_accounts(state).await,
-        Job::ExpireOverdueSubmissions => crate::submissions::expire_overdue_submissions(state).await,
+        Job::ExpireOverdueSubmissions => {
+            crate::submissions::expire_overdue_submissions(state).await
+        }
         Job::ProcessOutbox => crate::outbox::process_due_tasks(state).await,
         Job::RecoverStuckExtractions => crate::extraction::recover_stuck_extractions(state).await,
     }

@@ -7,7 +7,10 @@ use salbei_server::{
     back_office::staff_users,
     config::Config,
     domain::code::generate_code,
-    infrastructure::{clock::{Clock, SystemClock}, database},
+    infrastructure::{
+        clock::{Clock, SystemClock},
+        database,
+    },
     router, server,
 };
 use tokio::net::TcpListener;

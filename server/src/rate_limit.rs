@@ -18,7 +18,12 @@ pub struct RateLimit {
 impl RateLimit {
     /// Five events in ten minutes, the limit for every step of a sign-in.
     pub const fn for_sign_in(name: &'static str) -> Self {
-        Self { name, max_count: 5, window: TimeDelta::minutes(10), error_code: ErrorCode::RateLimited }
+        Self {
+            name,
+            max_count: 5,
+            window: TimeDelta::minutes(10),
+            error_code: ErrorCode::RateLimited,
+        }
     }
 
     /// Fails when `subject` has reached the limit. Other requests for the same subject wait until

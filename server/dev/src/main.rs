@@ -9,7 +9,9 @@ use salbei_dev::{
     routes, seed,
     services::{Fakes, build_services},
 };
-use salbei_server::{back_office::staff_users::save_staff_user, infrastructure::database, router, server};
+use salbei_server::{
+    back_office::staff_users::save_staff_user, infrastructure::database, router, server,
+};
 use sqlx::{Postgres, migrate::MigrateDatabase};
 use tokio::net::TcpListener;
 use tower_http::cors::{AllowOrigin, CorsLayer};

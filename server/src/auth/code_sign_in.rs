@@ -27,13 +27,8 @@ use crate::{
 
 pub(super) const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 
-const MAIL_LIMIT: RateLimit = RateLimit {
-    name: "sign_in_mail",
-    max_count: 5,
-    window: TimeDelta::minutes(10),
-    error_code: ErrorCode::RateLimited,
-};
-const FAILURE_LIMIT: RateLimit = RateLimit { name: "code_failure", ..MAIL_LIMIT };
+const MAIL_LIMIT: RateLimit = RateLimit::for_sign_in("sign_in_mail");
+const FAILURE_LIMIT: RateLimit = RateLimit::for_sign_in("code_failure");
 
 #[derive(Deserialize, ToSchema)]
 pub(super) struct SignInMailRequest {

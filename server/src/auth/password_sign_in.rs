@@ -1,4 +1,3 @@
-use chrono::TimeDelta;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
@@ -10,12 +9,7 @@ use crate::{
     state::Services,
 };
 
-const FAILURE_LIMIT: RateLimit = RateLimit {
-    name: "password_failure",
-    max_count: 5,
-    window: TimeDelta::minutes(10),
-    error_code: ErrorCode::RateLimited,
-};
+const FAILURE_LIMIT: RateLimit = RateLimit::for_sign_in("password_failure");
 
 #[derive(Deserialize, ToSchema)]
 pub(super) struct PasswordSignInRequest {

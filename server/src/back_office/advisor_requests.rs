@@ -79,7 +79,8 @@ pub async fn mark_handled(
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or(ErrorCode::ConcurrentModification)?;
-    record_action(&mut transaction, &state, &staff, Some(profile_id), "Beratungsanfrage erledigt").await?;
+    record_action(&mut transaction, &state, &staff, Some(profile_id), "Beratungsanfrage erledigt")
+        .await?;
     transaction.commit().await?;
     Ok(redirect_to_page("/advisor-requests"))
 }

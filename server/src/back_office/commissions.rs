@@ -20,8 +20,12 @@ use crate::{
     state::AppState,
 };
 
-const STATUSES: [CommissionStatus; 4] =
-    [CommissionStatus::Pending, CommissionStatus::Approved, CommissionStatus::Paid, CommissionStatus::Cancelled];
+const STATUSES: [CommissionStatus; 4] = [
+    CommissionStatus::Pending,
+    CommissionStatus::Approved,
+    CommissionStatus::Paid,
+    CommissionStatus::Cancelled,
+];
 
 #[derive(Template)]
 #[template(path = "back_office/commissions.html")]
@@ -108,9 +112,10 @@ pub async fn change_status(
 ) -> PageResult<Redirect> {
     let mut transaction = state.pool.begin().await?;
     commissions::change_status(&mut transaction, &state, id, form.status).await?;
-    let commission = sqlx::query!("SELECT midwife_id, payee_iban FROM commissions WHERE id = $1", id)
-        .fetch_one(&mut *transaction)
-        .await?;
+    let commission =
+        sqlx::query!("SELECT midwife_id, payee_iban FROM commissions WHERE id = $1", id)
+            .fetch_one(&mut *transaction)
+            .await?;
     let recorded_iban = state.cipher.decrypt_optional(commission.payee_iban.as_deref())?;
     if form.status == CommissionStatus::Paid && recorded_iban != form.payee_iban {
         return Err(ErrorCode::ConcurrentModification.into());

@@ -75,7 +75,9 @@ pub fn describe_error(code: ErrorCode) -> &'static str {
         NoMatchingContract | ContractChoiceRequired => {
             "Die Rechnung wurde bearbeitet und ist keinem Vertrag mehr zugeordnet."
         }
-        IbanRequired | ProfileIncomplete => "Im Profil fehlen dafür noch Angaben, etwa Name oder IBAN.",
+        IbanRequired | ProfileIncomplete => {
+            "Im Profil fehlen dafür noch Angaben, etwa Name oder IBAN."
+        }
         _ => "Das hat nicht geklappt. Bitte versuche es noch einmal.",
     }
 }

@@ -58,7 +58,9 @@ impl InvoicePage {
     fn describe_field_error(&self, field: &str) -> Option<&'static str> {
         let Some(ApiError::InvalidFields(errors)) = &self.error else { return None };
         Some(match errors.iter().find(|error| error.field == field)?.code {
-            FieldErrorCode::AmountAboveInvoice => "Die Erstattung ist höher als der Rechnungsbetrag.",
+            FieldErrorCode::AmountAboveInvoice => {
+                "Die Erstattung ist höher als der Rechnungsbetrag."
+            }
             FieldErrorCode::TooLong => "Der Grund ist zu lang.",
             _ if field == "reject_reason" => "Bitte nenne den Grund der Ablehnung.",
             _ => "Bitte gib einen Betrag wie 120,00 an.",
@@ -93,7 +95,12 @@ pub async fn submit_outcome(
     }
 }
 
-async fn record_outcome(state: &Services, staff: &StaffUser, id: Uuid, form: &OutcomeForm) -> ApiResult<()> {
+async fn record_outcome(
+    state: &Services,
+    staff: &StaffUser,
+    id: Uuid,
+    form: &OutcomeForm,
+) -> ApiResult<()> {
     let profile_id = get_owner_id(state, id).await?;
     let mut transaction = begin_account_transaction(state, profile_id).await?;
     let invoice = invoices::get_invoice(&mut transaction, state, profile_id, id).await?;
@@ -105,9 +112,14 @@ async fn record_outcome(state: &Services, staff: &StaffUser, id: Uuid, form: &Ou
         reimbursed_eur: parse_typed_amount(&form.reimbursed_eur),
         reject_reason: Some(form.reject_reason.clone()),
     };
-    invoices::record_outcome(&mut transaction, state, profile_id, id, request, Actor::Staff).await?;
-    let description =
-        format!("Rechnung {}: {} → {}", invoice.reference, invoice.status.to_label(), form.status.to_label());
+    invoices::record_outcome(&mut transaction, state, profile_id, id, request, Actor::Staff)
+        .await?;
+    let description = format!(
+        "Rechnung {}: {} → {}",
+        invoice.reference,
+        invoice.status.to_label(),
+        form.status.to_label()
+    );
     record_action(&mut transaction, state, staff, Some(profile_id), &description).await?;
     Ok(transaction.commit().await?)
 }
@@ -161,7 +173,12 @@ mod tests {
 
     #[test]
     fn parses_amounts_as_staff_type_them() {
-        for (text, expected) in [("14,99", "14.99"), ("14.99", "14.99"), (" 1.234,56 €", "1234.56"), ("120,-", "120.00")] {
+        for (text, expected) in [
+            ("14,99", "14.99"),
+            ("14.99", "14.99"),
+            (" 1.234,56 €", "1234.56"),
+            ("120,-", "120.00"),
+        ] {
             assert_eq!(parse_typed_amount(text).unwrap().to_string(), expected);
         }
     }

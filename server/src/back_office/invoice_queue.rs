@@ -12,14 +12,21 @@ use super::{
     session::StaffUser,
 };
 use crate::{
-    domain::{InvoiceStatus, Money, input::{normalize_code, parse_email}},
+    domain::{
+        InvoiceStatus, Money,
+        input::{normalize_code, parse_email},
+    },
     http::Query,
     pages::render_page,
     state::AppState,
 };
 
-pub const OUTCOME_STATUSES: [InvoiceStatus; 4] =
-    [InvoiceStatus::Submitted, InvoiceStatus::Approved, InvoiceStatus::Paid, InvoiceStatus::Rejected];
+pub const OUTCOME_STATUSES: [InvoiceStatus; 4] = [
+    InvoiceStatus::Submitted,
+    InvoiceStatus::Approved,
+    InvoiceStatus::Paid,
+    InvoiceStatus::Rejected,
+];
 
 #[derive(Deserialize)]
 #[serde(default)]
@@ -115,7 +122,11 @@ async fn list_unknown_ids(pool: &PgPool, query: PageQuery) -> sqlx::Result<Vec<U
     .await
 }
 
-async fn list_ids_by_status(pool: &PgPool, status: InvoiceStatus, query: PageQuery) -> sqlx::Result<Vec<Uuid>> {
+async fn list_ids_by_status(
+    pool: &PgPool,
+    status: InvoiceStatus,
+    query: PageQuery,
+) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         r#"SELECT id AS "id!" FROM sent_invoices WHERE status = $1 AND submitted_at IS NOT NULL
         ORDER BY sequence_number DESC LIMIT $2 OFFSET $3"#,

@@ -35,7 +35,10 @@ pub fn build_router() -> Router<AppState> {
         .route("/code", get(sign_in::show_code_form).post(sign_in::verify_code))
         .route("/sign-out", post(sign_in::sign_out))
         .route("/invoices", get(invoice_queue::show_queue))
-        .route("/invoices/{id}", get(invoice_detail::show_invoice).post(invoice_detail::submit_outcome))
+        .route(
+            "/invoices/{id}",
+            get(invoice_detail::show_invoice).post(invoice_detail::submit_outcome),
+        )
         .route("/commissions", get(commissions::show_commissions))
         .route("/commissions/{id}", post(commissions::change_status))
         .route("/flyer-orders", get(flyer_orders::show_orders))

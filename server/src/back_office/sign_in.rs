@@ -70,10 +70,14 @@ pub async fn verify_credentials(
     Form(form): Form<PasswordForm>,
 ) -> PageResult {
     match open_session(&state, &form).await {
-        Ok(token) => Ok((cookies.add(build_cookie(&state, token)), redirect_to_page("/code")).into_response()),
-        Err(ApiError::Refused(code)) => {
-            Ok(render_failure(code, &PasswordPage { email: form.email, error: Some(describe_error(code)) }))
+        Ok(token) => {
+            Ok((cookies.add(build_cookie(&state, token)), redirect_to_page("/code"))
+                .into_response())
         }
+        Err(ApiError::Refused(code)) => Ok(render_failure(
+            code,
+            &PasswordPage { email: form.email, error: Some(describe_error(code)) },
+        )),
         Err(error) => Err(error.into()),
     }
 }
@@ -98,15 +102,17 @@ pub async fn sign_out(State(state): State<AppState>, cookies: CookieJar) -> Page
     sqlx::query!("DELETE FROM staff_sessions WHERE token_hash = $1", session.token_hash)
         .execute(&mut *connection)
         .await?;
-    Ok((cookies.remove(build_cookie(&state, String::new())), redirect_to_page("/sign-in")).into_response())
+    Ok((cookies.remove(build_cookie(&state, String::new())), redirect_to_page("/sign-in"))
+        .into_response())
 }
 
 /// Returns the token of the unconfirmed session.
 async fn open_session(state: &Services, form: &PasswordForm) -> ApiResult<String> {
     let email = parse_email(&form.email).map_err(|_| ErrorCode::InvalidCredentials)?;
-    let stored_hash = sqlx::query_scalar!("SELECT password_hash FROM staff_users WHERE email = $1", email)
-        .fetch_optional(&state.pool)
-        .await?;
+    let stored_hash =
+        sqlx::query_scalar!("SELECT password_hash FROM staff_users WHERE email = $1", email)
+            .fetch_optional(&state.pool)
+            .await?;
     let is_match = verify_password(&form.password, stored_hash.as_deref()).await?;
 
     let mut transaction = state.pool.begin().await?;

@@ -20,9 +20,10 @@ pub async fn save_staff_user(pool: &PgPool, email: &str, password: &str) -> Resu
 }
 
 pub async fn delete_staff_user(pool: &PgPool, email: &str) -> Result<()> {
-    let result = sqlx::query!("DELETE FROM staff_users WHERE email = $1", parse_staff_email(email)?)
-        .execute(pool)
-        .await?;
+    let result =
+        sqlx::query!("DELETE FROM staff_users WHERE email = $1", parse_staff_email(email)?)
+            .execute(pool)
+            .await?;
     ensure!(result.rows_affected() == 1, "no staff user has the address {email}");
     Ok(())
 }

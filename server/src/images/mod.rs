@@ -28,7 +28,6 @@ pub const PDF_CONTENT_TYPE: &str = "application/pdf";
 pub struct InvoiceFile {
     pub page: i32,
     pub content_type: String,
-    pub sha256: Vec<u8>,
     pub bytes: Vec<u8>,
 }
 
@@ -66,7 +65,6 @@ async fn read_file(state: &Services, image: repository::ImageRow) -> ApiResult<I
     Ok(InvoiceFile {
         page: image.page,
         content_type: image.content_type,
-        sha256: image.sha256,
         bytes: state.cipher.decrypt(&ciphertext)?,
     })
 }

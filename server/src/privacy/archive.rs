@@ -34,7 +34,10 @@ fn write_archive(state: &Services, data: &AccountData, output: impl Write) -> Re
     for invoice in data.invoices.iter().filter(|invoice| !invoice.images.is_empty()) {
         for file in Handle::current().block_on(images::read_files(state, invoice.id))? {
             let extension = file.content_type.rsplit('/').next().unwrap_or_default();
-            archive.start_file(format!("pages/{}-{}.{extension}", invoice.reference, file.page), options)?;
+            archive.start_file(
+                format!("pages/{}-{}.{extension}", invoice.reference, file.page),
+                options,
+            )?;
             archive.write_all(&file.bytes)?;
         }
     }

@@ -27,7 +27,11 @@ pub async fn request_deletion(state: &Services, profile_id: Uuid) -> ApiResult<(
     delete_account_files(state, profile_id).await
 }
 
-async fn deactivate_account(connection: &mut PgConnection, state: &Services, profile_id: Uuid) -> ApiResult<()> {
+async fn deactivate_account(
+    connection: &mut PgConnection,
+    state: &Services,
+    profile_id: Uuid,
+) -> ApiResult<()> {
     sqlx::query!(
         "WITH deleted_images AS (
             DELETE FROM invoice_images

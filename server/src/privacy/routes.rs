@@ -21,7 +21,10 @@ async fn delete_account(State(state): State<AppState>, user: CurrentUser) -> Api
 
 /// A ZIP archive with `data.json` and the remaining pages.
 #[utoipa::path(get, path = "/me/export", responses((status = OK, content_type = "application/zip")))]
-async fn export_account(State(state): State<AppState>, user: CurrentUser) -> ApiResult<impl IntoResponse> {
+async fn export_account(
+    State(state): State<AppState>,
+    user: CurrentUser,
+) -> ApiResult<impl IntoResponse> {
     let data = collect_account_data(&state, user.id).await?;
     let headers = [
         (CONTENT_TYPE, "application/zip"),

@@ -79,7 +79,8 @@ impl TryFrom<&Invoice> for Treatment {
         let mut errors = FieldErrors::default();
         let treatment = Self {
             amount: errors.check("amount_eur", invoice.amount_eur.ok_or(Required)),
-            provider_name: errors.check("provider_name", invoice.provider_name.clone().ok_or(Required)),
+            provider_name: errors
+                .check("provider_name", invoice.provider_name.clone().ok_or(Required)),
             service_date: errors.check("service_date", invoice.service_date.ok_or(Required)),
         };
         if invoice.category.is_none() {

@@ -34,7 +34,9 @@ pub async fn deliver_claim(
     let key = submission.key;
     let (outcome, result) = match send_claim(state, submission).await {
         Ok(DeliveryOutcome::Accepted) => (SubmissionOutcome::Accepted, Ok(())),
-        Ok(DeliveryOutcome::Refused) => (SubmissionOutcome::Refused, Err(ErrorCode::MailRefused.into())),
+        Ok(DeliveryOutcome::Refused) => {
+            (SubmissionOutcome::Refused, Err(ErrorCode::MailRefused.into()))
+        }
         Ok(DeliveryOutcome::Unknown) => {
             (SubmissionOutcome::Unknown, Err(ErrorCode::SubmissionOutcomeUnknown.into()))
         }
@@ -43,7 +45,9 @@ pub async fn deliver_claim(
     tracing::info!(submission_id = %key.id, ?outcome, "submission ended");
 
     // Only this task knows the outcome, so it waits for the end of a database outage.
-    while let Err(error) = record_outcome(state, key, outcome, Instant::now() >= response_deadline).await {
+    while let Err(error) =
+        record_outcome(state, key, outcome, Instant::now() >= response_deadline).await
+    {
         if error.code() != ErrorCode::ServiceUnavailable {
             return Err(error);
         }
@@ -74,13 +78,18 @@ async fn send_claim(state: &Services, submission: StartedSubmission) -> ApiResul
     Ok(state.mailer.send(&message, Box::pin(precondition)).await)
 }
 
-fn build_message(state: &Services, submission: StartedSubmission, pdf: Vec<u8>) -> anyhow::Result<Message> {
+fn build_message(
+    state: &Services,
+    submission: StartedSubmission,
+    pdf: Vec<u8>,
+) -> anyhow::Result<Message> {
     let StartedSubmission { mail, message_id, .. } = submission;
     // lettre would send a PDF that is pure ASCII as text, whose line ends a relay may change.
     let body = Body::new_with_encoding(pdf, ContentTransferEncoding::Base64)
         .ok()
         .context("cannot encode the attachment")?;
-    let attachment = Attachment::new(ATTACHMENT_NAME.to_owned()).body(body, PDF_CONTENT_TYPE.parse()?);
+    let attachment =
+        Attachment::new(ATTACHMENT_NAME.to_owned()).body(body, PDF_CONTENT_TYPE.parse()?);
     let headers = mail.build_headers(&state.settings.mail_from, message_id)?;
     let parts = MultiPart::mixed().singlepart(SinglePart::plain(mail.body)).singlepart(attachment);
     Ok(headers.multipart(parts)?)
@@ -99,12 +108,26 @@ async fn record_outcome(
     }
     if outcome == SubmissionOutcome::Accepted {
         let status = InvoiceStatus::Submitted;
-        invoices::set_status(&mut transaction, state, profile_id, invoice_id, status, Actor::System).await?;
+        invoices::set_status(
+            &mut transaction,
+            state,
+            profile_id,
+            invoice_id,
+            status,
+            Actor::System,
+        )
+        .await?;
     } else {
         live_updates::publish_change(&mut transaction, profile_id, &[Resource::Invoices]).await?;
     }
     if is_late {
-        push::enqueue_push(&mut transaction, state, profile_id, PushEvent::InvoiceUpdated { invoice_id }).await?;
+        push::enqueue_push(
+            &mut transaction,
+            state,
+            profile_id,
+            PushEvent::InvoiceUpdated { invoice_id },
+        )
+        .await?;
     }
     Ok(transaction.commit().await?)
 }

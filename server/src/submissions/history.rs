@@ -21,7 +21,8 @@ pub fn find_unacknowledged_outcome(
     history
         .iter()
         .take_while(|submission| {
-            submission.outcome == SubmissionOutcome::Sending || Some(submission.id) != previous_submission_id
+            submission.outcome == SubmissionOutcome::Sending
+                || Some(submission.id) != previous_submission_id
         })
         .map(|submission| submission.outcome)
         .find(|&outcome| outcome != SubmissionOutcome::Refused)
@@ -32,9 +33,14 @@ mod tests {
     use super::{SubmissionOutcome::*, *};
 
     /// `outcomes` is newest first, and `named_index` points into it.
-    fn find_outcome(outcomes: &[SubmissionOutcome], named_index: Option<usize>) -> Option<SubmissionOutcome> {
-        let history: Vec<_> =
-            outcomes.iter().map(|&outcome| PastSubmission { id: Uuid::new_v4(), outcome }).collect();
+    fn find_outcome(
+        outcomes: &[SubmissionOutcome],
+        named_index: Option<usize>,
+    ) -> Option<SubmissionOutcome> {
+        let history: Vec<_> = outcomes
+            .iter()
+            .map(|&outcome| PastSubmission { id: Uuid::new_v4(), outcome })
+            .collect();
         find_unacknowledged_outcome(&history, named_index.map(|index| history[index].id))
     }
 

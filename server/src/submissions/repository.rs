@@ -6,7 +6,10 @@ use super::{SubmissionKey, history::PastSubmission};
 use crate::{domain::SubmissionOutcome, invoices::Invoice};
 
 /// Returns the invoice's submissions, newest first.
-pub async fn list_history(connection: &mut PgConnection, invoice_id: Uuid) -> sqlx::Result<Vec<PastSubmission>> {
+pub async fn list_history(
+    connection: &mut PgConnection,
+    invoice_id: Uuid,
+) -> sqlx::Result<Vec<PastSubmission>> {
     sqlx::query_as!(
         PastSubmission,
         "SELECT id, outcome FROM submissions WHERE invoice_id = $1 ORDER BY sequence_number DESC",
@@ -71,14 +74,20 @@ pub async fn finish_submission(
     id: Uuid,
     outcome: SubmissionOutcome,
 ) -> sqlx::Result<bool> {
-    let result =
-        sqlx::query!("UPDATE submissions SET outcome = $2 WHERE id = $1 AND outcome = 'sending'", id, outcome)
-            .execute(connection)
-            .await?;
+    let result = sqlx::query!(
+        "UPDATE submissions SET outcome = $2 WHERE id = $1 AND outcome = 'sending'",
+        id,
+        outcome
+    )
+    .execute(connection)
+    .await?;
     Ok(result.rows_affected() == 1)
 }
 
-pub async fn list_overdue_submissions(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<Vec<SubmissionKey>> {
+pub async fn list_overdue_submissions(
+    pool: &PgPool,
+    now: DateTime<Utc>,
+) -> sqlx::Result<Vec<SubmissionKey>> {
     sqlx::query_as!(
         SubmissionKey,
         "SELECT submissions.id, invoice_id, profile_id FROM submissions

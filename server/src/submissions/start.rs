@@ -51,7 +51,9 @@ pub async fn start_submission(
     let mut transaction = begin_account_transaction(state, profile_id).await?;
     let invoice = invoices::get_invoice(&mut transaction, state, profile_id, invoice_id).await?;
     match invoice.status {
-        InvoiceStatus::Submitted | InvoiceStatus::Approved | InvoiceStatus::Paid => return Ok(None),
+        InvoiceStatus::Submitted | InvoiceStatus::Approved | InvoiceStatus::Paid => {
+            return Ok(None);
+        }
         InvoiceStatus::Extracting => return Err(ErrorCode::ExtractionInProgress.into()),
         InvoiceStatus::Draft | InvoiceStatus::Review | InvoiceStatus::Rejected => {}
     }
@@ -71,7 +73,8 @@ pub async fn start_submission(
     let key = SubmissionKey { id: Uuid::new_v4(), invoice_id, profile_id };
     let message_id = format_message_id(key.id, &state.settings.mail_from);
     let now = state.clock.now();
-    repository::insert_submission(&mut transaction, key, &message_id, now, now + MAX_SEND_DURATION).await?;
+    repository::insert_submission(&mut transaction, key, &message_id, now, now + MAX_SEND_DURATION)
+        .await?;
     repository::assign_contract(&mut transaction, &invoice).await?;
     live_updates::publish_change(&mut transaction, profile_id, &[Resource::Invoices]).await?;
     transaction.commit().await?;
@@ -96,8 +99,10 @@ async fn compose_mail(
         .await?
         .into_iter()
         .find(|person| Some(person.id) == invoice.insured_person_id);
-    let policyholder = Policyholder::try_from(profiles::get_profile(connection, state, profile_id).await?)?;
+    let policyholder =
+        Policyholder::try_from(profiles::get_profile(connection, state, profile_id).await?)?;
     let reference = invoice.reference.clone();
-    let claim = Claim { reference, policyholder, insured_person, contract, treatment, is_resubmission };
+    let claim =
+        Claim { reference, policyholder, insured_person, contract, treatment, is_resubmission };
     Ok(claim.into_mail()?)
 }

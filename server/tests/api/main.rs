@@ -1,13 +1,22 @@
 //! Black-box tests of the real router, each on its own PostgreSQL database.
 
+mod access_control;
 mod auth;
+mod back_office;
+mod binary;
 mod bonus;
 mod commissions;
 mod dashboard;
+mod database_outage;
 mod extraction;
 mod flyers;
 mod images;
 mod invoices;
+mod live_updates;
+mod privacy;
+mod problems;
 mod profiles;
+mod push;
 mod referrals;
+mod submissions;
 mod support;

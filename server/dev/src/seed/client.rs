@@ -38,7 +38,12 @@ pub struct Account {
 
 impl Seeder {
     pub fn new(state: AppState, fakes: Fakes) -> Self {
-        Self { router: router::build_router(state.clone()), start_time: state.clock.now(), state, fakes }
+        Self {
+            router: router::build_router(state.clone()),
+            start_time: state.clock.now(),
+            state,
+            fakes,
+        }
     }
 
     pub fn set_days_ago(&self, day_count: i64) {
@@ -47,7 +52,12 @@ impl Seeder {
 
     /// Creates an account that has finished onboarding.
     pub async fn create_account(&self, email: &str, role: Role, name: &str) -> Result<Account> {
-        let profile = NewProfile { email: email.to_owned(), role, language: Language::De, name: Some(name.to_owned()) };
+        let profile = NewProfile {
+            email: email.to_owned(),
+            role,
+            language: Language::De,
+            name: Some(name.to_owned()),
+        };
         let mut transaction = self.state.pool.begin().await?;
         let id = profiles::find_or_create_profile(&mut transaction, &self.state, profile).await?;
         let token = sessions::create_session(&mut transaction, &self.state, id).await?;
@@ -56,7 +66,9 @@ impl Seeder {
         let account = Account { id, token, router: self.router.clone() };
         let iban = "DE89370400440532013000";
         let fields = match role {
-            Role::Patient => json!({ "birth_date": "1991-04-17", "iban": iban, "health_data_consent": true }),
+            Role::Patient => {
+                json!({ "birth_date": "1991-04-17", "iban": iban, "health_data_consent": true })
+            }
             Role::Practice => json!({ "practice_name": "Osteopathie Lindner" }),
             Role::Midwife => json!({ "practice_name": "Hebammenpraxis Morgenrot", "iban": iban }),
         };

@@ -4,10 +4,17 @@ use salbei_server::domain::Role;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{PATIENT_EMAIL, client::{Account, Seeder}};
+use super::{
+    PATIENT_EMAIL,
+    client::{Account, Seeder},
+};
 
-const SUB_LIMITS: [(&str, &str); 4] =
-    [("Naturheilkunde", "1000"), ("Vorsorge", "500"), ("Sehhilfen", "500"), ("Hilfsmittel", "1000")];
+const SUB_LIMITS: [(&str, &str); 4] = [
+    ("Naturheilkunde", "1000"),
+    ("Vorsorge", "500"),
+    ("Sehhilfen", "500"),
+    ("Hilfsmittel", "1000"),
+];
 
 /// Days ago, provider, category, amount, status and reimbursement.
 const INVOICES: [(i64, &str, &str, &str, &str, Option<&str>); 8] = [
@@ -42,7 +49,8 @@ pub async fn seed_patient(seeder: &Seeder) -> Result<()> {
     });
     patient.send_json("PUT", "/bonus-program", bonus_program).await?;
 
-    let sub_limits = SUB_LIMITS.map(|(name, cap)| json!({ "id": Uuid::new_v4(), "name": name, "cap_eur": cap }));
+    let sub_limits =
+        SUB_LIMITS.map(|(name, cap)| json!({ "id": Uuid::new_v4(), "name": name, "cap_eur": cap }));
     let mut outpatient_contract = build_contract(seeder, "outpatient", "AZ-4471902");
     outpatient_contract["reimbursement_percent"] = json!(90);
     outpatient_contract["sub_limits"] = json!(sub_limits);

@@ -8,6 +8,8 @@ mod invoices;
 mod keys;
 mod partners;
 mod push;
+pub mod smtp;
+mod submissions;
 mod waiting;
 
 pub use accounts::{IBAN, TestUser};
@@ -18,6 +20,7 @@ pub use contracts::{CLAIMS_EMAIL, format_contract_path};
 pub use images::{INVOICE_PDF, INVOICE_PHOTO, TWO_PAGE_PDF, build_upload_query, create_blank_page};
 pub use invoices::format_invoice_path;
 pub use keys::{P256_KEY, RSA_KEY, TestKey};
+pub use push::DEVICE_TOKEN;
 use serde_json::Value;
 pub use waiting::wait_until;
 

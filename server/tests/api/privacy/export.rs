@@ -1,0 +1,62 @@
+use std::io::{Cursor, Read};
+
+use salbei_server::domain::Role;
+use serde_json::{Value, json};
+use sqlx::PgPool;
+use zip::ZipArchive;
+
+use super::{ADVISOR_MESSAGE, MEMBER_NO, populate_account};
+use crate::support::{IBAN, INVOICE_PDF, TestApp, TestUser};
+
+async fn read_exported_file(user: &TestUser, name: &str) -> Vec<u8> {
+    let mut archive =
+        ZipArchive::new(Cursor::new(user.get("/me/export").await.into_bytes())).unwrap();
+    let mut content = Vec::new();
+    archive.by_name(name).unwrap().read_to_end(&mut content).unwrap();
+    content
+}
+
+async fn read_exported_data(user: &TestUser) -> Value {
+    serde_json::from_slice(&read_exported_file(user, "data.json").await).unwrap()
+}
+
+#[sqlx::test]
+async fn holds_every_record_of_a_patient_decrypted(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let patient = app.create_patient().await;
+    let invoice = populate_account(&patient).await;
+
+    let data = read_exported_data(&patient).await;
+
+    assert_eq!(data["profile"]["iban"], IBAN);
+    assert_eq!(data["bonus_program"]["member_no"], MEMBER_NO);
+    assert_eq!(data["advisor_requests"][0]["message"], ADVISOR_MESSAGE);
+    assert_eq!(data["insured_persons"], patient.get_json("/insured-persons").await);
+    assert_eq!(data["contracts"], patient.get_json("/contracts").await);
+    assert_eq!(data["invoices"], json!([invoice]));
+}
+
+#[sqlx::test]
+async fn holds_the_remaining_pages(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let patient = app.create_patient().await;
+    let invoice = populate_account(&patient).await;
+
+    let name = format!("pages/{}-1.pdf", invoice["reference"].as_str().unwrap());
+
+    assert_eq!(read_exported_file(&patient, &name).await, INVOICE_PDF);
+}
+
+#[sqlx::test]
+async fn holds_every_record_of_a_midwife(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let midwife = app.create_user(Role::Midwife).await;
+    app.create_referred_patient(&midwife).await.create_contract(json!({})).await;
+    let order: Value = midwife.post_flyer_order(json!({})).await.json();
+
+    let data = read_exported_data(&midwife).await;
+
+    assert_eq!(data["referrals"][0]["status"], "contracted");
+    assert_eq!(data["commissions"][0]["amount_eur"], "50.00");
+    assert_eq!(data["flyer_orders"], json!([order]));
+}

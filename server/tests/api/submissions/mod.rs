@@ -1,0 +1,4 @@
+mod claim_mail;
+mod idempotency;
+mod requirements;
+mod smtp_faults;
