@@ -1,9 +1,10 @@
-import { test as baseTest, type Page, type TestInfo } from '@playwright/test';
+import type { Page, TestInfo } from '@playwright/test';
 import path from 'node:path';
 import { previewSettingKeys } from '@/dev/preview-settings';
 import { de } from '@/lib/i18n/locales/de';
 import { en } from '@/lib/i18n/locales/en';
-import { DevServer, PINNED_TIME, type TestAccount } from '@/tests/dev-server';
+import { PINNED_TIME, type DevServer, type TestAccount } from '@/tests/dev-server';
+import { test as baseTest } from '../fixtures';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
@@ -79,16 +80,7 @@ interface Fixtures {
   texts: typeof en;
 }
 
-export const test = baseTest.extend<Fixtures, { server: DevServer }>({
-  server: [
-    // Playwright reads a fixture's dependencies from its destructured first parameter.
-    async ({ browserName: _browserName }, provide) => {
-      const server = await DevServer.start();
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
+export const test = baseTest.extend<Fixtures>({
   app: ({ page, server }, provide, testInfo) => provide(new AppPreview(page, server, testInfo)),
   async page({ page }, provide) {
     const devToolsSession = await page.context().newCDPSession(page);
