@@ -1,7 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const testFiles = ['**/*.test.{ts,tsx}', 'apps/mobile/tests/**', 'e2e/**'];
+const testFiles = ['**/*.test.{ts,tsx}', 'apps/mobile/tests/**', 'benchmarks/**', 'e2e/**'];
 
 // Importing these package roots bundles every font, icon set or locale that they contain.
 const packageRootImports = [
