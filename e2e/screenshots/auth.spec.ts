@@ -1,12 +1,12 @@
 import { test } from './fixtures';
 
-test('start, sign-in and code entry', async ({ app, page, texts }, testInfo) => {
+test('start, sign-in and code entry', async ({ app, page, texts }) => {
   const { start, signIn, code } = texts.auth;
   await app.open('/');
   await app.capture('start');
 
   await page.getByRole('button', { name: start.patient.title }).click();
-  await page.getByLabel(signIn.email, { exact: true }).fill(`${testInfo.project.name}@example.org`);
+  await page.getByLabel(signIn.email, { exact: true }).fill('lena@example.org');
   await page.getByLabel(signIn.password, { exact: true }).fill('a long password');
   await app.capture('sign-in');
 

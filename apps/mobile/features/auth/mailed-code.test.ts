@@ -54,7 +54,7 @@ describe('code entry', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('Enter all six digits.');
   });
 
-  test('a wrong code is named', async () => {
+  test('a wrong code is named and cleared', async () => {
     const { user, server, codeField } = await startSignUp();
     server.mock.onPost(VERIFY_PATH).reply(...buildProblemReply(401, 'invalid_code'));
 
@@ -63,6 +63,7 @@ describe('code entry', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(
       'This code is wrong or has expired.',
     );
+    expect(codeField).toHaveDisplayValue('');
   });
 
   test('a new code can be requested after 30 seconds', async () => {

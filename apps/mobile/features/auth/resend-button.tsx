@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useToast } from '@/components';
-import { useErrorMessage } from '@/lib/api/error-messages';
+import { useErrorToast } from '@/features/settings/use-error-toast';
 import { useServices } from '@/services/context';
 import type { PendingSignIn } from './pending-sign-in';
 import { useSendSignInMail } from './requests';
@@ -13,8 +13,8 @@ const COOLDOWN_MS = 30_000;
 export function ResendButton({ email, role }: Pick<PendingSignIn, 'email' | 'role'>): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'code' });
   const { clock } = useServices();
-  const getErrorMessage = useErrorMessage();
   const sendSignInMail = useSendSignInMail();
+  const showErrorToast = useErrorToast();
   const showToast = useToast();
   const [currentTime, setCurrentTime] = useState(() => clock.getMonotonicTime());
   const [sentTime, setSentTime] = useState(currentTime);
@@ -31,7 +31,7 @@ export function ResendButton({ email, role }: Pick<PendingSignIn, 'email' | 'rol
       setSentTime(currentTime);
       showToast({ tone: 'success', message: t('resent') });
     },
-    onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
+    onError: showErrorToast,
   });
 
   return (

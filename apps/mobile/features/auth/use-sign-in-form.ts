@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { useToast } from '@/components';
+import { useErrorToast } from '@/features/settings/use-error-toast';
 import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
 import { getProblem } from '@/lib/api/problem';
 import type { Schemas } from '@/lib/api/schemas';
@@ -31,7 +31,7 @@ interface SignInForm {
 export function useSignInForm(mode: SignInMode, role: Schemas['Role']): SignInForm {
   const getErrorMessage = useErrorMessage();
   const sendSignInMail = useSendSignInMail();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const signIn = useSignIn();
   const form = useForm({
     resolver: zodResolver(schemasByMode[mode]),
@@ -69,7 +69,7 @@ export function useSignInForm(mode: SignInMode, role: Schemas['Role']): SignInFo
     mutationFn: requestMail,
     onError: (error) => {
       if (!applyFieldErrors(error, form)) {
-        showToast({ tone: 'danger', message: getErrorMessage(error) });
+        showErrorToast(error);
       }
     },
   });

@@ -47,6 +47,8 @@ function CodeForm({ purpose, email, role, password }: PendingSignIn): ReactEleme
       });
     } catch (error) {
       if (getProblem(error)?.code !== 'invalid_code') throw error;
+      // A full field would ignore the next pasted or autofilled code.
+      form.setValue('code', '');
       form.setError('code', { message: getErrorMessage(error) }, { shouldFocus: true });
     }
   });

@@ -69,6 +69,20 @@ test('an interrupted onboarding shows the saved bonus program', async () => {
   expect(await screen.findByLabelText('Member number')).toHaveDisplayValue('A123456780');
 });
 
+test('a step that is only partly saved keeps what was typed', async () => {
+  const { server } = await openStep(2, { bonusProgram: buildBonusProgram() });
+  server.mock.onPut('/bonus-program').reply(500);
+  await fillField('Your IBAN', 'DE89370400440532013000');
+  await fillField('Member number', 'B987654321');
+
+  await pressButton('Continue');
+
+  await screen.findByText('Something went wrong. Please try again.');
+  await pressButton('Back');
+  await pressButton('Continue');
+  expect(await screen.findByLabelText('Member number')).toHaveDisplayValue('B987654321');
+});
+
 test('consent starts unticked and is required', async () => {
   const { server } = await openStep(3);
 
@@ -102,7 +116,7 @@ test('the first step offers to sign out', async () => {
   await openStep(1);
 
   await pressButton('Close');
-  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
 
   expect(await screen.findByText('Who are you?')).toBeOnTheScreen();
 });
