@@ -1,3 +1,3 @@
-export { PatientLayout as default } from '@/features/navigation/patient-layout';
+export { StackLayout as default } from '@/features/navigation/stack-layout';
 
 export const unstable_settings = { anchor: '(tabs)' };

@@ -2,8 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildProfile } from '@/dev/fake-server/profile';
 import { buildProblemReply } from '@/dev/fake-server/replies';
+import { UploadQueue } from '@/features/upload-queue/upload-queue';
 import { openAccountDatabase } from '@/lib/database/account-database';
 import { renderScreen } from '@/tests/render-screen';
+import { pressButton } from '@/tests/user-actions';
 
 type Role = 'patient' | 'practice' | 'midwife';
 
@@ -91,6 +93,17 @@ test('a session without a cached profile loads it after a retry', async () => {
   await user.press(retryButton);
 
   expect(await findSelectedTab('Home')).toBeOnTheScreen();
+});
+
+test("a patient's screen above Settings does not start a second upload queue", async () => {
+  const startSpy = jest.spyOn(UploadQueue.prototype, 'start');
+  await renderAs('patient', '/home');
+  await pressButton('Settings');
+
+  await pressButton(/Family/);
+
+  await screen.findByRole('heading', { name: 'Family' });
+  expect(startSpy).toHaveBeenCalledTimes(1);
 });
 
 test('an unknown link offers the way home', async () => {

@@ -8,6 +8,7 @@ import { LockGate } from '@/features/lock/lock-gate';
 import { useConnectivityMonitor } from '@/features/offline/connectivity';
 import { SessionProvider } from '@/features/session/session-provider';
 import { PreferencesProvider } from '@/features/settings/preferences-provider';
+import { UploadQueueProvider } from '@/features/upload-queue/upload-queue-provider';
 import { useHiddenSplashScreen } from '@/lib/use-hidden-splash-screen';
 import { RootNavigator } from './root-navigator';
 import { SystemTheme } from './system-theme';
@@ -42,7 +43,9 @@ function LoadedApp(): ReactElement {
   return (
     <LockGate>
       <ToastProvider>
-        <RootNavigator />
+        <UploadQueueProvider>
+          <RootNavigator />
+        </UploadQueueProvider>
       </ToastProvider>
     </LockGate>
   );

@@ -10,8 +10,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components';
 import { invoiceKeys } from '@/features/invoices/queries';
-import { useAccountDatabase } from '@/features/session/session-context';
-import { useApiClient } from '@/lib/api/api-client';
+import { useOptionalProfile } from '@/features/session/profile';
+import { useSession } from '@/features/session/session-context';
 import type { Schemas } from '@/lib/api/schemas';
 import { useServices } from '@/services/context';
 import { ScanStore } from './scan-store';
@@ -19,19 +19,25 @@ import { UploadQueue } from './upload-queue';
 import { UploadQueueContext, useUploadQueue } from './upload-queue-context';
 import { useScanRecovery } from './use-scan-recovery';
 
-/** Runs the signed-in patient's upload queue, whichever screen is open. */
+/**
+ * Runs the signed-in patient's upload queue, whichever screen is open. It stands above the router,
+ * which can mount a layout twice and would then run two queues on one database.
+ */
 export function UploadQueueProvider({ children }: PropsWithChildren): ReactElement {
-  const database = useAccountDatabase();
-  const apiClient = useApiClient();
+  const { session } = useSession();
+  const isPatient = useOptionalProfile()?.role === 'patient';
   const contextValue = useMemo(() => {
-    const store = new ScanStore(database);
-    return { store, queue: new UploadQueue(store, apiClient) };
-  }, [apiClient, database]);
+    if (!session || !isPatient) {
+      return null;
+    }
+    const store = new ScanStore(session.database);
+    return { store, queue: new UploadQueue(store, session.apiClient) };
+  }, [isPatient, session]);
 
   return (
     <UploadQueueContext value={contextValue}>
       {children}
-      <UploadQueueEffects />
+      {contextValue && <UploadQueueEffects />}
     </UploadQueueContext>
   );
 }
