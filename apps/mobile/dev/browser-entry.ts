@@ -10,8 +10,8 @@ import { FakeBrowserFileSharing } from './browser/file-sharing';
 import { fakeBrowserAuthentication } from './browser/local-authentication';
 import { createBrowserNetwork } from './browser/network';
 import { fakeBrowserPdfExport } from './browser/pdf-export';
+import { addSwitchStyles } from './browser/switch-styles';
 import { fakeBrowserTemporaryFiles } from './browser/temporary-files';
-import './browser/switch.css';
 import { getDevServerUrl } from './dev-server-url';
 import { createFakeServices } from './fake-services';
 import { previewSettingKeys } from './preview-settings';
@@ -48,6 +48,7 @@ async function startPreview(): Promise<void> {
     await storeSession(services, JSON.parse(signInResult));
   }
 
+  addSwitchStyles();
   registerApp(services);
 }
 

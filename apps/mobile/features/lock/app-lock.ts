@@ -4,7 +4,7 @@ import type { LifecycleState } from '@/services/app-lifecycle';
 import type { Services } from '@/services/context';
 
 /** `covered` hides the content without asking for authentication, as in the app switcher. */
-export type LockStatus = 'unlocked' | 'covered' | 'locked';
+type LockStatus = 'unlocked' | 'covered' | 'locked';
 
 type LockServices = Pick<Services, 'appLifecycle' | 'clock' | 'localAuthentication'>;
 

@@ -32,7 +32,7 @@ export interface Session extends StoredSession, PersistedQueryCache {
 }
 
 /** Describes a session that the server ended. */
-export interface SessionExpiry {
+interface SessionExpiry {
   role: Schemas['Profile']['role'] | undefined;
   isAccountDeleted: boolean;
 }

@@ -5,7 +5,7 @@ export interface StoredSession {
   accountId: string;
 }
 
-export const SESSION_KEY = 'session';
+const SESSION_KEY = 'session';
 
 export async function readStoredSession(secureStore: SecureStore): Promise<StoredSession | null> {
   const json = await secureStore.getItem(SESSION_KEY);

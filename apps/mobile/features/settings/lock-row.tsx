@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { SwitchRow } from '@/components';
+import { ListRow, SwitchRow } from '@/components';
 import { useUpdateProfile } from '@/features/profile/use-update-profile';
 import { useProfile } from '@/features/session/profile';
 import { useServices } from '@/services/context';
@@ -22,15 +22,18 @@ export function LockRow(): ReactElement {
     meta: { isPersisted: false },
   });
 
+  if (!isAvailable) {
+    return <ListRow icon="finger-print-outline" title={t('title')} subtitle={t('unavailable')} />;
+  }
+
   const pendingValue = updateProfile.isPending ? updateProfile.variables.biometric_on : undefined;
-  const methods = Platform.OS === 'android' ? t('androidSubtitle') : t('iosSubtitle');
   return (
     <SwitchRow
       icon="finger-print-outline"
       title={t('title')}
-      subtitle={isAvailable ? methods : t('unavailable')}
-      value={isAvailable && (pendingValue ?? profile.biometric_on)}
-      disabled={!isAvailable || updateProfile.isPending}
+      subtitle={Platform.OS === 'android' ? t('androidSubtitle') : t('iosSubtitle')}
+      value={pendingValue ?? profile.biometric_on}
+      disabled={updateProfile.isPending}
       onChange={(isOn) => updateProfile.mutate({ biometric_on: isOn }, { onError: showErrorToast })}
     />
   );

@@ -49,11 +49,11 @@ describe('the lock switch', () => {
     expect(await screen.findByRole('switch', { checked: false })).toBeOnTheScreen();
   });
 
-  test('is disabled on a device without a passcode', async () => {
+  test('is replaced by a hint on a device without a passcode', async () => {
     await renderScreen('/settings');
 
     await screen.findByText('Set a passcode on your phone first');
-    expect(screen.getByRole('switch', { name: 'App lock' })).toBeDisabled();
+    expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
   });
 });
 

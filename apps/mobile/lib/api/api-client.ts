@@ -1,7 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AxiosError, isAxiosError, type AxiosInstance } from 'axios';
 import { createContext } from 'react';
-import { i18n } from '@/lib/i18n';
 import { useRequiredContext } from '@/lib/use-required-context';
 import type { Services } from '@/services/context';
 import { isConnectionError } from './problem';
@@ -35,7 +34,6 @@ export function createApiClient(
     if (!onlineManager.isOnline() && !(await network.isConnected())) {
       throw new AxiosError('The device has no network connection', AxiosError.ERR_NETWORK, config);
     }
-    config.headers.set('Accept-Language', i18n.language);
     return config;
   });
 

@@ -1,5 +1,4 @@
-/* react-native-web draws a small switch and ignores `thumbColor` while it is on. These rules give
-   the preview the proportions and the thumb colour of a phone's switch. */
+const switchRules = `
 div:has(> input[role='switch']) {
   width: 46px !important;
   height: 28px !important;
@@ -20,4 +19,15 @@ div:has(> input[role='switch']) > div:last-of-type {
 
 div:has(> input[role='switch']:checked) > div:last-of-type {
   margin-left: -26px !important;
+}
+`;
+
+/**
+ * react-native-web draws a small switch and ignores `thumbColor` while it is on. This gives the
+ * preview a phone's switch. A CSS import would be dropped by the screenshots' `--no-dev` bundle.
+ */
+export function addSwitchStyles(): void {
+  const style = document.createElement('style');
+  style.textContent = switchRules;
+  document.head.append(style);
 }
