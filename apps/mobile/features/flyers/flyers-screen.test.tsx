@@ -40,7 +40,7 @@ describe('order form', () => {
   /** Opens the form, filled in from a shipped order. */
   async function renderOrderForm() {
     const context = await renderFlyers([buildFlyerOrder({ status: 'shipped' })]);
-    await context.pressButton('Order printed');
+    await pressButton('Order printed');
     await screen.findByLabelText('Postcode');
     return context;
   }

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
-import { buildContract } from '@/dev/fake-server/contracts';
+import { addContract } from '../patient-data';
 import { launchApp, startServer } from './support';
 
 /** Launches as a practice whose one referred patient has a contract. */
@@ -10,7 +9,7 @@ async function launchAsPractice(location: string) {
   const patient = await server.createAccount('patient', {
     referred_by_code: account.profile.referral_code,
   });
-  await patient.apiClient.post('/contracts', buildContract({ id: randomUUID() }));
+  await addContract(patient);
   await launchApp(server, { account, location });
 }
 
