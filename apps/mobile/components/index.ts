@@ -63,6 +63,7 @@ export { SectionHeader } from './layout/section-header';
 export { navigateBack, StackHeader } from './layout/stack-header';
 export { createTabIcon, TabBar } from './layout/tab-bar';
 export { TabHeader } from './layout/tab-header';
+export { useBottomPadding } from './layout/use-bottom-padding';
 export { useScrollProps } from './layout/use-scroll-props';
 
 export { KeyValueRow } from './rows/key-value-row';

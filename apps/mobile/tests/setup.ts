@@ -23,9 +23,10 @@ jest.mock('expo-crypto', () => ({
 }));
 // The app loads its fonts before it renders. An icon without its font updates outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
-// expo-router's testing library replaces Reanimated with this mock, which lacks the hook.
+// expo-router's testing library replaces Reanimated with this mock, which lacks these two.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  clamp: (value: number, min: number, max: number) => Math.min(Math.max(value, min), max),
   useReducedMotion: () => false,
 }));
 

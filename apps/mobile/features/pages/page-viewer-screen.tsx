@@ -1,14 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   EmptyState,
   navigateBack,
   Screen,
-  ScreenFooter,
   ScreenFrame,
   SkeletonCard,
   StackHeader,
+  useBottomPadding,
 } from '@/components';
 import { useInvoice } from '@/features/invoices/queries';
 import { QueryFallback } from '@/features/offline/query-fallback';
@@ -22,6 +23,7 @@ export function PageViewerScreen(): ReactElement {
   const { t } = useTranslation(['pages', 'common']);
   const { id, page } = useLocalSearchParams<{ id: string; page?: string }>();
   const apiClient = useApiClient();
+  const bottomPadding = useBottomPadding();
   const query = useInvoice(id);
   const invoice = query.data;
   const [requestedIndex, setRequestedIndex] = useState(Math.trunc(Number(page) - 1) || 0);
@@ -39,7 +41,7 @@ export function PageViewerScreen(): ReactElement {
             index={index}
             onIndexChange={setRequestedIndex}
           />
-          <ScreenFooter />
+          <View style={{ height: bottomPadding }} />
         </ScreenFrame>
       </DarkScreen>
     );

@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   Button,
   PillButton,
-  ScreenFooter,
   Touchable,
+  useBottomPadding,
   useIsLargeText,
   useTheme,
 } from '@/components';
@@ -34,16 +34,17 @@ export function CaptureControls({
   const { t } = useTranslation('scan');
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const paddingBottom = useBottomPadding();
   const { pages, replacedPage, isBusy } = editor;
   const lastPhoto = pages.filter((page) => !isPdf(page)).at(-1);
-  const finishAction = lastPhoto && {
+  const finishAction = pages.length > 0 && {
     label: t('finish', { count: pages.length }),
     disabled: isBusy,
     onPress: editor.finishScan,
   };
 
   return (
-    <ScreenFooter>
+    <View style={[styles.controls, { paddingBottom }]}>
       <View style={styles.sources}>
         <PillButton
           icon="images-outline"
@@ -94,11 +95,12 @@ export function CaptureControls({
         </View>
       </View>
       {finishAction && isLargeText && <Button {...finishAction} />}
-    </ScreenFooter>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   sources: {
     flexDirection: 'row',
     flexWrap: 'wrap',

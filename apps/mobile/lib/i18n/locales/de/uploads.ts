@@ -33,8 +33,8 @@ export const uploads = {
       message: 'Das dauert ein paar Sekunden. Danach kannst du die Angaben prüfen.',
     },
     refused: {
-      title: 'Dieser Scan braucht dich',
-      message: 'So konnten wir ihn nicht annehmen. Er bleibt auf diesem Handy.',
+      title: 'Scan nicht angenommen',
+      message: 'Er bleibt auf diesem Handy, bis du ihn korrigierst oder verwirfst.',
     },
   },
   retryNow: 'Jetzt versuchen',

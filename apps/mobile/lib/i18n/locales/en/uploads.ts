@@ -33,8 +33,8 @@ export const uploads = {
       message: 'This takes a few seconds. Then you can check the details.',
     },
     refused: {
-      title: 'This scan needs your help',
-      message: 'We couldn’t accept it as it is. It stays on this phone.',
+      title: 'Scan not accepted',
+      message: 'It stays on this phone until you correct or discard it.',
     },
   },
   retryNow: 'Try now',
