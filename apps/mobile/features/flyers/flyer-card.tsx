@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '48%' },
   skeleton: { alignItems: 'center' },
 });

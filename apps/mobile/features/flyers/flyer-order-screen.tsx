@@ -11,7 +11,6 @@ import {
   FormTextField,
   ListRow,
   navigateBack,
-  playSuccessHaptic,
   RowGroup,
   StackHeader,
   SubmitButton,
@@ -20,8 +19,10 @@ import {
 import { OfflineBanner } from '@/features/offline/offline-banner';
 import { useRequestPushPermission } from '@/features/push/use-request-push-permission';
 import { useProfile } from '@/features/session/profile';
+import type { Schemas } from '@/lib/api/schemas';
 import { normalizeIdentifier } from '@/lib/format';
 import { createTextSchema, useDiscardGuard, useFormSubmit } from '@/lib/forms';
+import { OrderSheet } from './order-sheet';
 import { useCreateFlyerOrder, useFlyerOrders } from './queries';
 
 const MAX_LINE_LENGTH = 120;
@@ -37,12 +38,23 @@ const orderSchema = z.object({
   city: createTextSchema(MAX_LINE_LENGTH),
 });
 
+type OrderValues = z.output<typeof orderSchema>;
+
+function hasSameValues(first: OrderValues, second: OrderValues): boolean {
+  return orderSchema
+    .keyof()
+    .options.every(
+      (field) => normalizeIdentifier(`${first[field]}`) === normalizeIdentifier(`${second[field]}`),
+    );
+}
+
 export function FlyerOrderScreen(): ReactElement {
   const { t } = useTranslation('flyers', { keyPrefix: 'form' });
   const showToast = useToast();
   const requestPushPermission = useRequestPushPermission();
   const profile = useProfile();
-  const [orderId] = useState(randomUUID);
+  const [orderId, setOrderId] = useState(randomUUID);
+  const [earlierOrder, setEarlierOrder] = useState<Schemas['FlyerOrder'] | null>(null);
   const creation = useCreateFlyerOrder();
   const latestOrder = useFlyerOrders().data?.[0];
   const { quantity = 100, street = '', postcode = '', city = '' } = latestOrder ?? {};
@@ -53,8 +65,13 @@ export function FlyerOrderScreen(): ReactElement {
   const { discardPrompt, allowLeave } = useDiscardGuard(form.formState.isDirty);
 
   const submit = useFormSubmit(form, async (values) => {
-    await creation.mutateAsync({ id: orderId, ...values });
-    playSuccessHaptic();
+    const order = await creation.mutateAsync({ id: orderId, ...values });
+    // After a lost response, the server answers with the first attempt and ignores later edits.
+    if (!hasSameValues(order, values)) {
+      setEarlierOrder(order);
+      setOrderId(randomUUID());
+      return;
+    }
     showToast({ tone: 'success', message: t('ordered') });
     requestPushPermission();
     allowLeave();
@@ -112,6 +129,13 @@ export function FlyerOrderScreen(): ReactElement {
         autoCorrect={false}
         returnKeyType="done"
       />
+      {earlierOrder && (
+        <OrderSheet
+          order={earlierOrder}
+          warning={t('alreadyOrdered')}
+          onClose={() => setEarlierOrder(null)}
+        />
+      )}
       <DiscardSheet {...discardPrompt} />
     </FormScreen>
   );

@@ -88,6 +88,16 @@ describe('order form', () => {
     expect(requests[1]?.data).toBe(requests[0]?.data);
   });
 
+  test('warns when the server kept an earlier attempt without the edits', async () => {
+    const { server } = await renderOrderForm();
+    server.mock.onPost('/flyer-orders').reply(200, buildFlyerOrder({ city: 'Hamburg' }));
+
+    await fillField('City', 'Kiel');
+    await pressButton('Order for free');
+
+    expect(await screen.findByText(/first attempt did arrive/)).toBeOnTheScreen();
+  });
+
   test('asks before discarding typed input', async () => {
     await renderOrderForm();
 

@@ -14,18 +14,12 @@ export function FlyersScreen(): ReactElement {
   const flyerQuery = useFlyer();
   const ordersQuery = useFlyerOrders();
   const [selectedOrderId, setSelectedOrderId] = useState<string | null>(null);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedOrder = ordersQuery.data?.find(({ id }) => id === selectedOrderId);
   const openOrder = ordersQuery.data?.find(({ status }) => status === 'requested');
 
-  function showOrder(orderId: string): void {
-    setSelectedOrderId(orderId);
-    setIsSheetVisible(true);
-  }
-
   function startOrder(): void {
     // The sheet of the open order explains why there can be no second one.
-    if (openOrder) showOrder(openOrder.id);
+    if (openOrder) setSelectedOrderId(openOrder.id);
     else router.navigate('/flyer-order');
   }
 
@@ -43,7 +37,7 @@ export function FlyersScreen(): ReactElement {
         <>
           <FlyerCard svg={flyerQuery.data.svg} onOrder={startOrder} />
           <Section title={t('history.title')}>
-            <OrderHistory orders={ordersQuery.data} onSelect={showOrder} />
+            <OrderHistory orders={ordersQuery.data} onSelect={setSelectedOrderId} />
           </Section>
         </>
       ) : (
@@ -60,8 +54,8 @@ export function FlyersScreen(): ReactElement {
       {selectedOrder && (
         <OrderSheet
           order={selectedOrder}
-          visible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
+
+          onClose={() => setSelectedOrderId(null)}
         />
       )}
     </Screen>

@@ -9,12 +9,12 @@ import { useCancelFlyerOrder } from './queries';
 
 interface OrderSheetProps {
   order: Schemas['FlyerOrder'];
-  visible: boolean;
+  warning?: string;
   onClose: () => void;
 }
 
 /** The details of an order. An open one can be cancelled here. */
-export function OrderSheet({ order, visible, onClose }: OrderSheetProps): ReactElement {
+export function OrderSheet({ order, warning, onClose }: OrderSheetProps): ReactElement {
   const { t } = useTranslation('flyers');
   const { formatLongDate } = useFormat();
   const showToast = useToast();
@@ -40,7 +40,7 @@ export function OrderSheet({ order, visible, onClose }: OrderSheetProps): ReactE
 
   return (
     <Sheet
-      visible={visible}
+      visible
       title={t('quantity', { quantity: order.quantity })}
       onClose={closeSheet}
       footer={
@@ -54,6 +54,7 @@ export function OrderSheet({ order, visible, onClose }: OrderSheetProps): ReactE
         )
       }
     >
+      {warning ? <Banner tone="warning" message={warning} /> : null}
       <Text color="secondary">{t(`details.explanation.${order.status}`)}</Text>
       <RowGroup>
         <KeyValueRow label={t('details.orderedOn')} value={formatLongDate(order.created_at)} />

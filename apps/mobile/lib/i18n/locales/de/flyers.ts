@@ -40,6 +40,8 @@ export const flyers = {
     city: 'Ort',
     deliveryHint: 'Wir liefern innerhalb Deutschlands, adressiert an deine Praxis.',
     submit: 'Kostenlos bestellen',
+    alreadyOrdered:
+      'Dein erster Versuch ist doch angekommen, ohne deine Änderungen. Storniere ihn, um mit den neuen Angaben zu bestellen.',
     ordered: 'Deine Flyer sind bestellt',
   },
 };

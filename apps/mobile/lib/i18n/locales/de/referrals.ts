@@ -21,7 +21,7 @@ export const referrals = {
     midwifeSection: 'Deine Empfehlungen',
     practiceSection: 'Mit deinem Code registriert',
     rowTitle: 'Empfehlung {{number}}',
-    privacy: 'Aus Datenschutzgründen siehst du Nummern statt Namen.',
+    privacy: 'Aus Datenschutzgründen siehst du keine Namen.',
     emptyTitle: 'Noch keine Empfehlungen',
     midwifeEmptyMessage: 'Teile deinen Code. Wer sich damit registriert, erscheint hier.',
     practiceEmptyMessage: 'Wer sich mit dem Code auf deinem Flyer registriert, erscheint hier.',

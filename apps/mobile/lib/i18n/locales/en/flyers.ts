@@ -39,6 +39,8 @@ export const flyers = {
     city: 'City',
     deliveryHint: 'We ship within Germany, addressed to your practice.',
     submit: 'Order for free',
+    alreadyOrdered:
+      'Your first attempt did arrive, without your changes. Cancel it to order with the new details.',
     ordered: 'Your flyers are ordered',
   },
 };

@@ -21,7 +21,7 @@ export const referrals = {
     midwifeSection: 'Your referrals',
     practiceSection: 'Signed up with your code',
     rowTitle: 'Referral {{number}}',
-    privacy: 'To protect your patients’ data, you see numbers instead of names.',
+    privacy: 'Names stay hidden to protect your patients.',
     emptyTitle: 'No referrals yet',
     midwifeEmptyMessage: 'Share your code. Everyone who signs up with it appears here.',
     practiceEmptyMessage: 'Everyone who signs up with the code on your flyer appears here.',
