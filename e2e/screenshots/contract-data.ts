@@ -1,50 +1,12 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import type { Schemas } from '@/lib/api/schemas';
+import { randomUUID } from 'node:crypto';
 import type { TestAccount } from '@/tests/dev-server';
-
-const INVOICE_PATH = '../../server/extractor/tests/fixtures/osteopath-120.pdf';
-
-export async function addContract(
-  { apiClient }: TestAccount,
-  fields: Partial<Schemas['CreateContractRequest']> = {},
-) {
-  const response = await apiClient.post<Schemas['Contract']>('/contracts', {
-    id: randomUUID(),
-    type: 'outpatient',
-    insurer_name: 'Nordlicht Kranken',
-    insurer_claims_email: 'leistung@nordlicht.example',
-    policy_no: 'AZ-4471902',
-    start_date: '2025-03-01',
-    ...fields,
-  });
-  return response.data;
-}
+import { addContract, addSubmittedInvoice } from '@/tests/patient-data';
 
 export async function addChild({ apiClient }: TestAccount) {
   const id = randomUUID();
   const fields = { name: 'Mia Hoffmann', birth_date: '2024-08-02', health_data_consent: true };
   await apiClient.post('/insured-persons', { id, ...fields });
   return id;
-}
-
-async function submitInvoice({ apiClient }: TestAccount, fields: object, reimbursement?: string) {
-  const id = randomUUID();
-  const file = readFileSync(path.resolve(__dirname, INVOICE_PATH));
-  const sha256 = createHash('sha256').update(file).digest('hex');
-  await apiClient.post('/invoices', { id, page_count: 1 });
-  await apiClient.put(`/invoices/${id}/images/1`, file, {
-    params: { upload_id: id, size_bytes: file.length, sha256 },
-  });
-  await apiClient.patch(`/invoices/${id}`, { category: 'outpatient', ...fields });
-  await apiClient.post(`/invoices/${id}/submit`, {});
-  if (reimbursement) {
-    await apiClient.post(`/invoices/${id}/outcome`, {
-      status: 'paid',
-      reimbursed_eur: reimbursement,
-    });
-  }
 }
 
 /** Adds a contract in its second window, with four sub-limits and paid and pending invoices. */
@@ -65,7 +27,8 @@ export async function addUsedContract(account: TestAccount) {
   ] as const;
   for (const [provider_name, service_date, amount_eur, sub_limit_id, isPaid] of invoices) {
     const fields = { provider_name, service_date, amount_eur, sub_limit_id };
-    await submitInvoice(account, fields, isPaid ? amount_eur : undefined);
+    const payment = { status: 'paid', reimbursed_eur: amount_eur } as const;
+    await addSubmittedInvoice(account, fields, isPaid ? payment : undefined);
   }
   return id;
 }

@@ -1,4 +1,5 @@
-import { addChild, addContract, addUsedContract } from './contract-data';
+import { addContract } from '@/tests/patient-data';
+import { addChild, addUsedContract } from './contract-data';
 import { test } from './fixtures';
 
 test('a new patient', async ({ app, page, server, texts }) => {

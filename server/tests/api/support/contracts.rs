@@ -3,12 +3,12 @@ use axum_test::TestResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{TestUser, merge_json};
+use super::{TestUser, get_id, merge_json};
 
 pub const CLAIMS_EMAIL: &str = "leistung@nordlicht.example";
 
 pub fn format_contract_path(contract: &Value) -> String {
-    format!("/contracts/{}", contract["id"].as_str().unwrap())
+    format!("/contracts/{}", get_id(contract))
 }
 
 impl TestUser {

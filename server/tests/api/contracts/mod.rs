@@ -1,0 +1,7 @@
+mod budgets;
+mod coverage;
+mod crud;
+mod estimates;
+mod guards;
+mod validation;
+mod windows;
