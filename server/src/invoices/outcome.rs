@@ -92,6 +92,9 @@ pub async fn record_outcome(
         repository::update_invoice(connection, state, &invoice).await?;
     }
 
+    // Any answer from the insurer shows that the mail has arrived.
+    repository::confirm_delivery(connection, id).await?;
+
     let sets_submitted_at = invoice.submitted_at.is_none();
     let change = StatusChange { status, actor, reimbursed_eur, reject_reason, sets_submitted_at };
     apply_status_change(connection, state, profile_id, id, change).await?;

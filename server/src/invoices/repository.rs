@@ -206,6 +206,17 @@ pub async fn update_invoice(
     Ok(())
 }
 
+/// Marks the invoice's submissions with an unknown outcome as accepted.
+pub async fn confirm_delivery(connection: &mut PgConnection, id: Uuid) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE submissions SET outcome = 'accepted' WHERE invoice_id = $1 AND outcome = 'unknown'",
+        id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 /// A trigger schedules the deletion of the invoice's files.
 pub async fn delete_invoice(connection: &mut PgConnection, id: Uuid) -> ApiResult<()> {
     sqlx::query!("DELETE FROM invoices WHERE id = $1", id).execute(connection).await?;

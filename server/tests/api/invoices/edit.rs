@@ -3,7 +3,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{ProblemAssertions, TestApp, format_invoice_path};
+use crate::support::{ProblemAssertions, TestApp, create_blank_page, format_invoice_path};
 
 #[sqlx::test]
 async fn edited_fields_are_stored_normalized(pool: PgPool) {
@@ -130,4 +130,17 @@ async fn deleted_draft_is_not_found(pool: PgPool) {
     patient.delete(&path).await.assert_status(StatusCode::NO_CONTENT);
 
     patient.get(&path).await.assert_problem(404, "not_found");
+}
+
+#[sqlx::test]
+async fn lower_page_count_deletes_the_files_above_it(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let patient = app.create_patient().await;
+    let id = patient.upload_invoice(&[&create_blank_page(1), &create_blank_page(2)]).await;
+
+    let response = patient.update_invoice(&json!({ "id": id }), json!({ "page_count": 1 })).await;
+    app.run_jobs().await;
+
+    response.assert_json_contains(&json!({ "images": [{ "page": 1 }] }));
+    assert_eq!(app.read_stored_files().await.len(), 1);
 }

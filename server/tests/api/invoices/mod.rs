@@ -1,3 +1,5 @@
 mod create;
+mod duplicates;
 mod edit;
 mod matching;
+mod outcomes;
