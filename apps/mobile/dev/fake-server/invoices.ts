@@ -15,6 +15,9 @@ export const submittedFields = {
   accepts_outcome: true,
   reject_reason: null,
   latest_submission: { id: '00000000-0000-4000-8000-0000000000b1', outcome: 'accepted' },
+  timeline: [
+    { id: 1, status: 'submitted', actor: 'system', reimbursed_eur: null, occurred_at: TIMESTAMP },
+  ],
   submitted_at: TIMESTAMP,
 } satisfies Partial<Invoice>;
 

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components';
 import type { Tone } from '@/constants';
-import type { InvoiceSummary } from './queries';
+import type { Invoice, InvoiceSummary, TimelineEvent } from './queries';
 
 /** The status as the patient sees it, which also tells how the latest submission went. */
 export type InvoiceState = InvoiceSummary['status'] | 'sending' | 'refused' | 'unknown';
@@ -30,13 +30,18 @@ export function isWithInsurer({ status }: Pick<InvoiceSummary, 'status'>): boole
   return status === 'submitted' || status === 'approved' || status === 'paid';
 }
 
+/** Whether `event` is an accepted mail, as opposed to a status that someone has recorded. */
+export function isSubmissionEvent({ status, actor }: TimelineEvent): boolean {
+  return status === 'submitted' && actor === 'system';
+}
+
 export function getInvoiceState(invoice: InvoiceSummary): InvoiceState {
   const outcome = invoice.latest_submission?.outcome;
   return !outcome || outcome === 'accepted' || isWithInsurer(invoice) ? invoice.status : outcome;
 }
 
 /** Also true when a refused resend has followed the submission with the unknown outcome. */
-export function mayHaveArrived(invoice: InvoiceSummary & { accepts_outcome: boolean }): boolean {
+export function mayHaveArrived(invoice: Invoice): boolean {
   const state = getInvoiceState(invoice);
   return (
     state === 'unknown' ||

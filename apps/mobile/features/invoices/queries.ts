@@ -16,6 +16,7 @@ import type { Schemas } from '@/lib/api/schemas';
 
 export type Invoice = Schemas['Invoice'];
 export type InvoiceSummary = Schemas['InvoiceSummary'];
+export type TimelineEvent = Schemas['TimelineEvent'];
 type InvoiceMutation<Request> = UseMutationResult<Invoice, Error, Request>;
 
 const RECENT_INVOICE_COUNT = 5;

@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Field, ListRow, RowGroup, SelectField, SkeletonRows } from '@/components';
 import { ContractRow } from '@/features/contracts/contract-row';
-import { useContracts, type Contract } from '@/features/contracts/queries';
+import { useContracts } from '@/features/contracts/queries';
 import { useUpdateInvoice, type Invoice } from '@/features/invoices/queries';
 import { useInvoiceContract } from '@/features/invoices/use-invoice-contract';
 import { QueryFallback } from '@/features/offline/query-fallback';
 import { useErrorMessage } from '@/lib/api/error-messages';
-import { useFormat } from '@/lib/format';
 import { ContractPickerSheet } from './contract-picker-sheet';
 import { EstimateRow } from './estimate-row';
 import type { ReviewForm } from './use-review-form';
+import { useSubLimitOptions } from './use-sub-limit-options';
 
 interface ContractSectionProps {
   invoice: Invoice;
@@ -93,12 +93,7 @@ export function ContractSection({ invoice, review, disabled }: ContractSectionPr
         {renderSuggestion()}
       </Field>
       {contract && contract.sub_limits.length > 0 && !isOutdated && (
-        <SubLimitField
-          key={contract.id}
-          invoice={invoice}
-          contract={contract}
-          disabled={disabled}
-        />
+        <SubLimitField invoice={invoice} review={review} disabled={disabled} />
       )}
       {isPickerOpen && (
         <ContractPickerSheet
@@ -115,34 +110,25 @@ export function ContractSection({ invoice, review, disabled }: ContractSectionPr
   );
 }
 
-interface SubLimitFieldProps {
-  invoice: Invoice;
-  contract: Contract;
-  disabled: boolean;
-}
-
-function SubLimitField({ invoice, contract, disabled }: SubLimitFieldProps): ReactElement {
+function SubLimitField({ invoice, review, disabled }: ContractSectionProps): ReactElement {
   const { t } = useTranslation('review', { keyPrefix: 'subLimit' });
-  const { formatShortMoney } = useFormat();
   const getErrorMessage = useErrorMessage();
+  const options = useSubLimitOptions(invoice);
   const update = useUpdateInvoice(invoice.id);
-  const options = contract.sub_limits.map(({ id, name, cap_eur }) => ({
-    value: id,
-    label: name,
-    description: t('cap', { amount: formatShortMoney(cap_eur) }),
-  }));
-  // The server stores "none of these" like no answer, so null shows the placeholder until chosen.
-  const storedValue = invoice.sub_limit_id ?? (update.isSuccess ? null : undefined);
+  const storedValue = review.isSubLimitAnswered(invoice) ? invoice.sub_limit_id : undefined;
 
   return (
     <SelectField<string | null>
       label={t('label')}
       hint={t('hint')}
       error={update.error ? getErrorMessage(update.error) : undefined}
-      options={[...options, { value: null, label: t('none') }]}
+      options={options}
       value={update.isPending ? update.variables.sub_limit_id : storedValue}
       disabled={disabled}
-      onChange={(subLimitId) => update.mutate({ sub_limit_id: subLimitId })}
+      onChange={(subLimitId) => {
+        if (subLimitId === null) review.declineSubLimits();
+        update.mutate({ sub_limit_id: subLimitId });
+      }}
     />
   );
 }

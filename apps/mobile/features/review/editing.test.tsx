@@ -158,3 +158,13 @@ test('the chosen sub-limit is saved', async () => {
 
   await waitFor(() => expect(app.invoice.sub_limit_id).toBe('1'));
 });
+
+test('an invoice with unsaved input is deleted without a second question', async () => {
+  const { user } = await renderInvoice('/review');
+  await user.type(await screen.findByLabelText('Provider'), 'x', { skipBlur: true });
+
+  await pressButton('Delete invoice');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No invoices yet')).toBeOnTheScreen();
+});

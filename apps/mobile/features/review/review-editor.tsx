@@ -31,7 +31,7 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
   const queuedScan = useQueuedScan(invoice.id);
   const update = useUpdateInvoice(invoice.id);
   const review = useReviewForm(invoice);
-  const flow = useSubmitFlow(invoice, review.form);
+  const flow = useSubmitFlow(invoice, review);
   const { discardPrompt, allowLeave } = useDiscardGuard(review.unsavedFields.length > 0);
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
   const [lastAction, setLastAction] = useState<'submit' | 'save'>('submit');
@@ -47,6 +47,8 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
 
   const isSending = flow.isSubmitting || !invoice.editable;
   const isBusy = isSending || draft.isSubmitting;
+  // Most sends end within a second or two, so the notice about a slow one waits for the timeout.
+  const isAwaitingReply = flow.isSubmitting && !invoice.editable;
   const { errorMessage } = lastAction === 'submit' ? flow : draft;
 
   return (
@@ -88,7 +90,7 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
         </>
       }
     >
-      <StatusBanners invoice={invoice} />
+      {!isAwaitingReply && <StatusBanners invoice={invoice} />}
       <ReviewBanners invoice={invoice} />
       {queuedScan && (
         <RowGroup>

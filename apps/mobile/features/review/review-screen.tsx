@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '@/components';
 import { InvoiceLoader } from '@/features/invoices/invoice-loader';
-import { isWithInsurer } from '@/features/invoices/invoice-state';
+import { isSubmissionEvent, isWithInsurer } from '@/features/invoices/invoice-state';
 import type { Invoice } from '@/features/invoices/queries';
 import { ReviewEditor } from './review-editor';
 
@@ -21,13 +21,12 @@ export function ReviewScreen(): ReactElement {
  * lost reply lead to the confirmation too.
  */
 function ReviewUntilSent({ invoice }: { invoice: Invoice }): ReactElement {
-  const { id, status, latest_submission: submission } = invoice;
+  const { id } = invoice;
   const isSent = isWithInsurer(invoice);
-  const [initialSubmittedAt] = useState(invoice.submitted_at);
+  const lastEvent = invoice.timeline.at(-1);
+  const [initialEventId] = useState(lastEvent?.id);
   const isNewlyAccepted =
-    status === 'submitted' &&
-    submission?.outcome === 'accepted' &&
-    invoice.submitted_at !== initialSubmittedAt;
+    lastEvent !== undefined && lastEvent.id !== initialEventId && isSubmissionEvent(lastEvent);
 
   useFocusEffect(
     useCallback(() => {

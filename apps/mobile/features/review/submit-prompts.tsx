@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components';
 import type { Invoice } from '@/features/invoices/queries';
 import { IbanSheet } from '@/features/profile/iban-sheet';
+import { ChoiceSheet } from './choice-sheet';
 import { ContractPickerSheet } from './contract-picker-sheet';
+import { useSubLimitOptions } from './use-sub-limit-options';
 import type { SubmitFlow } from './use-submit-flow';
 
 interface SubmitPromptsProps {
@@ -15,6 +17,7 @@ interface SubmitPromptsProps {
 /** The sheets that can stand between pressing Submit and the send. */
 export function SubmitPrompts({ invoice, flow }: SubmitPromptsProps): ReactElement {
   const { t } = useTranslation(['review', 'errors']);
+  const subLimitOptions = useSubLimitOptions(invoice);
   const { prompt, answerPrompt, closePrompt } = flow;
 
   return (
@@ -57,6 +60,17 @@ export function SubmitPrompts({ invoice, flow }: SubmitPromptsProps): ReactEleme
           invoice={invoice}
           purpose="send"
           onConfirm={(contractId) => answerPrompt({ contractId })}
+          onClose={closePrompt}
+        />
+      )}
+      {prompt === 'subLimit' && (
+        <ChoiceSheet
+          title={t('subLimit.question')}
+          subtitle={t('subLimit.hint')}
+          options={subLimitOptions}
+          confirmIcon="paper-plane-outline"
+          getConfirmLabel={() => t('subLimit.confirm')}
+          onConfirm={(subLimitId) => answerPrompt({ subLimitId })}
           onClose={closePrompt}
         />
       )}

@@ -3,8 +3,10 @@ import { buildContract } from '@/dev/fake-server/contracts';
 import { submittedFields } from '@/dev/fake-server/invoices';
 import { buildProfile } from '@/dev/fake-server/profile';
 import { buildProblemReply } from '@/dev/fake-server/replies';
+import { UPLOAD_URL_PATTERN } from '@/dev/fake-server/uploads';
 import type { Invoice } from '@/features/invoices/queries';
 import { renderInvoice } from '@/tests/render-invoice';
+import { scanPages } from '@/tests/scan-actions';
 import { fillField, pressButton } from '@/tests/user-actions';
 
 const SUBMIT = 'Submit to insurer';
@@ -23,6 +25,14 @@ function renderWithTwoMatches() {
   const contracts = [buildContract(), buildContract({ id: 'elbtal', insurer_name: 'Elbtal' })];
   const fields = { contract_id: null, matching_contract_ids: contracts.map(({ id }) => id) };
   return renderInvoice('/review', fields, { contracts });
+}
+
+async function renderWithSubLimit() {
+  const subLimits = [{ id: 'glasses', name: 'Glasses', cap_eur: '500.00' }];
+  const contracts = [buildContract({ sub_limits: subLimits })];
+  const app = await renderInvoice('/review', {}, { contracts });
+  await screen.findByText('Sub-limit');
+  return app;
 }
 
 test('Submit first saves the field that is still being typed in', async () => {
@@ -159,7 +169,6 @@ test('a rejected invoice is resubmitted without a question', async () => {
   const { listPostedBodies } = await renderInvoice('/review', {
     status: 'rejected',
     latest_submission: { id: 'rejected', outcome: 'accepted' },
-    submitted_at: '2027-01-05T10:00:00Z',
   });
 
   await pressButton(SUBMIT);
@@ -189,6 +198,36 @@ test('a missing IBAN is asked for, and then the invoice is sent', async () => {
   expect(await screen.findByText('DE89 •••• 3000')).toBeOnTheScreen();
 });
 
+test('an unanswered sub-limit is asked for before the invoice is sent', async () => {
+  const { user, invoice } = await renderWithSubLimit();
+
+  await pressButton(SUBMIT);
+  await user.press(await screen.findByRole('radio', { name: /Glasses/ }));
+  await pressButton('Save and send');
+
+  await screen.findByText(CONFIRMATION);
+  expect(invoice.sub_limit_id).toBe('glasses');
+});
+
+test('the sub-limit is not asked for again after "None of these"', async () => {
+  const { user } = await renderWithSubLimit();
+  await pressButton('Sub-limit');
+  await user.press(await screen.findByRole('radio', { name: 'None of these' }));
+
+  await pressButton(SUBMIT);
+
+  expect(await screen.findByText(CONFIRMATION)).toBeOnTheScreen();
+});
+
+test('the confirmation leads on to the next scan', async () => {
+  await renderInvoice('/review');
+  await pressButton(SUBMIT);
+
+  await pressButton('Scan the next invoice');
+
+  expect(await screen.findByRole('button', { name: 'Gallery' })).toBeOnTheScreen();
+});
+
 test('the picker preselects no contract', async () => {
   await renderWithTwoMatches();
 
@@ -206,4 +245,16 @@ test('a contract that was picked in the form is not asked for again', async () =
   await pressButton(SUBMIT);
 
   expect(await screen.findByText('Your invoice is on its way to Elbtal.')).toBeOnTheScreen();
+});
+
+test('Submit is off while new pages wait to be uploaded', async () => {
+  const { invoice, server, restartApp } = await renderInvoice('/review');
+  await pressButton(/^Scan again/);
+  server.mock.onPut(UPLOAD_URL_PATTERN).reply(...buildProblemReply(503, 'service_unavailable'));
+  await scanPages(1);
+
+  await restartApp(`/invoice/${invoice.id}/review`);
+
+  await screen.findByRole('button', { name: /^New pages/ });
+  expect(screen.getByRole('button', { name: SUBMIT })).toBeDisabled();
 });

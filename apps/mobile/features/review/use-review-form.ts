@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useUpdateInvoice, type Invoice } from '@/features/invoices/queries';
 import { useIsOnline } from '@/features/offline/connectivity';
@@ -21,6 +21,9 @@ export interface ReviewForm {
   isSaving: boolean;
   /** A text field calls this on blur. The other fields are saved when they change. */
   saveField: (name: ReviewFieldName) => Promise<void>;
+  /** Records the answer "none of these", which the server stores like no answer. */
+  declineSubLimits: () => void;
+  isSubLimitAnswered: (invoice: Invoice) => boolean;
 }
 
 /**
@@ -32,6 +35,7 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
   const isOnline = useIsOnline();
   const update = useUpdateInvoice(invoice.id);
   const editedFields = useRef(new Set<ReviewFieldName>());
+  const [declinedContractId, setDeclinedContractId] = useState<string | null>(null);
   const form = useForm({
     resolver: zodResolver(reviewSchema),
     defaultValues: toReviewValues(invoice, formatAmountInput),
@@ -83,5 +87,13 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
     if (isOnline) saveUnsavedFields();
   }, [isOnline]);
 
-  return { form, unsavedFields, isSaving: update.isPending, saveField };
+  return {
+    form,
+    unsavedFields,
+    isSaving: update.isPending,
+    saveField,
+    declineSubLimits: () => setDeclinedContractId(invoice.contract_id),
+    isSubLimitAnswered: ({ contract_id, sub_limit_id }) =>
+      sub_limit_id !== null || contract_id === declinedContractId,
+  };
 }

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useToast } from '@/components';
+import { useContracts } from '@/features/contracts/queries';
 import { isWithInsurer, mayHaveArrived } from '@/features/invoices/invoice-state';
 import { useSubmitInvoice, useUpdateInvoice, type Invoice } from '@/features/invoices/queries';
 import { useRequestPushPermission } from '@/features/push/use-request-push-permission';
@@ -11,7 +12,7 @@ import { useFormSubmit } from '@/lib/forms';
 import { requiredFieldNames } from './review-schema';
 import type { ReviewForm } from './use-review-form';
 
-type SubmitPrompt = 'noContract' | 'resend' | 'duplicate' | 'iban' | 'contract';
+type SubmitPrompt = 'noContract' | 'resend' | 'duplicate' | 'iban' | 'contract' | 'subLimit';
 
 /** What the user has seen and confirmed since pressing Submit. */
 interface SubmitAnswers {
@@ -21,6 +22,7 @@ interface SubmitAnswers {
   isDuplicateConfirmed?: boolean;
   hasIban?: boolean;
   contractId?: string;
+  subLimitId?: string | null;
 }
 
 export interface SubmitFlow {
@@ -43,15 +45,25 @@ function findNextPrompt(invoice: Invoice, answers: SubmitAnswers): SubmitPrompt 
 }
 
 /** Saves the form, asks what the server's answer leaves open, and then sends the invoice. */
-export function useSubmitFlow(invoice: Invoice, form: ReviewForm['form']): SubmitFlow {
+export function useSubmitFlow(
+  invoice: Invoice,
+  { form, isSubLimitAnswered }: ReviewForm,
+): SubmitFlow {
   const { t } = useTranslation(['review', 'errors']);
   const profile = useProfile();
+  const { data: contracts } = useContracts();
   const showToast = useToast();
   const requestPushPermission = useRequestPushPermission();
   const update = useUpdateInvoice(invoice.id);
   const submission = useSubmitInvoice(invoice.id);
   const answers = useRef<SubmitAnswers>({});
   const [prompt, setPrompt] = useState<SubmitPrompt | null>(null);
+
+  function findSubLimitPrompt(saved: Invoice): SubmitPrompt | null {
+    const subLimits = contracts?.find(({ id }) => id === saved.contract_id)?.sub_limits ?? [];
+    const isAnswered = isSubLimitAnswered(saved) || answers.current.subLimitId !== undefined;
+    return subLimits.length > 0 && !isAnswered ? 'subLimit' : null;
+  }
 
   async function sendInvoice(previousSubmissionId: string | undefined): Promise<void> {
     try {
@@ -80,8 +92,12 @@ export function useSubmitFlow(invoice: Invoice, form: ReviewForm['form']): Submi
     if (blankNames.length > 0) return;
 
     Keyboard.dismiss();
-    const saved = await update.mutateAsync({ ...fields, contract_id: answers.current.contractId });
-    const nextPrompt = findNextPrompt(saved, answers.current);
+    const saved = await update.mutateAsync({
+      ...fields,
+      contract_id: answers.current.contractId,
+      sub_limit_id: answers.current.subLimitId,
+    });
+    const nextPrompt = findNextPrompt(saved, answers.current) ?? findSubLimitPrompt(saved);
     setPrompt(nextPrompt);
     if (!nextPrompt) await sendInvoice(answers.current.seenSubmissionId);
   });

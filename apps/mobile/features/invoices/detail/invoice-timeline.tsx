@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section, Timeline, type TimelineItem } from '@/components';
 import { useFormat } from '@/lib/format';
-import { isWithInsurer } from '../invoice-state';
-import type { Invoice } from '../queries';
+import { isSubmissionEvent, isWithInsurer } from '../invoice-state';
+import type { Invoice, TimelineEvent } from '../queries';
 import { useInvoiceContract } from '../use-invoice-contract';
-
-type TimelineEvent = Invoice['timeline'][number];
 
 const upcomingSteps: Record<Invoice['status'], ('submission' | 'decision' | 'payment')[]> = {
   draft: ['submission', 'payment'],
@@ -27,9 +25,7 @@ export function InvoiceTimeline({ invoice }: { invoice: Invoice }): ReactElement
     (event) => isWithInsurer(event) || event.status === 'rejected',
   );
   // An earlier submission may have gone to another contract than the invoice has now.
-  const currentSubmission = isWithInsurer(invoice)
-    ? events.findLast(({ status, actor }) => status === 'submitted' && actor === 'system')
-    : undefined;
+  const currentSubmission = isWithInsurer(invoice) ? events.findLast(isSubmissionEvent) : undefined;
 
   function describeEvent(event: TimelineEvent): TimelineItem {
     const details = [

@@ -2,7 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { buildInsuredPerson } from '@/dev/fake-server/contracts';
 import { buildInvoice } from '@/dev/fake-server/invoices';
 import { buildProblemReply } from '@/dev/fake-server/replies';
+import { UPLOAD_URL_PATTERN } from '@/dev/fake-server/uploads';
 import { renderScreen } from '@/tests/render-screen';
+import { scanPages } from '@/tests/scan-actions';
+import { pressButton } from '@/tests/user-actions';
 
 function renderList() {
   const paid = buildInvoice({
@@ -94,4 +97,18 @@ test('the tab opens offline after only Home was visited', async () => {
 
   expect(await screen.findByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
   expect(screen.getByText('You are offline')).toBeOnTheScreen();
+});
+
+test('a queued scan is listed above the invoices', async () => {
+  const { server, restartApp } = await renderList();
+  server.mock.onPut(UPLOAD_URL_PATTERN).reply(...buildProblemReply(503, 'service_unavailable'));
+  await pressButton('Scan invoice');
+  await scanPages(1);
+
+  await restartApp('/invoices');
+
+  await screen.findByText('New scan');
+  const rows = screen.getAllByRole('button', { name: /^(New scan|Osteopathie Lindner)/ });
+  expect(rows).toHaveLength(2);
+  expect(rows[0]).toHaveTextContent(/New scan/);
 });

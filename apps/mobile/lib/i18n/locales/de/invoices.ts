@@ -117,7 +117,7 @@ export const invoices = {
     amount: 'Erstatteter Betrag',
     reason: 'Grund',
     deletionNotice:
-      'Bei „Ausgezahlt“ löschen wir die Bilder nach 24 Stunden. Änderst du die Antwort vorher, bleiben sie.',
+      'Bei „Ausgezahlt“ löschen wir die Bilder nach 24 Stunden. Sie bleiben erhalten, wenn du vorher eine andere Antwort wählst.',
     save: 'Antwort speichern',
     saved: 'Antwort gespeichert',
   },

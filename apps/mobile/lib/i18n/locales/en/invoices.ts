@@ -116,7 +116,7 @@ export const invoices = {
     amount: 'Reimbursed amount',
     reason: 'Reason',
     deletionNotice:
-      '“Paid” deletes this invoice’s images after 24 hours. Change the answer before then to keep them.',
+      '“Paid” deletes this invoice’s images after 24 hours. Choose another answer before then to keep them.',
     save: 'Save answer',
     saved: 'Answer saved',
   },

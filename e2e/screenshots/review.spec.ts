@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+import type { Schemas } from '@/lib/api/schemas';
+import { addContract, addInvoice, addSubmittedInvoice, uploadInvoice } from '@/tests/patient-data';
+import { test } from './fixtures';
+
+/** Changes the server's answer, for states that depend on timing or on the extraction's result. */
+function overrideInvoice(page: Page, id: string, fields: Partial<Schemas['Invoice']>) {
+  return page.route(`**/invoices/${id}`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+}
+
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
+test('from review to confirmation', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount();
+  await addContract(account, { reimbursement_percent: 90 });
+  const { id } = await addInvoice(account);
+  await overrideInvoice(page, id, { confidence: { amount: 0.9, provider: 0.9, date: 0.5 } });
+  await app.open(`/invoice/${id}/review`, { account });
+  await page.getByText('Nordlicht Kranken', { exact: true }).waitFor();
+  await app.capture('low-confidence');
+
+  await addContract(account, { insurer_name: 'Elbtal Versicherung', policy_no: '88-120-553' });
+  await page.getByRole('button', { name: texts.review.submit }).click();
+  await page.getByRole('radio', { name: /Nordlicht/ }).click();
+  await app.capture('contract-picker');
+
+  await page.getByRole('button', { name: /Nordlicht/ }).click();
+  await page.getByRole('heading', { name: texts.review.submitted.title }).waitFor();
+  await app.capture('submitted');
+});
+
+test('failed extraction', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount();
+  const id = await uploadInvoice(account);
+  await overrideInvoice(page, id, { status: 'review' });
+  await app.open(`/invoice/${id}/review`, { account });
+  await page.getByText(texts.review.unreadable.title).waitFor();
+  await app.capture('unreadable');
+  await page.getByRole('button', { name: texts.review.submit }).click();
+  await app.capture('field-errors', { fullHeight: true });
+});
+
+test('no matching contract', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount();
+  const { id } = await addInvoice(account, { amount_eur: '10000.00' });
+  await app.open(`/invoice/${id}/review`, { account });
+  await page.getByText(texts.review.noContract.message).waitFor();
+  await app.capture('no-contract');
+  await page.getByRole('button', { name: texts.review.submit }).click();
+  await page.getByText(texts.review.noContract.blocked).waitFor();
+  await app.capture('blocked');
+});
+
+test('duplicate with sub-limits', async ({ app, context, page, server, texts }) => {
+  const account = await server.createAccount();
+  await addContract(account, { sub_limits: [{ name: 'Naturheilkunde', cap_eur: '1000.00' }] });
+  await addSubmittedInvoice(account);
+  const { id } = await addInvoice(account);
+  await app.open(`/invoice/${id}/review`, { account });
+  await page.getByText(texts.review.subLimit.hint).waitFor();
+  await app.capture('duplicate', { fullHeight: true });
+  await page.getByRole('button', { name: texts.review.submit }).click();
+  await page.getByRole('button', { name: texts.review.duplicate.confirm }).click();
+  await page.getByRole('radio', { name: /Naturheilkunde/ }).click();
+  await app.capture('sub-limit');
+  await page.getByRole('button', { name: texts.common.close }).click();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: texts.review.submit }).click();
+  await app.capture('offline');
+});
+
+for (const outcome of ['sending', 'refused', 'unknown'] as const) {
+  test(`submission outcome ${outcome}`, async ({ app, page, server, texts }) => {
+    const account = await server.createAccount();
+    await addContract(account);
+    const { id } = await addInvoice(account);
+    const editable = outcome !== 'sending';
+    await overrideInvoice(page, id, { editable, latest_submission: { id, outcome } });
+    await app.open(`/invoice/${id}/review`, { account });
+    await page.getByText(texts.invoices.banners[outcome].title).waitFor();
+    await app.capture(outcome);
+  });
+}
