@@ -78,14 +78,12 @@ export function BonusScreen(): ReactElement {
 function InactiveCard(): ReactElement {
   const { t } = useTranslation('bonus', { keyPrefix: 'inactive' });
   return (
-    <Card>
-      <EmptyState
-        icon="gift-outline"
-        title={t('title')}
-        message={t('message')}
-        action={{ label: t('action'), onPress: openForm }}
-      />
-    </Card>
+    <EmptyState
+      icon="gift-outline"
+      title={t('title')}
+      message={t('message')}
+      action={{ label: t('action'), onPress: openForm }}
+    />
   );
 }
 

@@ -1,7 +1,6 @@
 use std::collections::HashMap;
 
 use chrono::TimeDelta;
-use salbei_server::auth;
 use serde_json::json;
 use sqlx::PgPool;
 use wiremock::ResponseTemplate;
@@ -35,8 +34,7 @@ async fn sign_in(pool: PgPool, token_response: ResponseTemplate) -> (ProviderFix
 
 async fn delete_account(fixture: &ProviderFixture, user: &TestUser, response: ResponseTemplate) {
     fixture.mount_response(REVOKE_PATH, response).await;
-    let mut connection = fixture.app.state.pool.acquire().await.unwrap();
-    auth::release_identities(&mut connection, &fixture.app.state, user.id).await.unwrap();
+    user.delete("/me").await.assert_status_success();
 }
 
 /// Runs the outbox up to its first retry, then returns the forms that were posted to `path`.

@@ -84,6 +84,7 @@ async fn mail_is_in_the_requested_language(pool: PgPool) {
 #[sqlx::test]
 async fn code_works_once_under_simultaneous_requests(pool: PgPool) {
     let (app, mail) = start_sign_up(pool).await;
+    app.open_all_connections().await;
 
     let responses = join_all((0..4).map(|_| app.sign_in_with_code(&mail, json!({})))).await;
 

@@ -11,7 +11,7 @@ export const bonus = {
   enrolment:
     'Du meldest dich bei deiner Krankenkasse an. Salbei merkt sich nur, dass du teilnimmst.',
   inactive: {
-    title: 'Kein Bonusprogramm aktiv',
+    title: 'Noch keine Teilnahme',
     message:
       'Viele Krankenkassen belohnen Vorsorge und Sport. Halte hier fest, dass du teilnimmst.',
     action: 'Teilnahme eintragen',
