@@ -23,11 +23,13 @@ import { useOptionalProfile } from '@/features/session/profile';
 import { useErrorMessage } from '@/lib/api/error-messages';
 import { getProblem } from '@/lib/api/problem';
 import { useFormSubmit } from '@/lib/forms';
+import { useServices } from '@/services/context';
+import { readMailRequest, type MailRequest } from './mail-request';
 import { NewPasswordField, newPasswordSchema } from './new-password-field';
 import { getPendingSignIn } from './pending-sign-in';
 import { useSignIn } from './requests';
 
-const resetSchema = z.object({ password: newPasswordSchema });
+const passwordSchema = z.object({ password: newPasswordSchema });
 
 export function MagicLinkScreen(): ReactElement {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
@@ -35,16 +37,22 @@ export function MagicLinkScreen(): ReactElement {
   return <MagicLink key={token} token={token} />;
 }
 
-function MagicLink({ token }: { token: string }): ReactElement {
+function MagicLink({ token }: { token: string }): ReactElement | null {
   const { t } = useTranslation(['auth', 'common']);
+  const services = useServices();
   const showToast = useToast();
   const signIn = useSignIn();
   const [initialProfile] = useState(useOptionalProfile());
-  const [pendingSignIn] = useState(getPendingSignIn);
+  const [chosenPassword] = useState(getPendingSignIn()?.password);
+  const [mailRequest, setMailRequest] = useState<MailRequest | null>();
 
-  async function signInWithLink(password = pendingSignIn?.password): Promise<void> {
+  useEffect(() => {
+    readMailRequest(services).then(setMailRequest, () => setMailRequest(null));
+  }, [services]);
+
+  async function signInWithLink(password = chosenPassword): Promise<void> {
     // The address keeps the password from being set on the account of some other link.
-    const email = password ? pendingSignIn?.email : undefined;
+    const email = password ? mailRequest?.email : undefined;
     const profile = await signIn('/auth/magic/verify', { token, email, password });
     showToast({ tone: 'success', message: t('link.signedInAs', { email: profile.email }) });
     router.replace('/');
@@ -63,8 +71,11 @@ function MagicLink({ token }: { token: string }): ReactElement {
       </Screen>
     );
   }
-  if (pendingSignIn?.purpose === 'resetPassword') {
-    return <PasswordResetForm signInWithLink={signInWithLink} />;
+  if (mailRequest === undefined) {
+    return null;
+  }
+  if (mailRequest && mailRequest.purpose !== 'signIn' && !chosenPassword) {
+    return <PasswordForm purpose={mailRequest.purpose} signInWithLink={signInWithLink} />;
   }
   return <AutomaticSignIn signInWithLink={signInWithLink} />;
 }
@@ -107,18 +118,26 @@ function AutomaticSignIn({ signInWithLink }: LinkProps): ReactElement {
   );
 }
 
-function PasswordResetForm({ signInWithLink }: LinkProps): ReactElement {
-  const { t } = useTranslation('auth', { keyPrefix: 'reset' });
-  const form = useForm({ resolver: zodResolver(resetSchema), defaultValues: { password: '' } });
+interface PasswordFormProps extends LinkProps {
+  purpose: 'signUp' | 'resetPassword';
+}
+
+function PasswordForm({ purpose, signInWithLink }: PasswordFormProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const introKey = purpose === 'signUp' ? 'link.signUp' : 'reset';
+  const form = useForm({ resolver: zodResolver(passwordSchema), defaultValues: { password: '' } });
   const submit = useFormSubmit(form, ({ password }) => signInWithLink(password));
 
   return (
-    <FormScreen header={<StackHeader />} footer={<SubmitButton {...submit} label={t('submit')} />}>
-      <PageIntro title={t('title')} message={t('message')} />
+    <FormScreen
+      header={<StackHeader />}
+      footer={<SubmitButton {...submit} label={t('reset.submit')} />}
+    >
+      <PageIntro title={t(`${introKey}.title`)} message={t(`${introKey}.message`)} />
       <NewPasswordField
         control={form.control}
         name="password"
-        label={t('password')}
+        label={t('reset.password')}
         onSubmitEditing={submit.submitForm}
       />
     </FormScreen>

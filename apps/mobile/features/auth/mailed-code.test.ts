@@ -119,6 +119,28 @@ describe('magic link', () => {
     await expectSignIn(server, { token: 'abc', email, password });
   });
 
+  test.each([
+    ['sign-up', startSignUp],
+    ['reset', startReset],
+  ])('asks for the password of a %s after the system ended the app', async (_name, startFlow) => {
+    const { server, restartApp } = await startFlow();
+
+    await restartApp(LINK);
+    await fillField('New password', password);
+    await pressButton('Save and sign in');
+
+    await expectSignIn(server, { token: 'abc', email, password });
+  });
+
+  test('ignores a reset that was abandoned ten minutes ago', async () => {
+    const { server, services, restartApp } = await startReset();
+    services.clock.advanceTime(10 * 60_000);
+
+    await restartApp(LINK);
+
+    await expectSignIn(server, { token: 'abc' });
+  });
+
   test('says when it has expired', async () => {
     await renderScreen(LINK, {
       isSignedIn: false,

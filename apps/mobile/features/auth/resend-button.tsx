@@ -10,7 +10,7 @@ import { useSendSignInMail } from './requests';
 /** Keeps repeated taps from using up the few mails that an address may receive. */
 const COOLDOWN_MS = 30_000;
 
-export function ResendButton({ email, role }: Pick<PendingSignIn, 'email' | 'role'>): ReactElement {
+export function ResendButton({ pendingSignIn }: { pendingSignIn: PendingSignIn }): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'code' });
   const { clock } = useServices();
   const sendSignInMail = useSendSignInMail();
@@ -26,7 +26,7 @@ export function ResendButton({ email, role }: Pick<PendingSignIn, 'email' | 'rol
   }, [clock]);
 
   const { mutate, isPending } = useMutation({
-    mutationFn: () => sendSignInMail(email, role),
+    mutationFn: () => sendSignInMail(pendingSignIn),
     onSuccess: () => {
       setSentTime(currentTime);
       showToast({ tone: 'success', message: t('resent') });

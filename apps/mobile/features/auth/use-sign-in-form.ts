@@ -39,7 +39,7 @@ export function useSignInForm(mode: SignInMode, role: Schemas['Role']): SignInFo
   });
 
   async function openCodeEntry(pendingSignIn: PendingSignIn): Promise<void> {
-    await sendSignInMail(pendingSignIn.email, role);
+    await sendSignInMail(pendingSignIn);
     setPendingSignIn(pendingSignIn);
     router.navigate('/verify-code');
   }

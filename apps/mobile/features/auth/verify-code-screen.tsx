@@ -18,10 +18,11 @@ export function VerifyCodeScreen(): ReactElement {
   const [pendingSignIn] = useState(getPendingSignIn);
   useEffect(() => () => setPendingSignIn(null), []);
 
-  return pendingSignIn ? <CodeForm {...pendingSignIn} /> : <Redirect href="/start" />;
+  return pendingSignIn ? <CodeForm pendingSignIn={pendingSignIn} /> : <Redirect href="/start" />;
 }
 
-function CodeForm({ purpose, email, role, password }: PendingSignIn): ReactElement {
+function CodeForm({ pendingSignIn }: { pendingSignIn: PendingSignIn }): ReactElement {
+  const { purpose, email, password } = pendingSignIn;
   const { t } = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
   const signIn = useSignIn();
@@ -68,7 +69,7 @@ function CodeForm({ purpose, email, role, password }: PendingSignIn): ReactEleme
       footer={
         <>
           <SubmitButton {...submit} label={t(isReset ? 'reset.submit' : 'code.submit')} />
-          <ResendButton email={email} role={role} />
+          <ResendButton pendingSignIn={pendingSignIn} />
         </>
       }
     >

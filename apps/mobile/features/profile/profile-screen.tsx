@@ -5,7 +5,6 @@ import {
   FormScreen,
   KeyValueRow,
   navigateBack,
-  playSuccessHaptic,
   RowGroup,
   Section,
   StackHeader,
@@ -28,7 +27,6 @@ export function ProfileScreen(): ReactElement {
   const { discardPrompt, allowLeave } = useDiscardGuard(form.formState.isDirty);
 
   function closeScreen(): void {
-    playSuccessHaptic();
     showToast({ tone: 'success', message: t('saved') });
     allowLeave();
     navigateBack();

@@ -62,6 +62,10 @@ export const auth = {
     signingIn: 'Wir melden dich an',
     signedInAs: 'Angemeldet als {{email}}',
     failed: 'Wir konnten dich nicht anmelden',
+    signUp: {
+      title: 'Fast geschafft',
+      message: 'Gib dein Passwort noch einmal ein, um dein Konto zu erstellen.',
+    },
     expired: {
       title: 'Dieser Link gilt nicht mehr',
       message: 'Ein Link gilt 10 Minuten und nur einmal. Du kannst einen neuen anfordern.',

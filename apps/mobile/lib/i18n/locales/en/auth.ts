@@ -59,6 +59,10 @@ export const auth = {
     signingIn: 'Signing you in',
     signedInAs: 'Signed in as {{email}}',
     failed: 'We couldn’t sign you in',
+    signUp: {
+      title: 'Almost there',
+      message: 'Enter your password once more to create your account.',
+    },
     expired: {
       title: 'This link no longer works',
       message: 'A link works once, for 10 minutes. You can ask for a new one.',
