@@ -5,7 +5,8 @@ const executableNames = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns the Chromium on PATH, so that Playwright needs no browser download. */
 export function findChromium(): string {
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(path.delimiter)
     .flatMap((directory) => executableNames.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));

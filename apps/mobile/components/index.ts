@@ -1,4 +1,3 @@
-export { Entrance } from './base/entrance';
 export { playLightHaptic, playSuccessHaptic } from './base/haptics';
 export { Icon, type IconName } from './base/icon';
 export { IconContainer } from './base/icon-container';
@@ -28,9 +27,6 @@ export { StepDots } from './feedback/step-dots';
 export { Timeline, type TimelineItem } from './feedback/timeline';
 export { ToastProvider, useToast } from './feedback/toast-provider';
 
-export { AmountField } from './fields/amount-field';
-export { Checkbox } from './fields/checkbox';
-export { DateField } from './fields/date-field';
 export { Field } from './fields/field';
 export { FieldMessage } from './fields/field-message';
 export { SearchField } from './fields/search-field';

@@ -1,26 +1,40 @@
-import {
-  allowScreenCaptureAsync,
-  disableAppSwitcherProtectionAsync,
-  enableAppSwitcherProtectionAsync,
-  preventScreenCaptureAsync,
-} from 'expo-screen-capture';
-import { Platform } from 'react-native';
 import { deviceAppSwitcher } from './app-switcher';
 
-jest.mock('expo-screen-capture');
+const mockWindow = { isProtected: false };
 
-test("hiding the preview enables the platform's protection", async () => {
-  await deviceAppSwitcher.setPreviewHidden(true);
-
-  expect(
-    Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync,
-  ).toHaveBeenCalled();
+// As in the library, preventScreenCaptureAsync does nothing while its earlier call is in effect.
+jest.mock('expo-screen-capture', () => {
+  let isCapturePrevented = false;
+  return {
+    enableAppSwitcherProtectionAsync: async () => (mockWindow.isProtected = true),
+    disableAppSwitcherProtectionAsync: async () => (mockWindow.isProtected = false),
+    async preventScreenCaptureAsync() {
+      mockWindow.isProtected ||= !isCapturePrevented;
+      isCapturePrevented = true;
+    },
+    async allowScreenCaptureAsync() {
+      mockWindow.isProtected = false;
+      isCapturePrevented = false;
+    },
+  };
 });
 
-test("showing the preview disables the platform's protection", async () => {
+beforeEach(() => deviceAppSwitcher.setPreviewHidden(true));
+
+test('hiding the preview protects the window', () => {
+  expect(mockWindow.isProtected).toBe(true);
+});
+
+test('showing the preview removes the protection', async () => {
   await deviceAppSwitcher.setPreviewHidden(false);
 
-  expect(
-    Platform.OS === 'ios' ? disableAppSwitcherProtectionAsync : allowScreenCaptureAsync,
-  ).toHaveBeenCalled();
+  expect(mockWindow.isProtected).toBe(false);
+});
+
+test('a recreated window is protected again', async () => {
+  mockWindow.isProtected = false;
+
+  await deviceAppSwitcher.setPreviewHidden(true);
+
+  expect(mockWindow.isProtected).toBe(true);
 });

@@ -1,9 +1,16 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Button, Sheet, useTheme } from '@/components';
+import { Button, Sheet, SheetCoverContext, useTheme } from '@/components';
 import { toCalendarDate, toLocalDate } from '@/lib/format';
 import { useLanguage } from '@/lib/i18n';
 
@@ -79,6 +86,13 @@ function AndroidDateDialog(props: DateDialogProps): null {
       onError: props.onCancel,
     });
   });
+
+  // The dialog has a window of its own, which would stay above the lock.
+  const isCovered = Boolean(use(SheetCoverContext));
+  const cancelDialog = useEffectEvent(props.onCancel);
+  useEffect(() => {
+    if (isCovered) cancelDialog();
+  }, [isCovered]);
 
   useEffect(() => {
     openDialog();

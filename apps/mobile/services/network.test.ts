@@ -20,3 +20,14 @@ test('a lost connection reaches the listener', () => {
 
   expect(listener).toHaveBeenCalledWith(false);
 });
+
+test('a repeated state does not reach the listener', () => {
+  const listener = jest.fn();
+  deviceNetwork.subscribe(listener);
+  const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+
+  emitState({ isConnected: true });
+  emitState({ isConnected: true });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

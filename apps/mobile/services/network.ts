@@ -15,7 +15,16 @@ export const deviceNetwork: Network = {
   isConnected: async () => hasConnection(await getNetworkStateAsync()),
 
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(hasConnection(state)));
+    let previousState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android also reports each new bandwidth estimate of the same connection.
+      const hasChanged =
+        state.isConnected !== previousState?.isConnected || state.type !== previousState?.type;
+      previousState = state;
+      if (hasChanged) {
+        listener(hasConnection(state));
+      }
+    });
     return () => subscription.remove();
   },
 };

@@ -33,7 +33,7 @@ export interface Notifications {
   subscribeToTaps(listener: (data: NotificationData) => void): () => void;
 }
 
-// app.config.ts names the same id as the default channel of FCM messages.
+// app.json names the same id as the default channel of FCM messages.
 const ANDROID_CHANNEL_ID = 'default';
 
 export const deviceNotifications: Notifications = {

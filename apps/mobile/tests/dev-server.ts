@@ -57,11 +57,11 @@ export class DevServer {
     this.httpClient = create({ baseURL: url, adapter: 'http', proxy: false });
   }
 
-  static async start(extraArguments: string[] = []) {
+  static async start() {
     if (!existsSync(binaryPath)) {
       throw new Error(`${binaryPath} is missing; run "cargo build --bin salbei-dev" in server/`);
     }
-    const serverArguments = ['--temporary', '--port', '0', '--now', PINNED_TIME, ...extraArguments];
+    const serverArguments = ['--temporary', '--port', '0', '--now', PINNED_TIME];
     const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'salbei-'));
     const serverProcess = spawn(binaryPath, serverArguments, {
       // The server creates its storage directory inside TMPDIR.

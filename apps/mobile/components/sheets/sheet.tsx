@@ -10,6 +10,7 @@ import { Entrance } from '../base/entrance';
 import { useTheme } from '../base/theme-provider';
 import { Overlay } from './overlay';
 import { SheetPanel } from './sheet-panel';
+import { useIsScreenFocused } from './use-is-screen-focused';
 
 // On Android the overlay is a dialog window, which fades out as a whole.
 const scrimExit = Platform.select({ ios: FadeOut.duration(motion.sheetDurationMs) });
@@ -39,7 +40,9 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  // The overlay is above every screen, also one that a link or a notification has opened since.
+  const isScreenFocused = useIsScreenFocused();
+  if (!visible || !isScreenFocused) return null;
 
   return (
     <Overlay onRequestClose={onClose}>

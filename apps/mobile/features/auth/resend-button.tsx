@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, useToast } from '@/components';
-import { useErrorToast } from '@/features/settings/use-error-toast';
+import { useErrorToast } from '@/lib/api/use-error-toast';
 import { useServices } from '@/services/context';
 import type { PendingSignIn } from './pending-sign-in';
 import { useSendSignInMail } from './requests';

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { useErrorToast } from '@/features/settings/use-error-toast';
+import { useErrorToast } from '@/lib/api/use-error-toast';
 import { applyFieldErrors, useErrorMessage } from '@/lib/api/error-messages';
 import { getProblem } from '@/lib/api/problem';
 import type { Schemas } from '@/lib/api/schemas';

@@ -187,3 +187,21 @@ test('time in the inactive state does not count towards the timeout', async () =
 
   expect(lock.getStatus()).toBe('unlocked');
 });
+
+test('disabling the lock on another device does not unlock this one', async () => {
+  const { lock, answerPrompt } = await launchApp();
+
+  lock.setEnabled(false);
+  await answerPrompt(false);
+
+  expect(lock.getStatus()).toBe('locked');
+});
+
+test('a prompt that is cancelled after the release does not lock the app again', async () => {
+  const { lock, answerPrompt } = await launchApp();
+
+  lock.releaseLock();
+  await answerPrompt(false);
+
+  expect(lock.getStatus()).toBe('unlocked');
+});

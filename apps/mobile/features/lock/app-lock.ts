@@ -61,14 +61,16 @@ export class AppLock {
     return appLifecycle.subscribe((state) => this.handleLifecycleState(state));
   }
 
-  /** Enabling does not lock, because the user has just signed in or changed the setting. */
+  /** Applies from the next timeout on, so a change made on another device unlocks nothing. */
   setEnabled(isEnabled: boolean): void {
     this.isEnabled = isEnabled;
-    if (!isEnabled) {
-      this.isPromptDue = false;
-      this.status = 'unlocked';
-    }
     this.changes.emit();
+  }
+
+  /** Unlocks without a prompt. Only for an app that shows no account's data. */
+  releaseLock(): void {
+    this.isPromptDue = false;
+    this.setLocked(false);
   }
 
   /** Shows the system prompt, unless it is open already. */
@@ -133,7 +135,8 @@ export class AppLock {
   }
 
   private setLocked(isLocked: boolean): void {
-    this.status = isLocked && this.isEnabled ? 'locked' : 'unlocked';
+    // A prompt that is cancelled after releaseLock must not lock the app again.
+    this.status = isLocked && this.status !== 'unlocked' ? 'locked' : 'unlocked';
     this.changes.emit();
   }
 

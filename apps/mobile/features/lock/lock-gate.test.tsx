@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { buildProfile } from '@/dev/fake-server/profile';
+import { buildProblemReply } from '@/dev/fake-server/replies';
 import type { FakeServices } from '@/dev/fake-services';
 import { renderScreen } from '@/tests/render-screen';
 
@@ -94,3 +96,27 @@ test.each([true, false])(
     await waitFor(() => expect(services.appSwitcher.isPreviewHidden).toBe(isOn));
   },
 );
+
+test("locking deletes a share sheet's file on iOS, where the sheet stays on top", async () => {
+  const { services } = await launchUnlockedApp('/settings');
+  const deletionSpy = jest.spyOn(services.fileSharing, 'deleteTemporaryFiles');
+
+  await exceedBackgroundTimeout(services);
+
+  expect(deletionSpy).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
+test('after a 401, the lock stays until the last screen has gone', async () => {
+  const { server, services } = await launchUnlockedApp('/settings');
+  await screen.findByText(personalText);
+  server.mock.onGet('/me').reply(...buildProblemReply(401, 'unauthenticated'));
+  jest.useFakeTimers();
+
+  await exceedBackgroundTimeout(services);
+  await act(() => jest.advanceTimersByTimeAsync(500));
+
+  expect(screen.queryByText(personalText, { includeHiddenElements: true })).toBeNull();
+  expect(screen.getByText('Salbei is locked')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.queryByText('Salbei is locked')).toBeNull();
+});

@@ -12,13 +12,18 @@ import { useServices } from '@/services/context';
 import { AppLock } from './app-lock';
 import { LockScreen } from './lock-screen';
 
+// Longer than the transition in which the router fades out the last screen of an ended session.
+const RELEASE_DELAY_MS = 800;
+
 /**
  * At launch, mounts `children` only after the unlock. Later it hides them without unmounting, so
  * that a form or a scan in progress survives.
  */
 export function LockGate({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
-  const isEnabled = useOptionalProfile()?.biometric_on ?? false;
+  const profile = useOptionalProfile();
+  const isSignedIn = profile !== null;
+  const isEnabled = profile?.biometric_on ?? false;
   const [lock] = useState(() => new AppLock(services, isEnabled));
   const status = useSyncExternalStore(lock.subscribe, lock.getStatus);
   const isCovered = status !== 'unlocked';
@@ -35,6 +40,21 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
     lock.setEnabled(isEnabled);
     void services.appSwitcher.setPreviewHidden(isEnabled);
   }, [isEnabled, lock, services]);
+
+  useEffect(() => {
+    if (isSignedIn) {
+      return undefined;
+    }
+    const timer = setTimeout(() => lock.releaseLock(), RELEASE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isSignedIn, lock]);
+
+  useEffect(() => {
+    // iOS keeps an open share sheet above the lock, so its file must be gone.
+    if (isLocked && Platform.OS === 'ios') {
+      services.fileSharing.deleteTemporaryFiles();
+    }
+  }, [isLocked, services]);
 
   useBlockedInput(isLocked);
 
@@ -62,7 +82,10 @@ function useBlockedInput(isLocked: boolean): void {
     if (!isLocked || Platform.OS !== 'android') {
       return undefined;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
     return () => subscription.remove();
   }, [isLocked]);
 }

@@ -1,6 +1,9 @@
+import Constants from 'expo-constants';
 import { createFakeServices } from '@/dev/fake-services';
 import { openAccountDatabase } from '@/lib/database/account-database';
 import { restoreQueryCache } from './query-cache';
+
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
 
 const queryKey = ['contracts'];
 
@@ -50,4 +53,15 @@ test('a query with isPersisted: false does not survive a restart', async () => {
   });
 
   expect((await restartClient()).getQueryData(queryKey)).toBeUndefined();
+});
+
+test('data survives an app update', async () => {
+  const { database, queryClient, restartClient } = await openCache();
+  queryClient.setQueryData(queryKey, ['dental']);
+  await restartClient();
+
+  Constants.expoConfig!.version = '1.1.0';
+
+  const updatedCache = await restoreQueryCache(database);
+  expect(updatedCache.queryClient.getQueryData(queryKey)).toEqual(['dental']);
 });

@@ -7,7 +7,6 @@ import {
   type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import type { AccountDatabase } from '@/lib/database/account-database';
 
 declare module '@tanstack/react-query' {
@@ -24,6 +23,9 @@ export interface PersistedQueryCache {
   stopPersisting(): void;
 }
 
+// Increase it when the app can no longer read responses that an earlier release has cached. That
+// discards the cache, so the first launch after the update needs a connection.
+const CACHE_SCHEMA_VERSION = '1';
 const WRITE_INTERVAL_MS = 1000;
 
 export function createQueryClient(): QueryClient {
@@ -75,8 +77,7 @@ function createPersistOptions(
     queryClient,
     persister,
     maxAge: Infinity,
-    // Another version of the app may expect responses of another shape.
-    buster: Constants.expoConfig?.version,
+    buster: CACHE_SCHEMA_VERSION,
     dehydrateOptions: { shouldDehydrateQuery: isPersisted, shouldDehydrateMutation: () => false },
   };
 }

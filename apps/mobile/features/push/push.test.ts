@@ -88,6 +88,29 @@ test('Back returns to the screen that was open before the tap', async () => {
   expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
+test('a sheet of the previous screen is hidden after a tap', async () => {
+  const { services } = await renderScreen('/settings', { records: { invoices: [invoice] } });
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+
+  await act(async () => services.notifications.tapNotification(invoiceMessage));
+
+  await findInvoiceScreen();
+  expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
+});
+
+test("a partner's tap above Settings returns to the tabs", async () => {
+  const { services } = await renderScreen('/dashboard', {
+    records: { profile: buildProfile({ role: 'midwife' }) },
+  });
+  await pressButton('Settings');
+
+  await act(async () => services.notifications.tapNotification({ type: 'flyer_order_shipped' }));
+
+  await screen.findByRole('tab', { name: 'Flyers', selected: true });
+  expect(screen.queryByText('Sign out', { includeHiddenElements: true })).toBeNull();
+});
+
 test('a tap on a shipping message opens the flyers', async () => {
   const { services } = await renderScreen('/dashboard', {
     records: { profile: buildProfile({ role: 'practice' }) },

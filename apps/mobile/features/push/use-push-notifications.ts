@@ -52,7 +52,10 @@ export function usePushNotifications(): void {
     }
     return notifications.subscribeToTaps((data) => {
       const href = role === 'patient' ? getPatientHref(data) : getPartnerHref(data);
-      if (href) {
+      // A partner's screens are tabs, which navigate would stack a second time.
+      if (href && role !== 'patient' && router.canDismiss()) {
+        router.dismissTo(href);
+      } else if (href) {
         router.navigate(href);
       }
     });

@@ -8,7 +8,7 @@ interface ProfileLoadingScreenProps {
   profileQuery: QueryObserverResult;
 }
 
-/** Stands in for the app while a restored session has no cached profile, as after an app update. */
+/** Stands in for the app while a restored session has no cached profile. */
 export function ProfileLoadingScreen({ profileQuery }: ProfileLoadingScreenProps): ReactElement {
   const getErrorMessage = useErrorMessage();
   useHiddenSplashScreen();

@@ -5,7 +5,7 @@ import { ListRow } from '@/components';
 import { useApiClient } from '@/lib/api/api-client';
 import { useToday } from '@/lib/format';
 import { useServices } from '@/services/context';
-import { useErrorToast } from './use-error-toast';
+import { useErrorToast } from '@/lib/api/use-error-toast';
 
 // The archive holds every remaining page image.
 const EXPORT_TIMEOUT_MS = 300_000;

@@ -6,7 +6,7 @@ import { ListRow, SwitchRow } from '@/components';
 import { useUpdateProfile } from '@/features/profile/use-update-profile';
 import { useProfile } from '@/features/session/profile';
 import { useServices } from '@/services/context';
-import { useErrorToast } from './use-error-toast';
+import { useErrorToast } from '@/lib/api/use-error-toast';
 
 export function LockRow(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'lock' });

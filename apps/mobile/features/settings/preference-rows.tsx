@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, OptionSheet, type IconName, type Option } from '@/components';
 import type { Preferences } from './preferences';
 import { usePreferences } from './preferences-provider';
-import { useErrorToast } from './use-error-toast';
+import { useErrorToast } from '@/lib/api/use-error-toast';
 
 export function ThemeRow(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'theme' });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ConfirmSheet } from '@/components';
 import { useAccountDatabase, useSession } from '@/features/session/session-context';
 import { countUnsentScans } from '@/features/upload-queue/scan-queries';
-import { useErrorToast } from './use-error-toast';
+import { useErrorToast } from '@/lib/api/use-error-toast';
 
 interface SignOutSheetProps {
   visible: boolean;

@@ -32,7 +32,7 @@ export const auth = {
     failed: {
       apple: 'Die Anmeldung mit Apple hat nicht geklappt',
       google: 'Die Anmeldung mit Google hat nicht geklappt',
-      message: 'Versuch es noch einmal oder nutze deine E-Mail-Adresse.',
+      message: 'Versuche es noch einmal oder nutze deine E-Mail-Adresse.',
     },
   },
   code: {
@@ -45,7 +45,7 @@ export const auth = {
         'Gib den Code ein, den wir an {{email}} geschickt haben, und wähle ein neues Passwort.',
     },
     label: 'Sechsstelliger Code',
-    hint: '10 Minuten gültig. Nichts angekommen? Schau im Spam-Ordner nach.',
+    hint: '10 Minuten gültig. Nichts angekommen? Schaue im Spam-Ordner nach.',
     incomplete: 'Gib alle sechs Ziffern ein.',
     submit: 'Bestätigen',
     resend: 'Neuen Code senden',

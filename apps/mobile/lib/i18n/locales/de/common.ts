@@ -13,7 +13,7 @@ export const common = {
   loadFailed: 'Das Laden hat nicht geklappt',
   search: 'Suchen',
   clearSearch: 'Suche leeren',
-  noSearchResults: 'Nichts gefunden. Versuch es mit einer anderen Schreibweise.',
+  noSearchResults: 'Nichts gefunden. Versuche es mit einer anderen Schreibweise.',
   choose: 'Bitte auswählen',
   chooseDate: 'Datum auswählen',
   clearField: '{{label}} entfernen',

@@ -25,11 +25,11 @@ export const dashboard = {
     title: 'So kommt deine erste Empfehlung',
     practice: {
       message:
-        'Leg deinen Flyer ins Wartezimmer. Wer sich mit dem Code darauf registriert, zählt hier.',
+        'Lege deinen Flyer ins Wartezimmer. Wer sich mit dem Code darauf registriert, zählt hier.',
       action: 'Flyer ansehen',
     },
     midwife: {
-      message: 'Zeig beim nächsten Besuch deinen QR-Code oder schick deinen Code als Nachricht.',
+      message: 'Zeige beim nächsten Besuch deinen QR-Code oder schicke deinen Code als Nachricht.',
       action: 'Code zeigen',
     },
   },

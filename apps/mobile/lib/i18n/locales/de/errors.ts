@@ -17,7 +17,8 @@ export const errors = {
     email_sign_in_required: 'Bitte melde dich mit deiner E-Mail-Adresse an.',
     extraction_in_progress: 'Wir lesen diese Rechnung noch. Versuche es gleich noch einmal.',
     file_empty: 'Diese Datei ist leer. Bitte wähle eine andere.',
-    file_too_large: 'Diese Datei ist zu groß. Ein Foto darf 10 MB haben, ein PDF 7 MB.',
+    file_too_large:
+      'Diese Datei ist zu groß. Ein Foto darf höchstens 10 MB groß sein, ein PDF 7 MB.',
     flyer_order_open:
       'Du hast schon eine offene Bestellung. Nach dem Versand kannst du neu bestellen.',
     forbidden: 'Das ist für dein Konto nicht verfügbar.',
@@ -33,7 +34,7 @@ export const errors = {
     invalid_identity_token: 'Wir konnten die Anmeldung nicht bestätigen. Bitte versuche es erneut.',
     invoice_not_editable: 'Diese Rechnung wurde gesendet und lässt sich nicht mehr ändern.',
     mail_refused:
-      'Die E-Mail konnte nicht gesendet werden. Prüfe die Adresse und versuche es erneut.',
+      'Die E-Mail konnte nicht gesendet werden. Prüfe die E-Mail-Adresse in deinem Vertrag und versuche es erneut.',
     mail_timeout:
       'Das Senden dauert länger als sonst. Wir sagen dir Bescheid, sobald es erledigt ist.',
     malformed_request: outdatedApp,

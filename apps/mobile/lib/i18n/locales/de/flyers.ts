@@ -3,7 +3,7 @@ export const flyers = {
   subtitle: 'Kostenlos für dein Wartezimmer',
   preview: 'Flyer für {{practiceName}} mit deinem QR-Code',
   savePdf: 'PDF sichern',
-  pdfFailed: 'Das PDF ließ sich nicht erstellen. Versuch es noch einmal.',
+  pdfFailed: 'Das PDF ließ sich nicht erstellen. Versuche es noch einmal.',
   order: 'Bestellen',
   quantity: '{{quantity}} Flyer',
   status: {

@@ -93,7 +93,7 @@ export const invoices = {
     unknown: {
       title: 'Wir wissen nicht, ob sie angekommen ist',
       message:
-        'Die E-Mail ging ohne Bestätigung raus. Frag deine Versicherung nach dem Vorgang {{reference}}, bevor du sie noch einmal sendest.',
+        'Die E-Mail ging ohne Bestätigung raus. Frage deine Versicherung nach dem Vorgang {{reference}}, bevor du sie noch einmal sendest.',
       action: 'Sie ist angekommen',
     },
     rejected: { title: 'Grund der Ablehnung' },

@@ -33,7 +33,7 @@ export const legal = {
       },
       recipients: {
         title: 'Wer Daten erhält',
-        body: 'Reichst du eine Rechnung ein, senden wir sie per E-Mail an die Adresse in deinem Vertrag, mit Namen, Geburtsdatum, Versicherungsnummer, IBAN und deiner E-Mail-Adresse für Antworten.\n\nFragst du eine Beratung an, erhält die unabhängige Beratung deine Nachricht und deine Kontaktdaten, aber nie eine Rechnung.\n\nUnser Team sieht Rechnungsangaben, um den Status zu pflegen, aber keine Bilder. Die Unternehmen, die unsere Server betreiben und unsere E-Mails zustellen, handeln nur nach unserer Weisung (Art. 28 DSGVO).',
+        body: 'Reichst du eine Rechnung ein, senden wir sie per E-Mail an die Adresse in deinem Vertrag, mit Namen, Geburtsdatum, Vertragsnummer, IBAN und deiner E-Mail-Adresse für Antworten.\n\nFragst du eine Beratung an, erhält die unabhängige Beratung deine Nachricht und deine Kontaktdaten, aber nie eine Rechnung.\n\nUnser Team sieht Rechnungsangaben, um den Status zu pflegen, aber keine Bilder. Die Unternehmen, die unsere Server betreiben und unsere E-Mails zustellen, handeln nur nach unserer Weisung (Art. 28 DSGVO).',
       },
       referrals: {
         title: 'Empfehlungen und Flyer',

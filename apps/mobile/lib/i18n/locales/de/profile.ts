@@ -20,6 +20,6 @@ export const profile = {
     email: 'E-Mail',
     role: 'Kontoart',
     roles: { patient: 'Patientin oder Patient', practice: 'Praxis', midwife: 'Hebamme' },
-    hint: 'Wenn du die Kontoart ändern möchtest, schreib uns. Die Adresse steht im Impressum.',
+    hint: 'Wenn du die Kontoart ändern möchtest, schreibe uns. Die Adresse steht im Impressum.',
   },
 };

@@ -14,7 +14,7 @@ export const referrals = {
       'Zur Info: Wenn du deinen ersten Vertrag einträgst, erhalte ich {{amount}} Provision.',
     codeCopied: 'Code kopiert',
     invitationCopied: 'Einladung kopiert. Füge sie in eine Nachricht ein.',
-    copyFailed: 'Das Kopieren hat nicht geklappt. Versuch es noch einmal.',
+    copyFailed: 'Das Kopieren hat nicht geklappt. Versuche es noch einmal.',
   },
   list: {
     title: 'Empfehlungen',
@@ -40,7 +40,7 @@ export const referrals = {
   field: {
     label: 'Empfehlungscode (optional)',
     hint: 'Wer dir Salbei empfohlen hat, sieht einen Eintrag ohne Namen, ob du einen Vertrag hast und die Zahl der Rechnungen.',
-    unknown: 'Diesen Code kennen wir nicht. Prüfe ihn auf Tippfehler oder mach ohne ihn weiter.',
+    unknown: 'Diesen Code kennen wir nicht. Prüfe ihn auf Tippfehler oder mache ohne ihn weiter.',
     unchecked:
       'Wir können den Code gerade nicht prüfen. Gehört er einer Hebamme, erhält sie für deinen ersten Vertrag eine Provision.',
     recommendedBy: 'Empfohlen von {{practiceName}}',
@@ -49,7 +49,7 @@ export const referrals = {
       'Wenn du deinen ersten Vertrag einträgst, erhält deine Hebamme {{amount}} Provision.',
   },
   link: {
-    saved: 'Code {{code}} ist für deine Registrierung gemerkt.',
+    saved: 'Code {{code}} ist für deine Registrierung vorgemerkt.',
     notSaved: 'Bitte gib bei der Registrierung den Code {{code}} ein.',
     malformed: 'Der Link enthält keinen gültigen Code. Du kannst dich auch ohne registrieren.',
     onlyAtSignUp: 'Empfehlungscodes gelten nur für neue Patientenkonten.',

@@ -15,7 +15,7 @@ export const review = {
   extracting: 'Wir lesen die Rechnung noch. Die Felder füllen sich gleich von selbst.',
   unreadable: {
     title: 'Wir konnten die Rechnung nicht lesen',
-    message: 'Dein Scan ist gespeichert. Bitte trag die Angaben selbst ein.',
+    message: 'Dein Scan ist gespeichert. Bitte trage die Angaben selbst ein.',
   },
   fields: {
     amount: 'Betrag',

@@ -56,7 +56,8 @@ export const contracts = {
     endedOn: 'Ended on {{date}}',
     claimableUntilEnd: 'You can still submit invoices for treatment up to that day.',
     ended: 'This contract has ended',
-    notClaimable: 'To submit earlier treatment, edit the contract and add its last covered day.',
+    notClaimable:
+      'To submit invoices for earlier treatment, edit the contract and add its last covered day.',
     missing: {
       title: 'Contract not found',
       message: 'It may have been deleted on another device.',
@@ -67,7 +68,7 @@ export const contracts = {
     action: 'End contract',
     title: 'End this contract?',
     message: 'This only marks it as ended in Salbei. To cancel it, contact your insurer.',
-    hint: 'You can still submit treatment up to this day.',
+    hint: 'You can still submit invoices for treatment up to this day.',
     hintWithoutDate: 'Without a date, you can’t submit any more invoices under this contract.',
     confirm: 'Mark as ended',
     done: 'Contract ended',

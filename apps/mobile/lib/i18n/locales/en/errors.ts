@@ -15,7 +15,7 @@ export const errors = {
     email_sign_in_required: 'Please sign in with your email address.',
     extraction_in_progress: 'We are still reading this invoice. Try again in a moment.',
     file_empty: 'This file is empty. Please choose another.',
-    file_too_large: 'This file is too large. A photo can have up to 10 MB, a PDF up to 7 MB.',
+    file_too_large: 'This file is too large. A photo can be up to 10 MB, a PDF up to 7 MB.',
     flyer_order_open: 'You already have an open order. You can order again once it has shipped.',
     forbidden: 'This isn’t available for your account.',
     heif_not_supported: 'We can’t read this photo format. Please take a new photo.',
@@ -29,7 +29,8 @@ export const errors = {
     invalid_credentials: 'The email address or the password is wrong.',
     invalid_identity_token: 'We couldn’t confirm this sign-in. Please try again.',
     invoice_not_editable: 'This invoice has been sent and can no longer be changed.',
-    mail_refused: 'The email could not be sent. Check the address and try again.',
+    mail_refused:
+      'The email could not be sent. Check the claims address in your contract and try again.',
     mail_timeout: 'Sending is taking longer than usual. We’ll let you know when it is done.',
     malformed_request: outdatedApp,
     method_not_allowed: outdatedApp,

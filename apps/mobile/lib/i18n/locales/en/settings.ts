@@ -26,7 +26,7 @@ export const settings = {
   deletion: {
     title: 'Delete my data',
     subtitle: 'Images at once, account within 30 days',
-    partnerSubtitle: 'Sign-in at once, account within 30 days',
+    partnerSubtitle: 'Access ends now, account erased within 30 days',
     heading: 'Delete your account?',
     message: 'This can’t be undone. You can sign up again later with the same email address.',
     immediateSection: 'At once',

@@ -1,5 +1,5 @@
 import { useToast } from '@/components';
-import { useErrorMessage } from '@/lib/api/error-messages';
+import { useErrorMessage } from './error-messages';
 
 /** Returns a function that shows a failure as a toast, for controls without room for a message. */
 export function useErrorToast(): (error: unknown) => void {
