@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { deviceFilePicker } from './file-picker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -35,14 +36,14 @@ test('a cancelled document picker gives no PDF', async () => {
   expect(await deviceFilePicker.pickPdf()).toBeNull();
 });
 
-test("asks for a copy of the PDF, so that the user's file is never deleted", async () => {
+test('copies the PDF only on Android, whose picker returns the original', async () => {
   const assets = [{ uri: 'copy.pdf', name: 'invoice.pdf', lastModified: 0 }];
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
 
   expect(await deviceFilePicker.pickPdf()).toBe('copy.pdf');
   expect(getDocumentAsync).toHaveBeenLastCalledWith({
     type: 'application/pdf',
-    copyToCacheDirectory: true,
+    copyToCacheDirectory: Platform.OS === 'android',
   });
 });
 

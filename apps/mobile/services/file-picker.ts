@@ -4,6 +4,7 @@ import {
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 /** The system's pickers, which need no permission. Each URI names a temporary copy. */
 export interface FilePicker {
@@ -31,7 +32,9 @@ export const deviceFilePicker: FilePicker = {
   },
 
   async pickPdf() {
-    const result = await getDocumentAsync({ type: 'application/pdf', copyToCacheDirectory: true });
+    // The iOS picker makes its own copy, which a second one in the cache would leave undeleted.
+    const copyToCacheDirectory = Platform.OS !== 'ios';
+    const result = await getDocumentAsync({ type: 'application/pdf', copyToCacheDirectory });
     return result.assets?.[0]?.uri ?? null;
   },
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { use, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -8,6 +8,7 @@ import {
   navigateBack,
   playLightHaptic,
   ScreenFrame,
+  SheetCoverContext,
   StackHeader,
 } from '@/components';
 import { spacing } from '@/constants';
@@ -26,16 +27,22 @@ export function Scanner({ target }: { target: ScanTarget }): ReactElement {
   const { t } = useTranslation('scan');
   const { camera } = useServices();
   const editor = useScanEditor(target);
-  const isFocused = useIsFocused();
+  const isLocked = Boolean(use(SheetCoverContext));
+  const isVisible = useIsFocused() && !isLocked;
   const isPermitted = useCameraPermission();
   const cameraRef = useRef<CameraHandle>(null);
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [openSheet, setOpenSheet] = useState<'pages' | 'leave' | null>(null);
 
+  // The preview unmounts while it is hidden, and the next one reports its own readiness.
+  if (!isVisible && cameraState === 'ready') {
+    setCameraState('starting');
+  }
+
   const { pages, replacedPage, failure } = editor;
   const isFull = pages.length === MAX_PAGE_COUNT && !replacedPage;
-  const hasPreview = isPermitted === true && cameraState !== 'failed' && isFocused;
+  const hasPreview = isPermitted === true && cameraState !== 'failed' && isVisible;
   const title = replacedPage
     ? t('retakeTitle', { pageNumber: pages.indexOf(replacedPage) + 1 })
     : t('title', {

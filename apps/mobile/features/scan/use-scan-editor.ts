@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { navigateBack } from '@/components';
+import { navigateAfterDiscard } from '@/features/upload-queue/discard-navigation';
 import {
   countAcceptedFiles,
   importPdf,
@@ -56,7 +56,7 @@ export function useScanEditor(target: ScanTarget): ScanEditor {
     if (acceptedCount === 0) {
       return 'tooManyPages';
     }
-    await store.setPickerTarget(target);
+    await store.setPickerTarget(target, replacedPage?.uploadId);
     return importPhotos(importContext, await services.filePicker.pickPhotos(acceptedCount));
   }
 
@@ -86,7 +86,9 @@ export function useScanEditor(target: ScanTarget): ScanEditor {
     removePage: (uploadId) => runAction('saveFailed', () => store.removePage(target, uploadId)),
     finishScan: () => runAction('saveFailed', enqueueScan),
     discardScan: () =>
-      runAction('saveFailed', () => store.discardScan(target.id).then(navigateBack)),
+      runAction('saveFailed', () =>
+        store.discardScan(target.id).then(() => navigateAfterDiscard(scan)),
+      ),
   };
 }
 

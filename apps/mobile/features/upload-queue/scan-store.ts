@@ -57,10 +57,13 @@ export class ScanStore {
     });
   }
 
-  setPickerTarget(target: ScanTarget): Promise<void> {
+  setPickerTarget(target: ScanTarget, replacedUploadId?: string): Promise<void> {
     return this.commitChange(async (transaction) => {
       await insertScan(transaction, target);
-      await transaction.run('UPDATE scans SET is_picker_target = (id = ?)', [target.id]);
+      await transaction.run(
+        'UPDATE scans SET is_picker_target = (id = ?), picker_replaced_upload_id = ?',
+        [target.id, replacedUploadId ?? null],
+      );
     });
   }
 

@@ -41,6 +41,8 @@ export interface Scan extends ScanTarget {
   refusal: Refusal | null;
   /** This scan opened the gallery last, so a pending picker result belongs to it. */
   isPickerTarget: boolean;
+  /** The page that such a result replaces. */
+  pickerReplacedUploadId: string | undefined;
 }
 
 export function isPdf(page: ScanPage): boolean {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { FakeServer } from '@/dev/fake-server';
+import { buildInvoice } from '@/dev/fake-server/invoices';
 import { buildProfile } from '@/dev/fake-server/profile';
 import { buildProblemReply } from '@/dev/fake-server/replies';
 import { addUploadRoutes, UPLOAD_URL_PATTERN } from '@/dev/fake-server/uploads';
@@ -33,6 +34,12 @@ async function scanWithFailingUploads(...problem: Parameters<typeof buildProblem
 }
 
 describe('a scan made offline', () => {
+  test('says that the upload needs the app to be open', async () => {
+    await scanOffline();
+
+    expect(screen.getByText(/while Salbei is open/)).toBeOnTheScreen();
+  });
+
   test('opens Review on reconnect while the user waits on it', async () => {
     const { services } = await scanOffline();
 
@@ -170,4 +177,30 @@ test('a scan that was refused as a whole can be tried again', async () => {
   await pressButton('Try again');
 
   expect(await findReviewScreen()).toBeOnTheScreen();
+});
+
+describe('discarding new pages whose upload has begun', () => {
+  async function openDiscardSheet() {
+    const invoice = buildInvoice();
+    await renderScreen(`/scan?invoiceId=${invoice.id}`, {
+      records: { invoices: [invoice] },
+      prepare: ({ server }) => failUploads(server, 503, 'service_unavailable'),
+    });
+    await scanPages(1);
+    await pressButton('Discard scan');
+  }
+
+  test('warns that earlier pages may have been replaced', async () => {
+    await openDiscardSheet();
+
+    expect(await screen.findByText(/may already have been replaced/)).toBeOnTheScreen();
+  });
+
+  test('shows the pages that the invoice has now', async () => {
+    await openDiscardSheet();
+
+    await pressButton('Discard');
+
+    expect(await screen.findByLabelText('Picture of page 1')).toBeOnTheScreen();
+  });
 });

@@ -1,17 +1,10 @@
 import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  ConfirmSheet,
-  navigateBack,
-  Screen,
-  SkeletonRows,
-  StackHeader,
-  useToast,
-} from '@/components';
+import { Banner, ConfirmSheet, Screen, SkeletonRows, StackHeader, useToast } from '@/components';
 import { OfflineBanner } from '@/features/offline/offline-banner';
 import { useErrorMessage } from '@/lib/api/error-messages';
+import { mayHaveReplacedPages, navigateAfterDiscard } from './discard-navigation';
 import type { Scan } from './scan';
 import { useScanPhase } from './scan-phase';
 import { QueueButtons, RefusalButton } from './upload-buttons';
@@ -44,7 +37,7 @@ export function UploadScreen(): ReactElement {
       await store.discardScan(id);
       // The scan's draft would otherwise stay on the server until its backoff ends.
       queue.retryAllScans();
-      navigateBack();
+      navigateAfterDiscard(scan);
     } catch (error) {
       setIsDiscarded(false);
       showToast({ tone: 'danger', message: getErrorMessage(error) });
@@ -109,7 +102,11 @@ function ScanProgress({ scan, onDiscard }: ScanProgressProps): ReactElement {
           onDiscard();
         }}
         onClose={() => setIsDiscardVisible(false)}
-      />
+      >
+        {mayHaveReplacedPages(scan) && (
+          <Banner tone="warning" message={t('discard.replacementWarning')} />
+        )}
+      </ConfirmSheet>
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ async function recoverScans(services: Services, store: ScanStore): Promise<void>
   const pendingUris = await services.filePicker.getPendingPhotos();
   const target = store.getScans()?.find((scan) => scan.isPickerTarget && scan.status !== 'queued');
   if (target && pendingUris.length > 0) {
-    const replacedUploadId = target.refusal?.uploadId ?? undefined;
+    const replacedUploadId = target.pickerReplacedUploadId;
     await importPhotos({ services, store, target, replacedUploadId }, pendingUris);
     router.push({ pathname: '/scan', params: { invoiceId: target.id } });
   }

@@ -13,6 +13,7 @@ export const migrations: readonly string[] = [
      status TEXT NOT NULL,
      is_replacement INTEGER NOT NULL,
      is_picker_target INTEGER NOT NULL DEFAULT 0,
+     picker_replaced_upload_id TEXT,
      refusal_code TEXT,
      refused_upload_id TEXT
    ) STRICT;

@@ -2,7 +2,9 @@ use salbei_extractor::{MAX_IMAGE_BYTES, MAX_PDF_BYTES};
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{INVOICE_PDF, INVOICE_PHOTO, ProblemAssertions, TestApp, build_upload_query};
+use crate::support::{
+    INVOICE_PDF, INVOICE_PHOTO, ProblemAssertions, TestApp, build_upload_query, get_id,
+};
 
 /// Uploads `body` with the size and the hash of `declared_file`.
 async fn assert_body_refused(
@@ -30,6 +32,20 @@ fn pad_file(file: &[u8], size_bytes: usize) -> Vec<u8> {
     let mut padded_file = file.to_vec();
     padded_file.resize(size_bytes, 0);
     padded_file
+}
+
+/// Poppler rebuilds the cross-reference table that this PDF lacks.
+fn create_pdf(page_count: usize, trailer_entries: &str) -> Vec<u8> {
+    let page_ids = 3..3 + page_count;
+    let kids: String = page_ids.clone().map(|id| format!("{id} 0 R ")).collect();
+    let pages: String =
+        page_ids.map(|id| format!("{id} 0 obj <</Type/Page/Parent 2 0 R>> endobj\n")).collect();
+    format!(
+        "%PDF-1.4\n1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj\n\
+        2 0 obj <</Type/Pages/Kids[{kids}]/Count {page_count}>> endobj\n\
+        {pages}trailer <</Root 1 0 R {trailer_entries} >>\n%%EOF"
+    )
+    .into_bytes()
 }
 
 #[sqlx::test]
@@ -106,6 +122,29 @@ async fn oversized_pdf_is_refused(pool: PgPool) {
 #[sqlx::test]
 async fn damaged_pdf_is_refused(pool: PgPool) {
     assert_file_refused(pool, &INVOICE_PDF[..200], 422, "pdf_damaged").await;
+}
+
+#[sqlx::test]
+async fn locked_pdf_is_refused(pool: PgPool) {
+    let hash = "00".repeat(32);
+    let entries =
+        format!("/ID[<01><01>]/Encrypt<</Filter/Standard/V 1/R 2/P 0/O<{hash}>/U<{hash}> >>");
+    assert_file_refused(pool, &create_pdf(1, &entries), 422, "pdf_locked").await;
+}
+
+#[sqlx::test]
+async fn pdf_of_six_pages_is_refused(pool: PgPool) {
+    assert_file_refused(pool, &create_pdf(6, ""), 422, "pdf_too_many_pages").await;
+}
+
+#[sqlx::test]
+async fn page_of_a_submitted_invoice_cannot_be_replaced(pool: PgPool) {
+    let patient = TestApp::new(pool).create_insured_patient().await;
+    let invoice = patient.create_submitted_invoice(json!({})).await;
+
+    let response = patient.upload_page(get_id(&invoice), 1, INVOICE_PHOTO).await;
+
+    response.assert_problem(409, "invoice_not_editable");
 }
 
 #[sqlx::test]

@@ -22,11 +22,12 @@ export const uploads = {
   summary: {
     waiting: {
       title: 'Wartet auf Upload',
-      message: 'Dein Scan ist sicher gespeichert. Wir versuchen es automatisch weiter.',
+      message:
+        'Dein Scan ist sicher gespeichert. Wir versuchen es weiter, solange Salbei geöffnet ist.',
     },
     uploading: {
       title: 'Wird hochgeladen',
-      message: 'Du musst hier nicht warten. Wir sagen dir, wenn dein Scan bereit ist.',
+      message: 'Du musst hier nicht warten. Der Upload läuft weiter, solange Salbei geöffnet ist.',
     },
     extracting: {
       title: 'Wir lesen deine Rechnung',
@@ -46,6 +47,8 @@ export const uploads = {
     title: 'Diesen Scan verwerfen?',
     message:
       'Seine Seiten werden von diesem Handy gelöscht. Das lässt sich nicht rückgängig machen.',
+    replacementWarning:
+      'Bisherige Seiten dieser Rechnung wurden vielleicht schon ersetzt. Prüfe ihre Seiten, bevor du sie einreichst.',
     confirm: 'Verwerfen',
   },
   completed: { message: 'Dein Scan ist bereit zum Prüfen.', action: 'Prüfen' },

@@ -22,11 +22,11 @@ export const uploads = {
   summary: {
     waiting: {
       title: 'Your scan is waiting to upload',
-      message: 'It is safe on this phone. We keep trying automatically.',
+      message: 'It is safe on this phone. We keep trying while Salbei is open.',
     },
     uploading: {
       title: 'Uploading your scan',
-      message: 'You don’t have to wait here. We’ll tell you when it is ready.',
+      message: 'You don’t have to wait here. The upload continues while Salbei is open.',
     },
     extracting: {
       title: 'Reading your invoice',
@@ -45,6 +45,8 @@ export const uploads = {
     action: 'Discard scan',
     title: 'Discard this scan?',
     message: 'Its pages are deleted from this phone. This can’t be undone.',
+    replacementWarning:
+      'Earlier pages of this invoice may already have been replaced. Check its pages before you submit it.',
     confirm: 'Discard',
   },
   completed: { message: 'Your scan is ready to review.', action: 'Review' },
