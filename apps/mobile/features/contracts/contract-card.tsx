@@ -14,11 +14,12 @@ const coverageTones = { upcoming: 'info', active: 'success', ended: 'neutral' } 
 /** A contract in the Contracts tab. */
 export function ContractCard({ contract }: { contract: Contract }): ReactElement {
   const { t } = useTranslation('contracts');
-  const { formatDate, formatShortMoney } = useFormat();
+  const { formatDate, formatPercent, formatShortMoney } = useFormat();
   const getCategoryLabel = useCategoryLabel();
   const personName = useFamilyMemberName(contract.insured_person_id);
   const isLargeText = useIsLargeText();
   const { budget_cap_eur: cap, coverage_state: coverageState } = contract;
+  const subtitleParts = [personName, getCategoryLabel(contract.type), contract.policy_no];
 
   return (
     <Card onPress={() => router.navigate(`/contract/${contract.id}`)}>
@@ -27,7 +28,7 @@ export function ContractCard({ contract }: { contract: Contract }): ReactElement
         <View style={!isLargeText && styles.titles}>
           <Text variant="rowTitle">{contract.insurer_name}</Text>
           <Text variant="caption" color="muted">
-            {[getCategoryLabel(contract.type), personName].filter(Boolean).join(' · ')}
+            {subtitleParts.filter(Boolean).join(' · ')}
           </Text>
         </View>
         <View>
@@ -39,12 +40,12 @@ export function ContractCard({ contract }: { contract: Contract }): ReactElement
       </View>
       <StatColumns
         stats={[
-          { label: t('fields.policyNumber'), value: contract.policy_no },
           { label: t('fields.startDate'), value: formatDate(contract.start_date) },
           {
             label: t('fields.cap'),
             value: cap === null ? t('budget.noCap') : formatShortMoney(cap),
           },
+          { label: t('rateShort'), value: formatPercent(contract.reimbursement_percent / 100) },
         ]}
       />
     </Card>

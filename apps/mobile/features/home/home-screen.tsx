@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, SkeletonCard, TabHeader } from '@/components';
 import { useContracts } from '@/features/contracts/queries';
+import { useRecentInvoices } from '@/features/invoices/queries';
 import { RecentInvoices } from '@/features/invoices/recent-invoices';
 import { OfflineBanner } from '@/features/offline/offline-banner';
 import { QueryFallback } from '@/features/offline/query-fallback';
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement {
   const queryClient = useQueryClient();
   const query = useContracts();
   const hasNoContracts = query.data?.length === 0;
+  const hasNoInvoices = useRecentInvoices().data?.length === 0;
 
   return (
     <Screen
@@ -44,7 +46,7 @@ export function HomeScreen(): ReactElement {
         <QueryFallback query={query} skeleton={<SkeletonCard />} />
       )}
       <RecentInvoices />
-      {hasNoContracts && <HowItWorks onScan={openScan} />}
+      {(hasNoContracts || hasNoInvoices) && <HowItWorks onScan={openScan} />}
     </Screen>
   );
 }

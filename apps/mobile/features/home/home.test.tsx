@@ -106,3 +106,10 @@ test('scanning stays available while the contracts cannot be loaded', async () =
 
   expect(screen.getByRole('button', { name: 'Scan invoice' })).toBeEnabled();
 });
+
+test('the steps are explained until the first invoice', async () => {
+  await renderHome(buildContract());
+  await screen.findByText('€2,140.00');
+
+  expect(await screen.findByText('How it works')).toBeOnTheScreen();
+});

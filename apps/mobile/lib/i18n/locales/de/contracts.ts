@@ -6,6 +6,7 @@ export const contracts = {
   categories: { outpatient: 'Ambulant', dental: 'Zahn', inpatient: 'Stationär' },
   coverageStates: { upcoming: 'Künftig', active: 'Aktiv', ended: 'Beendet' },
   windowModes: { start_date: 'Vertragsbeginn', calendar_year: 'Kalenderjahr' },
+  rateShort: 'Erstattung',
   months: '{{months}} Monate',
   calendarYears_one: '1 Kalenderjahr',
   calendarYears_other: '{{count}} Kalenderjahre',
@@ -14,7 +15,7 @@ export const contracts = {
     message: 'Dann siehst du, wie viel Budget dir noch bleibt.',
     advisor: 'Noch keinen? Beratung anfragen',
   },
-  advisor: { title: 'Beratung anfragen', subtitle: 'Zu deinem Schutz oder einem neuen Tarif' },
+  advisor: { title: 'Beratung anfragen', subtitle: 'Bei Fragen zu Schutz und Tarifen' },
   fields: {
     type: 'Art der Versicherung',
     person: 'Versicherte Person',

@@ -27,7 +27,8 @@ export const errors = {
     illegal_transition: 'Der Status hat sich geändert, deshalb geht das nicht mehr.',
     image_too_many_pixels: 'Die Auflösung dieses Fotos ist zu hoch. Bitte wähle ein kleineres.',
     image_undecodable: 'Dieses Foto ist beschädigt. Bitte mache ein neues.',
-    insured_person_in_use: 'Diese Person steht in einem Vertrag und kann nicht entfernt werden.',
+    insured_person_in_use:
+      'Diese Person steht in einem Vertrag oder einer Rechnung und kann nicht entfernt werden.',
     internal_error: unexpected,
     invalid_code: 'Dieser Code ist falsch oder abgelaufen.',
     invalid_credentials: 'E-Mail-Adresse oder Passwort stimmt nicht.',

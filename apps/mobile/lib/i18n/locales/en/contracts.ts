@@ -6,6 +6,7 @@ export const contracts = {
   categories: { outpatient: 'Outpatient', dental: 'Dental', inpatient: 'Inpatient' },
   coverageStates: { upcoming: 'Upcoming', active: 'Active', ended: 'Ended' },
   windowModes: { start_date: 'Start date', calendar_year: 'Calendar year' },
+  rateShort: 'Rate',
   months: '{{months}} months',
   calendarYears_one: '1 calendar year',
   calendarYears_other: '{{count}} calendar years',
@@ -14,7 +15,7 @@ export const contracts = {
     message: 'Then you can see how much of your budget is left.',
     advisor: 'Contact advisor',
   },
-  advisor: { title: 'Contact advisor', subtitle: 'Questions about your cover or a new tariff' },
+  advisor: { title: 'Contact advisor', subtitle: 'For questions on cover and tariffs' },
   fields: {
     type: 'Type of cover',
     person: 'Insured person',

@@ -23,7 +23,7 @@ export const errors = {
     illegal_transition: 'The status has changed, so this is no longer possible.',
     image_too_many_pixels: 'This photo’s resolution is too high. Please choose a smaller one.',
     image_undecodable: 'This photo is damaged. Please take a new one.',
-    insured_person_in_use: 'This person is named on a contract and can’t be removed.',
+    insured_person_in_use: 'This person is named on a contract or an invoice and can’t be removed.',
     internal_error: unexpected,
     invalid_code: 'This code is wrong or has expired.',
     invalid_credentials: 'The email address or the password is wrong.',
