@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, navigateBack, useToast } from '@/components';
-import { useErrorMessage } from '@/lib/api/error-messages';
+import { Button, navigateBack } from '@/components';
+import { useErrorToast } from '@/lib/api/use-error-toast';
 import { isPdf, type Scan } from './scan';
 import { useScanPhase } from './scan-phase';
 import { useUploadProgress, useUploadQueue } from './upload-queue-context';
@@ -32,14 +32,11 @@ export function QueueButtons({ scan }: { scan: Scan }): ReactElement {
 export function RefusalButton({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation(['uploads', 'common']);
   const { store } = useUploadQueue();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const refusedIndex = scan.pages.findIndex((page) => page.uploadId === scan.refusal?.uploadId);
 
   function retryScan(): void {
-    store
-      .enqueueScan(scan.id)
-      .catch((error) => showToast({ tone: 'danger', message: getErrorMessage(error) }));
+    store.enqueueScan(scan.id).catch(showErrorToast);
   }
 
   if (refusedIndex === -1) {

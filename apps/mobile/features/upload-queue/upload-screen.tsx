@@ -1,9 +1,9 @@
 import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ConfirmSheet, Screen, SkeletonRows, StackHeader, useToast } from '@/components';
+import { Banner, ConfirmSheet, Screen, SkeletonRows, StackHeader } from '@/components';
 import { OfflineBanner } from '@/features/offline/offline-banner';
-import { useErrorMessage } from '@/lib/api/error-messages';
+import { useErrorToast } from '@/lib/api/use-error-toast';
 import { mayHaveReplacedPages, navigateAfterDiscard } from './discard-navigation';
 import type { Scan } from './scan';
 import { useScanPhase } from './scan-phase';
@@ -19,8 +19,7 @@ export function UploadScreen(): ReactElement {
   const areScansLoaded = useAreScansLoaded();
   const scan = useQueuedScan(id);
   const isFocused = useIsFocused();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const [isDiscarded, setIsDiscarded] = useState(false);
 
   const isCompleted = areScansLoaded && !scan && !isDiscarded;
@@ -40,7 +39,7 @@ export function UploadScreen(): ReactElement {
       navigateAfterDiscard(scan);
     } catch (error) {
       setIsDiscarded(false);
-      showToast({ tone: 'danger', message: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 
