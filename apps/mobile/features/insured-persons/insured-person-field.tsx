@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSelectField } from '@/components';
+import { FormSelectField, type Option } from '@/components';
 import { useProfile } from '@/features/session/profile';
 import { useFormat } from '@/lib/format';
 import { useInsuredPersons } from './queries';
@@ -18,15 +18,18 @@ interface InsuredPersonFieldProps<Values extends FieldValues, Output> {
 export function InsuredPersonField<Values extends FieldValues, Output>(
   props: InsuredPersonFieldProps<Values, Output>,
 ): ReactElement | null {
+  const options = usePersonOptions();
+  return options.length > 1 ? <FormSelectField {...props} options={options} /> : null;
+}
+
+/** The account holder, whose value is an empty string, followed by the family members. */
+export function usePersonOptions(): Option<string>[] {
   const { t } = useTranslation('family');
   const { formatDate } = useFormat();
   const profile = useProfile();
   const { data: persons = [] } = useInsuredPersons();
 
-  if (persons.length === 0) {
-    return null;
-  }
-  const options = [
+  return [
     { value: '', label: profile.name ?? t('accountHolder'), description: t('accountHolder') },
     ...persons.map(({ id, name, birth_date }) => ({
       value: id,
@@ -34,5 +37,4 @@ export function InsuredPersonField<Values extends FieldValues, Output>(
       description: t('bornOn', { date: formatDate(birth_date) }),
     })),
   ];
-  return <FormSelectField {...props} options={options} />;
 }

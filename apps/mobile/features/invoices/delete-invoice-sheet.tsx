@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, useToast } from '@/components';
 import { useErrorMessage } from '@/lib/api/error-messages';
-import { mayHaveArrived } from './invoice-state';
+import { hasUnknownSubmissionOutcome } from './invoice-state';
 import { useDeleteInvoice, type Invoice } from './queries';
 
 interface DeleteInvoiceSheetProps {
@@ -35,7 +35,7 @@ export function DeleteInvoiceSheet({
       destructive
       visible={visible}
       title={t('delete.title')}
-      message={t(mayHaveArrived(invoice) ? 'delete.unknownMessage' : 'delete.message')}
+      message={t(hasUnknownSubmissionOutcome(invoice) ? 'delete.unknownMessage' : 'delete.message')}
       confirmLabel={t('common:delete')}
       busy={deletion.isPending}
       error={deletion.error ? getErrorMessage(deletion.error) : undefined}

@@ -26,7 +26,7 @@ export const stateProperties: Record<InvoiceState, StateProperties> = {
 };
 
 /** Whether the insurer has the invoice and has not rejected it. */
-export function isWithInsurer({ status }: Pick<InvoiceSummary, 'status'>): boolean {
+export function isSubmitted({ status }: Pick<InvoiceSummary, 'status'>): boolean {
   return status === 'submitted' || status === 'approved' || status === 'paid';
 }
 
@@ -37,11 +37,11 @@ export function isSubmissionEvent({ status, actor }: TimelineEvent): boolean {
 
 export function getInvoiceState(invoice: InvoiceSummary): InvoiceState {
   const outcome = invoice.latest_submission?.outcome;
-  return !outcome || outcome === 'accepted' || isWithInsurer(invoice) ? invoice.status : outcome;
+  return !outcome || outcome === 'accepted' || isSubmitted(invoice) ? invoice.status : outcome;
 }
 
 /** Also true when a refused resend has followed the submission with the unknown outcome. */
-export function mayHaveArrived(invoice: Invoice): boolean {
+export function hasUnknownSubmissionOutcome(invoice: Invoice): boolean {
   const state = getInvoiceState(invoice);
   return (
     state === 'unknown' ||

@@ -21,7 +21,7 @@ import {
 import { useFormat } from '@/lib/format';
 import { amountSchema, createTextSchema, useDiscardGuard, useFormSubmit } from '@/lib/forms';
 import { InvoiceLoader } from './invoice-loader';
-import { mayHaveArrived } from './invoice-state';
+import { hasUnknownSubmissionOutcome } from './invoice-state';
 import { useRecordOutcome, type Invoice } from './queries';
 
 const MAX_REJECT_REASON_LENGTH = 500;
@@ -53,7 +53,7 @@ export function OutcomeScreen(): ReactElement {
 }
 
 function getLikelyOutcome(invoice: Invoice): Outcome {
-  if (mayHaveArrived(invoice)) return 'submitted';
+  if (hasUnknownSubmissionOutcome(invoice)) return 'submitted';
   return invoice.status === 'rejected' ? 'rejected' : 'paid';
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
-import { getInvoiceState, mayHaveArrived } from './invoice-state';
+import { getInvoiceState, hasUnknownSubmissionOutcome } from './invoice-state';
 import type { Invoice } from './queries';
 
 /** Explains a send that is running, was refused or has an unknown outcome, and a rejection. */
@@ -28,11 +28,14 @@ export function StatusBanners({ invoice }: { invoice: Invoice }): ReactElement {
           message={t('refused.message')}
           action={{
             label: t('refused.action'),
-            onPress: () => router.navigate(contract_id ? `/contract/${contract_id}` : '/contracts'),
+            onPress: () =>
+              contract_id
+                ? router.navigate(`/contract/${contract_id}`)
+                : router.dismissTo('/contracts'),
           }}
         />
       )}
-      {mayHaveArrived(invoice) && (
+      {hasUnknownSubmissionOutcome(invoice) && (
         <Banner
           tone="warning"
           icon="help-circle-outline"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -41,7 +42,9 @@ export function AmountCard({
   const { formatAmountInput } = useFormat();
   const isLargeText = useIsLargeText();
   const { width } = useWindowDimensions();
-  const { ref, value, error, onChange, onBlur: blurField } = useAmountField(control, 'amount_eur');
+  const { ref, value, onChange, ...field } = useAmountField(control, 'amount_eur');
+  const errorCode = useFormState({ control }).errors.amount_eur?.message;
+  const error = errorCode === 'amount_out_of_range' ? t('fields.amountRange') : field.error;
   const variant = width < MIN_WINDOW_WIDTH_FOR_HERO ? 'amountLarge' : 'amountHero';
   const { letterSpacing, fontVariant } = typography[variant];
   const placeholder = formatAmountInput('0.00');
@@ -83,7 +86,7 @@ export function AmountCard({
               value={value}
               onChangeText={onChange}
               onBlur={() => {
-                blurField();
+                field.onBlur();
                 onBlur();
               }}
               style={[StyleSheet.absoluteFill, styles.input, { letterSpacing, fontVariant }]}

@@ -10,6 +10,7 @@ import { QueryFallback } from '@/features/offline/query-fallback';
 import { useErrorMessage } from '@/lib/api/error-messages';
 import { ContractPickerSheet } from './contract-picker-sheet';
 import { EstimateRow } from './estimate-row';
+import { isTextField } from './review-schema';
 import type { ReviewForm } from './use-review-form';
 import { useSubLimitOptions } from './use-sub-limit-options';
 
@@ -25,19 +26,17 @@ export function ContractSection({ invoice, review, disabled }: ContractSectionPr
   const getErrorMessage = useErrorMessage();
   const contractsQuery = useContracts();
   const contract = useInvoiceContract(invoice);
-  const update = useUpdateInvoice(invoice.id);
+  const updateMutation = useUpdateInvoice(invoice.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const { unsavedFields } = review;
-  const isOutdated = unsavedFields.some(
-    (name) => name !== 'amount_eur' && name !== 'provider_name',
-  );
+  const isOutdated = unsavedFields.some((name) => !isTextField(name));
   const estimate = unsavedFields.includes('amount_eur') ? null : invoice.expected_reimbursement_eur;
   const matchCount = invoice.matching_contract_ids.length;
   const openPicker = matchCount > 1 && !disabled ? () => setIsPickerOpen(true) : undefined;
 
   function renderSuggestion(): ReactElement {
-    if (update.isPending || (isOutdated && review.isSaving)) {
+    if (updateMutation.isPending || (isOutdated && review.isSaving)) {
       return <SkeletonRows count={1} />;
     }
     if (isOutdated || !invoice.service_date || !invoice.category) {
@@ -88,7 +87,7 @@ export function ContractSection({ invoice, review, disabled }: ContractSectionPr
     <>
       <Field
         label={t('contract.label')}
-        error={update.error ? getErrorMessage(update.error) : undefined}
+        error={updateMutation.error ? getErrorMessage(updateMutation.error) : undefined}
       >
         {renderSuggestion()}
       </Field>
@@ -101,7 +100,7 @@ export function ContractSection({ invoice, review, disabled }: ContractSectionPr
           purpose="choose"
           onConfirm={(contractId) => {
             setIsPickerOpen(false);
-            update.mutate({ contract_id: contractId });
+            updateMutation.mutate({ contract_id: contractId });
           }}
           onClose={() => setIsPickerOpen(false)}
         />
@@ -114,20 +113,20 @@ function SubLimitField({ invoice, review, disabled }: ContractSectionProps): Rea
   const { t } = useTranslation('review', { keyPrefix: 'subLimit' });
   const getErrorMessage = useErrorMessage();
   const options = useSubLimitOptions(invoice);
-  const update = useUpdateInvoice(invoice.id);
+  const updateMutation = useUpdateInvoice(invoice.id);
   const storedValue = review.isSubLimitAnswered(invoice) ? invoice.sub_limit_id : undefined;
 
   return (
     <SelectField<string | null>
       label={t('label')}
       hint={t('hint')}
-      error={update.error ? getErrorMessage(update.error) : undefined}
+      error={updateMutation.error ? getErrorMessage(updateMutation.error) : undefined}
       options={options}
-      value={update.isPending ? update.variables.sub_limit_id : storedValue}
+      value={updateMutation.isPending ? updateMutation.variables.sub_limit_id : storedValue}
       disabled={disabled}
       onChange={(subLimitId) => {
         if (subLimitId === null) review.declineSubLimits();
-        update.mutate({ sub_limit_id: subLimitId });
+        updateMutation.mutate({ sub_limit_id: subLimitId });
       }}
     />
   );

@@ -68,7 +68,7 @@ test('an amount that the server refuses stays in its field beside the reason', a
 
   await fillField('Amount', '20000');
 
-  expect(await screen.findByText('This amount is too low or too high.')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter an amount from €0.01 to €10,000.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20000.00');
 });
 
@@ -96,12 +96,12 @@ test('no contract is suggested while a change of the category is unsaved', async
   expect(screen.queryByText('Nordlicht Kranken')).toBeNull();
 });
 
-test('an edit made offline is saved on reconnect', async () => {
+test('an edit made offline is marked as unsaved until the reconnect saves it', async () => {
   const { invoice, services } = await renderInvoice('/review');
   await screen.findByText('Nordlicht Kranken');
   services.network.setConnected(false);
   await fillField('Provider', 'Praxis Sommer');
-  await screen.findByText('You are offline');
+  await screen.findByText(/Your changes aren’t saved yet/);
 
   services.network.setConnected(true);
 

@@ -5,8 +5,13 @@ import { Banner } from '@/components';
 import type { Invoice } from '@/features/invoices/queries';
 import { useIsOnline } from '@/features/offline/connectivity';
 
+interface ReviewBannersProps {
+  invoice: Invoice;
+  hasUnsavedFields: boolean;
+}
+
 /** What the user should know about the connection, the extraction and duplicates. */
-export function ReviewBanners({ invoice }: { invoice: Invoice }): ReactElement {
+export function ReviewBanners({ invoice, hasUnsavedFields }: ReviewBannersProps): ReactElement {
   const { t } = useTranslation(['review', 'offline']);
   const isOnline = useIsOnline();
   const { status, duplicate_of: duplicate } = invoice;
@@ -20,7 +25,7 @@ export function ReviewBanners({ invoice }: { invoice: Invoice }): ReactElement {
           tone="warning"
           icon="cloud-offline-outline"
           title={t('offline:title')}
-          message={t('offline')}
+          message={t(hasUnsavedFields ? 'offlineUnsaved' : 'offline')}
         />
       )}
       {status === 'extracting' && (

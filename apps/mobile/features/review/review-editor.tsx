@@ -29,27 +29,28 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation('review');
   const showToast = useToast();
   const queuedScan = useQueuedScan(invoice.id);
-  const update = useUpdateInvoice(invoice.id);
+  const updateMutation = useUpdateInvoice(invoice.id);
   const review = useReviewForm(invoice);
-  const flow = useSubmitFlow(invoice, review);
-  const { discardPrompt, allowLeave } = useDiscardGuard(review.unsavedFields.length > 0);
+  const submitFlow = useSubmitFlow(invoice, review);
+  const hasUnsavedFields = review.unsavedFields.length > 0;
+  const { discardPrompt, allowLeave } = useDiscardGuard(hasUnsavedFields);
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
   const [lastAction, setLastAction] = useState<'submit' | 'save'>('submit');
 
   const isRejected = invoice.status === 'rejected';
-  const draft = useFormSubmit(review.form, async (fields) => {
+  const draftSubmit = useFormSubmit(review.form, async (fields) => {
     const status = invoice.status === 'review' ? 'draft' : undefined;
-    await update.mutateAsync({ ...fields, status });
+    await updateMutation.mutateAsync({ ...fields, status });
     showToast({ message: t(isRejected ? 'changesSaved' : 'draftSaved'), tone: 'success' });
     allowLeave();
     navigateBack();
   });
 
-  const isSending = flow.isSubmitting || !invoice.editable;
-  const isBusy = isSending || draft.isSubmitting;
+  const isSending = submitFlow.isSubmitting || !invoice.editable;
+  const isBusy = isSending || draftSubmit.isSubmitting;
   // Most sends end within a second or two, so the notice about a slow one waits for the timeout.
-  const isAwaitingReply = flow.isSubmitting && !invoice.editable;
-  const { errorMessage } = lastAction === 'submit' ? flow : draft;
+  const isAwaitingReply = submitFlow.isSubmitting && !invoice.editable;
+  const { errorMessage } = lastAction === 'submit' ? submitFlow : draftSubmit;
 
   return (
     <FormScreen
@@ -74,24 +75,24 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
             disabled={isBusy || queuedScan !== undefined || invoice.status === 'extracting'}
             onPress={() => {
               setLastAction('submit');
-              flow.startSubmit();
+              submitFlow.startSubmit();
             }}
           />
           <Button
             variant="plain"
             label={t(isRejected ? 'saveChanges' : 'saveDraft')}
-            busy={draft.isSubmitting}
+            busy={draftSubmit.isSubmitting}
             disabled={isBusy}
             onPress={() => {
               setLastAction('save');
-              void draft.submitForm();
+              void draftSubmit.submitForm();
             }}
           />
         </>
       }
     >
       {!isAwaitingReply && <StatusBanners invoice={invoice} />}
-      <ReviewBanners invoice={invoice} />
+      <ReviewBanners invoice={invoice} hasUnsavedFields={hasUnsavedFields} />
       {queuedScan && (
         <RowGroup>
           <QueuedScanRow scan={queuedScan} />
@@ -110,7 +111,7 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
           />
         </RowGroup>
       )}
-      <SubmitPrompts invoice={invoice} flow={flow} />
+      <SubmitPrompts invoice={invoice} flow={submitFlow} />
       <DeleteInvoiceSheet
         invoice={invoice}
         visible={isDeleteVisible}

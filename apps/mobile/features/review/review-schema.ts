@@ -24,6 +24,11 @@ export type ReviewFieldName = keyof ReviewValues;
 export const fieldNames = reviewSchema.keyof().options;
 export const requiredFieldNames = fieldNames.filter((name) => name !== 'insured_person_id');
 
+/** The other fields are chosen rather than typed, and decide which contracts match. */
+export function isTextField(name: ReviewFieldName): boolean {
+  return name === 'amount_eur' || name === 'provider_name';
+}
+
 export function toReviewValues(
   invoice: Invoice,
   formatAmountInput: (amount: string | null) => string,

@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '@/components';
 import { InvoiceLoader } from '@/features/invoices/invoice-loader';
-import { isSubmissionEvent, isWithInsurer } from '@/features/invoices/invoice-state';
+import { isSubmissionEvent, isSubmitted } from '@/features/invoices/invoice-state';
 import type { Invoice } from '@/features/invoices/queries';
 import { ReviewEditor } from './review-editor';
 
@@ -22,7 +22,7 @@ export function ReviewScreen(): ReactElement {
  */
 function ReviewUntilSent({ invoice }: { invoice: Invoice }): ReactElement {
   const { id } = invoice;
-  const isSent = isWithInsurer(invoice);
+  const isSent = isSubmitted(invoice);
   const lastEvent = invoice.timeline.at(-1);
   const [initialEventId] = useState(lastEvent?.id);
   const isNewlyAccepted =

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components';
+import { usePersonOptions } from '@/features/insured-persons/insured-person-field';
 import type { Invoice } from '@/features/invoices/queries';
 import { IbanSheet } from '@/features/profile/iban-sheet';
 import { ChoiceSheet } from './choice-sheet';
@@ -17,11 +18,23 @@ interface SubmitPromptsProps {
 /** The sheets that can stand between pressing Submit and the send. */
 export function SubmitPrompts({ invoice, flow }: SubmitPromptsProps): ReactElement {
   const { t } = useTranslation(['review', 'errors']);
+  const personOptions = usePersonOptions();
   const subLimitOptions = useSubLimitOptions(invoice);
   const { prompt, answerPrompt, closePrompt } = flow;
 
   return (
     <>
+      {prompt === 'person' && (
+        <ChoiceSheet
+          title={t('person.question')}
+          subtitle={t('person.hint')}
+          options={personOptions}
+          confirmIcon="paper-plane-outline"
+          getConfirmLabel={() => t('saveAndSend')}
+          onConfirm={flow.answerPersonPrompt}
+          onClose={closePrompt}
+        />
+      )}
       <ConfirmSheet
         visible={prompt === 'noContract'}
         title={t('errors:codes.no_matching_contract')}
@@ -69,7 +82,7 @@ export function SubmitPrompts({ invoice, flow }: SubmitPromptsProps): ReactEleme
           subtitle={t('subLimit.hint')}
           options={subLimitOptions}
           confirmIcon="paper-plane-outline"
-          getConfirmLabel={() => t('subLimit.confirm')}
+          getConfirmLabel={() => t('saveAndSend')}
           onConfirm={(subLimitId) => answerPrompt({ subLimitId })}
           onClose={closePrompt}
         />

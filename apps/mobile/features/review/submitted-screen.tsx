@@ -14,7 +14,7 @@ import {
 } from '@/components';
 import { applyOpacity, radii, spacing } from '@/constants';
 import { InvoiceLoader } from '@/features/invoices/invoice-loader';
-import { isWithInsurer } from '@/features/invoices/invoice-state';
+import { isSubmitted } from '@/features/invoices/invoice-state';
 import type { Invoice } from '@/features/invoices/queries';
 import { useInvoiceContract } from '@/features/invoices/use-invoice-contract';
 import { useRequestPushPermission } from '@/features/push/use-request-push-permission';
@@ -27,7 +27,7 @@ export function SubmittedScreen(): ReactElement {
   return (
     <InvoiceLoader title={t('detail.title')}>
       {(invoice) =>
-        isWithInsurer(invoice) ? (
+        isSubmitted(invoice) ? (
           <Confirmation invoice={invoice} />
         ) : (
           <Redirect href={`/invoice/${invoice.id}`} />

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildContract } from '@/dev/fake-server/contracts';
+import { buildContract, buildInsuredPerson } from '@/dev/fake-server/contracts';
 import { submittedFields } from '@/dev/fake-server/invoices';
 import { buildProfile } from '@/dev/fake-server/profile';
 import { buildProblemReply } from '@/dev/fake-server/replies';
 import { UPLOAD_URL_PATTERN } from '@/dev/fake-server/uploads';
 import type { Invoice } from '@/features/invoices/queries';
+import type { Schemas } from '@/lib/api/schemas';
 import { renderInvoice } from '@/tests/render-invoice';
 import { scanPages } from '@/tests/scan-actions';
 import { fillField, pressButton } from '@/tests/user-actions';
@@ -32,6 +33,17 @@ async function renderWithSubLimit() {
   const contracts = [buildContract({ sub_limits: subLimits })];
   const app = await renderInvoice('/review', {}, { contracts });
   await screen.findByText('Sub-limit');
+  return app;
+}
+
+async function renderWithChildContract(type: Schemas['Category']) {
+  const child = buildInsuredPerson({ id: 'child' });
+  const contracts = [
+    buildContract(),
+    buildContract({ id: '2', type, insured_person_id: child.id }),
+  ];
+  const app = await renderInvoice('/review', {}, { contracts, insuredPersons: [child] });
+  await screen.findByText('Nordlicht Kranken');
   return app;
 }
 
@@ -196,6 +208,28 @@ test('a missing IBAN is asked for, and then the invoice is sent', async () => {
   await pressButton(/^Save and/);
 
   expect(await screen.findByText('DE89 •••• 3000')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Mia Hoffmann', 'child'],
+  ['Lena Hoffmann', null],
+])('with a child insured too, Submit asks who was treated and saves %s', async (name, id) => {
+  const { user, invoice } = await renderWithChildContract('outpatient');
+
+  await pressButton(SUBMIT);
+  await user.press(await screen.findByLabelText(new RegExp(`^${name},`)));
+  await pressButton('Save and send');
+
+  await screen.findByText(CONFIRMATION);
+  expect(invoice.insured_person_id).toBe(id);
+});
+
+test("a child's contract of another category causes no question", async () => {
+  await renderWithChildContract('dental');
+
+  await pressButton(SUBMIT);
+
+  expect(await screen.findByText(CONFIRMATION)).toBeOnTheScreen();
 });
 
 test('an unanswered sub-limit is asked for before the invoice is sent', async () => {

@@ -7,6 +7,7 @@ import { getProblem } from '@/lib/api/problem';
 import { useFormat } from '@/lib/format';
 import {
   fieldNames,
+  isTextField,
   listUnsavedFields,
   reviewSchema,
   toReviewValues,
@@ -21,6 +22,9 @@ export interface ReviewForm {
   isSaving: boolean;
   /** A text field calls this on blur. The other fields are saved when they change. */
   saveField: (name: ReviewFieldName) => Promise<void>;
+  choosePerson: (personId: string) => void;
+  /** False while the field shows the account holder only because that is its default. */
+  isPersonChosen: () => boolean;
   /** Records the answer "none of these", which the server stores like no answer. */
   declineSubLimits: () => void;
   isSubLimitAnswered: (invoice: Invoice) => boolean;
@@ -33,7 +37,7 @@ export interface ReviewForm {
 export function useReviewForm(invoice: Invoice): ReviewForm {
   const { formatAmountInput } = useFormat();
   const isOnline = useIsOnline();
-  const update = useUpdateInvoice(invoice.id);
+  const updateMutation = useUpdateInvoice(invoice.id);
   const editedFields = useRef(new Set<ReviewFieldName>());
   const [declinedContractId, setDeclinedContractId] = useState<string | null>(null);
   const form = useForm({
@@ -50,7 +54,7 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
       return;
     }
     try {
-      await update.mutateAsync({ [name]: result.data });
+      await updateMutation.mutateAsync({ [name]: result.data });
     } catch (error) {
       // After any other failure the field stays unsaved, and Submit or Save draft reports it.
       const fieldError = getProblem(error)?.errors.find(({ field }) => field === name);
@@ -61,7 +65,7 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
   const handleEdit = useEffectEvent((name: ReviewFieldName) => {
     editedFields.current.add(name);
     form.clearErrors(name);
-    if (name !== 'amount_eur' && name !== 'provider_name') void saveField(name);
+    if (!isTextField(name)) void saveField(name);
   });
   useEffect(
     () =>
@@ -90,8 +94,14 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
   return {
     form,
     unsavedFields,
-    isSaving: update.isPending,
+    isSaving: updateMutation.isPending,
     saveField,
+    choosePerson(personId) {
+      editedFields.current.add('insured_person_id');
+      form.setValue('insured_person_id', personId);
+    },
+    isPersonChosen: () =>
+      editedFields.current.has('insured_person_id') || invoice.insured_person_id !== null,
     declineSubLimits: () => setDeclinedContractId(invoice.contract_id),
     isSubLimitAnswered: ({ contract_id, sub_limit_id }) =>
       sub_limit_id !== null || contract_id === declinedContractId,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useToast } from '@/components';
 import { useContracts } from '@/features/contracts/queries';
-import { isWithInsurer, mayHaveArrived } from '@/features/invoices/invoice-state';
+import { isSubmitted, hasUnknownSubmissionOutcome } from '@/features/invoices/invoice-state';
 import { useSubmitInvoice, useUpdateInvoice, type Invoice } from '@/features/invoices/queries';
 import { useRequestPushPermission } from '@/features/push/use-request-push-permission';
 import { useProfile } from '@/features/session/profile';
@@ -12,12 +12,13 @@ import { useFormSubmit } from '@/lib/forms';
 import { requiredFieldNames } from './review-schema';
 import type { ReviewForm } from './use-review-form';
 
-type SubmitPrompt = 'noContract' | 'resend' | 'duplicate' | 'iban' | 'contract' | 'subLimit';
+type SubmitPrompt =
+  'person' | 'noContract' | 'resend' | 'duplicate' | 'iban' | 'contract' | 'subLimit';
 
 /** What the user has seen and confirmed since pressing Submit. */
 interface SubmitAnswers {
   /** The server sends nothing if a later submission may have reached the insurer. */
-  seenSubmissionId?: string;
+  previousSubmissionId?: string;
   isResendConfirmed?: boolean;
   isDuplicateConfirmed?: boolean;
   hasIban?: boolean;
@@ -32,12 +33,13 @@ export interface SubmitFlow {
   errorMessage: string | undefined;
   startSubmit: () => void;
   answerPrompt: (answer: SubmitAnswers) => void;
+  answerPersonPrompt: (personId: string) => void;
   closePrompt: () => void;
 }
 
 function findNextPrompt(invoice: Invoice, answers: SubmitAnswers): SubmitPrompt | null {
   if (invoice.matching_contract_ids.length === 0) return 'noContract';
-  if (mayHaveArrived(invoice) && !answers.isResendConfirmed) return 'resend';
+  if (hasUnknownSubmissionOutcome(invoice) && !answers.isResendConfirmed) return 'resend';
   if (invoice.duplicate_of && !answers.isDuplicateConfirmed) return 'duplicate';
   if (!answers.hasIban) return 'iban';
   const isPickRefused = answers.contractId && answers.contractId !== invoice.contract_id;
@@ -47,17 +49,25 @@ function findNextPrompt(invoice: Invoice, answers: SubmitAnswers): SubmitPrompt 
 /** Saves the form, asks what the server's answer leaves open, and then sends the invoice. */
 export function useSubmitFlow(
   invoice: Invoice,
-  { form, isSubLimitAnswered }: ReviewForm,
+  { form, choosePerson, isPersonChosen, isSubLimitAnswered }: ReviewForm,
 ): SubmitFlow {
   const { t } = useTranslation(['review', 'errors']);
   const profile = useProfile();
   const { data: contracts } = useContracts();
   const showToast = useToast();
   const requestPushPermission = useRequestPushPermission();
-  const update = useUpdateInvoice(invoice.id);
-  const submission = useSubmitInvoice(invoice.id);
+  const updateMutation = useUpdateInvoice(invoice.id);
+  const submitMutation = useSubmitInvoice(invoice.id);
   const answers = useRef<SubmitAnswers>({});
   const [prompt, setPrompt] = useState<SubmitPrompt | null>(null);
+
+  // The extraction does not read the treated person, so a child's invoice starts as the holder's.
+  function findPersonPrompt({ category }: Invoice): SubmitPrompt | null {
+    const hasFamilyContract = contracts?.some(
+      ({ type, insured_person_id }) => type === category && insured_person_id !== null,
+    );
+    return hasFamilyContract && !isPersonChosen() ? 'person' : null;
+  }
 
   function findSubLimitPrompt(saved: Invoice): SubmitPrompt | null {
     const subLimits = contracts?.find(({ id }) => id === saved.contract_id)?.sub_limits ?? [];
@@ -65,10 +75,12 @@ export function useSubmitFlow(
     return subLimits.length > 0 && !isAnswered ? 'subLimit' : null;
   }
 
-  async function sendInvoice(previousSubmissionId: string | undefined): Promise<void> {
+  async function submitInvoice(previousSubmissionId: string | undefined): Promise<void> {
     try {
-      const result = await submission.mutateAsync({ previous_submission_id: previousSubmissionId });
-      if (!isWithInsurer(result)) {
+      const result = await submitMutation.mutateAsync({
+        previous_submission_id: previousSubmissionId,
+      });
+      if (!isSubmitted(result)) {
         showToast({ message: t('errors:codes.concurrent_modification'), tone: 'warning' });
       }
     } catch (error) {
@@ -92,29 +104,38 @@ export function useSubmitFlow(
     if (blankNames.length > 0) return;
 
     Keyboard.dismiss();
-    const saved = await update.mutateAsync({
+    const saved = await updateMutation.mutateAsync({
       ...fields,
       contract_id: answers.current.contractId,
       sub_limit_id: answers.current.subLimitId,
     });
-    const nextPrompt = findNextPrompt(saved, answers.current) ?? findSubLimitPrompt(saved);
+    const nextPrompt =
+      findPersonPrompt(saved) ??
+      findNextPrompt(saved, answers.current) ??
+      findSubLimitPrompt(saved);
     setPrompt(nextPrompt);
-    if (!nextPrompt) await sendInvoice(answers.current.seenSubmissionId);
+    if (!nextPrompt) await submitInvoice(answers.current.previousSubmissionId);
   });
+
+  function answerPrompt(answer: SubmitAnswers): void {
+    answers.current = { ...answers.current, ...answer };
+    setPrompt(null);
+    void submitForm();
+  }
 
   return {
     prompt,
     isSubmitting,
     errorMessage,
     startSubmit() {
-      const seenSubmissionId = invoice.latest_submission?.id;
-      answers.current = { seenSubmissionId, hasIban: profile.iban !== null };
+      const previousSubmissionId = invoice.latest_submission?.id;
+      answers.current = { previousSubmissionId, hasIban: profile.iban !== null };
       void submitForm();
     },
-    answerPrompt(answer) {
-      answers.current = { ...answers.current, ...answer };
-      setPrompt(null);
-      void submitForm();
+    answerPrompt,
+    answerPersonPrompt(personId) {
+      choosePerson(personId);
+      answerPrompt({});
     },
     closePrompt: () => setPrompt(null),
   };

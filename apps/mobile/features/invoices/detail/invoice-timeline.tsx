@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section, Timeline, type TimelineItem } from '@/components';
 import { useFormat } from '@/lib/format';
-import { isSubmissionEvent, isWithInsurer } from '../invoice-state';
+import { isSubmissionEvent, isSubmitted } from '../invoice-state';
 import type { Invoice, TimelineEvent } from '../queries';
 import { useInvoiceContract } from '../use-invoice-contract';
 
@@ -22,10 +22,10 @@ export function InvoiceTimeline({ invoice }: { invoice: Invoice }): ReactElement
   const { formatDayMonth, formatMoney } = useFormat();
   const insurer = useInvoiceContract(invoice)?.insurer_name;
   const events = invoice.timeline.filter(
-    (event) => isWithInsurer(event) || event.status === 'rejected',
+    (event) => isSubmitted(event) || event.status === 'rejected',
   );
   // An earlier submission may have gone to another contract than the invoice has now.
-  const currentSubmission = isWithInsurer(invoice) ? events.findLast(isSubmissionEvent) : undefined;
+  const currentSubmission = isSubmitted(invoice) ? events.findLast(isSubmissionEvent) : undefined;
 
   function describeEvent(event: TimelineEvent): TimelineItem {
     const details = [

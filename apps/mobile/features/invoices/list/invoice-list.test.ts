@@ -1,5 +1,10 @@
 import { buildInvoice } from '@/dev/fake-server/invoices';
-import { filterInvoices, groupByMonth, sumReimbursements } from './invoice-list';
+import {
+  filterInvoices,
+  groupByMonth,
+  omitQueuedInvoices,
+  sumReimbursements,
+} from './invoice-list';
 
 const osteopath = buildInvoice({ provider_name: 'Osteopathie Müller', amount_eur: '120.00' });
 const dentist = buildInvoice({
@@ -48,9 +53,22 @@ test('an invoice without a service date is listed in the month of its scan', () 
 });
 
 test('reimbursements add up to the cent', () => {
-  const invoices = ['0.10', '0.20', null, '1057.70'].map((amount) =>
-    buildInvoice({ reimbursed_eur: amount }),
+  const invoices = ['0.10', '0.20', '1057.70'].map((amount) =>
+    buildInvoice({ status: 'paid', reimbursed_eur: amount }),
   );
 
   expect(sumReimbursements(invoices)).toBe('1058.00');
+});
+
+test('an approved amount is not counted as reimbursed', () => {
+  expect(
+    sumReimbursements([buildInvoice({ status: 'approved', reimbursed_eur: '5.00' })]),
+  ).toBeNull();
+});
+
+test('an invoice is hidden behind its first scan, but not behind new pages', () => {
+  const { id } = osteopath;
+
+  expect(omitQueuedInvoices([osteopath], [{ id, isReplacement: false }])).toEqual([]);
+  expect(omitQueuedInvoices([osteopath], [{ id, isReplacement: true }])).toEqual([osteopath]);
 });

@@ -1,3 +1,4 @@
+import type { Scan } from '@/features/upload-queue/scan';
 import { createSearchMatcher, parseAmount, toCalendarDate } from '@/lib/format';
 import { getInvoiceState, stateProperties, type InvoiceGroup } from '../invoice-state';
 import type { InvoiceSummary } from '../queries';
@@ -10,12 +11,14 @@ interface MonthGroup {
   invoices: InvoiceSummary[];
 }
 
-/** A queued scan has its invoice's id, and its row stands in for that invoice. */
+/** A new scan has its invoice's id, and its row stands in for that invoice. */
 export function omitQueuedInvoices(
   invoices: InvoiceSummary[],
-  scans: { id: string }[],
+  scans: Pick<Scan, 'id' | 'isReplacement'>[],
 ): InvoiceSummary[] {
-  return invoices.filter((invoice) => !scans.some((scan) => scan.id === invoice.id));
+  return invoices.filter(
+    (invoice) => !scans.some((scan) => !scan.isReplacement && scan.id === invoice.id),
+  );
 }
 
 /** `searchText` can be an amount, or parts of the provider, the amount and the reference. */
@@ -58,11 +61,10 @@ export function groupByMonth(invoices: InvoiceSummary[]): MonthGroup[] {
   return groups;
 }
 
-/** Adds whole cents, so the sum is exact. Returns null when nothing was reimbursed. */
+/** Adds whole cents, so the sum is exact. Returns null when nothing has been paid. */
 export function sumReimbursements(invoices: InvoiceSummary[]): string | null {
-  const totalCents = invoices.reduce(
-    (sum, { reimbursed_eur }) => sum + Number(reimbursed_eur?.replace('.', '') ?? 0),
-    0,
-  );
+  const totalCents = invoices
+    .filter(({ status }) => status === 'paid')
+    .reduce((sum, { reimbursed_eur }) => sum + Number(reimbursed_eur?.replace('.', '') ?? 0), 0);
   return totalCents > 0 ? (totalCents / 100).toFixed(2) : null;
 }

@@ -1,6 +1,7 @@
 export const review = {
   title: 'Rechnung prüfen',
   submit: 'An Versicherung senden',
+  saveAndSend: 'Speichern und senden',
   saveDraft: 'Entwurf speichern',
   draftSaved: 'Entwurf gespeichert',
   saveChanges: 'Änderungen speichern',
@@ -10,6 +11,8 @@ export const review = {
   pageCount_other: '{{count}} Seiten · zum Vergrößern tippen',
   noPages: 'Keine Seiten. Bitte scanne sie neu.',
   offline: 'Zum Senden brauchst du eine Verbindung. Dein Entwurf bleibt erhalten.',
+  offlineUnsaved:
+    'Deine Änderungen sind noch nicht gespeichert. Lass diese Seite geöffnet, bis du wieder online bist.',
   replyLost:
     'Die Verbindung ist abgebrochen. Sobald du wieder online bist, siehst du, ob die Rechnung gesendet wurde.',
   extracting: 'Wir lesen die Rechnung noch. Die Felder füllen sich gleich von selbst.',
@@ -24,6 +27,7 @@ export const review = {
     category: 'Art der Leistung',
     person: 'Behandelte Person',
     lowConfidence: 'Schwer lesbar. Bitte kurz vergleichen.',
+    amountRange: 'Gib einen Betrag von 0,01 € bis 10.000 € ein.',
     notFound: 'Nicht gefunden. Bitte selbst eintragen.',
   },
   contract: {
@@ -49,12 +53,15 @@ export const review = {
     choose: 'Diesen Vertrag nehmen',
     send: 'An {{insurer}} senden',
   },
+  person: {
+    question: 'Wer wurde behandelt?',
+    hint: 'Die Rechnung läuft über den Vertrag dieser Person.',
+  },
   subLimit: {
     label: 'Teilbudget',
     hint: 'Zu welchem Teil deines Budgets zählt diese Leistung?',
     cap: 'Bis {{amount}}',
     question: 'Welches Teilbudget?',
-    confirm: 'Speichern und senden',
     none: 'Keins davon',
   },
   newPages: { title: 'Neu scannen', description: 'Ersetzt die bisherigen Seiten' },

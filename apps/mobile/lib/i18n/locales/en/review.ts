@@ -1,6 +1,7 @@
 export const review = {
   title: 'Review invoice',
   submit: 'Submit to insurer',
+  saveAndSend: 'Save and send',
   saveDraft: 'Save draft',
   draftSaved: 'Draft saved',
   saveChanges: 'Save changes',
@@ -10,6 +11,7 @@ export const review = {
   pageCount_other: '{{count}} pages · tap to enlarge',
   noPages: 'No pages. Please scan them again.',
   offline: 'Submitting needs a connection. Your draft is kept.',
+  offlineUnsaved: 'Your changes aren’t saved yet. Keep this screen open until you are online.',
   replyLost: 'The connection was lost. You’ll see whether it was sent once you’re back online.',
   extracting: 'We are still reading this invoice. The fields fill in by themselves.',
   unreadable: {
@@ -23,6 +25,7 @@ export const review = {
     category: 'Type of treatment',
     person: 'Treated person',
     lowConfidence: 'Hard to read. Please compare it with the invoice.',
+    amountRange: 'Enter an amount from €0.01 to €10,000.',
     notFound: 'We couldn’t find this. Please enter it.',
   },
   contract: {
@@ -48,12 +51,15 @@ export const review = {
     choose: 'Use this contract',
     send: 'Send to {{insurer}}',
   },
+  person: {
+    question: 'Who was treated?',
+    hint: 'The invoice is claimed under this person’s contract.',
+  },
   subLimit: {
     label: 'Sub-limit',
     hint: 'Which part of your budget does this treatment count towards?',
     cap: 'Up to {{amount}}',
     question: 'Which sub-limit?',
-    confirm: 'Save and send',
     none: 'None of these',
   },
   newPages: { title: 'Scan again', description: 'Replaces the current pages' },
