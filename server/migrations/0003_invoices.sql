@@ -16,6 +16,7 @@ CREATE TABLE invoices (
     category category,
     confidence jsonb,
     edited_fields text[] NOT NULL DEFAULT '{}', -- extraction never overwrites these
+    upload_ids uuid[] NOT NULL DEFAULT '{}', -- of all pages ever stored; a late retry changes nothing
     insured_person_id uuid REFERENCES insured_persons,
     contract_id uuid REFERENCES contracts, -- the user's pick until a submission fixes it
     sub_limit_id uuid REFERENCES sub_limits ON DELETE SET NULL,
@@ -55,7 +56,6 @@ CREATE TABLE invoice_images (
     invoice_id uuid NOT NULL REFERENCES invoices ON DELETE CASCADE,
     page integer NOT NULL CHECK (page BETWEEN 1 AND 5),
     upload_id uuid NOT NULL,
-    replaced_upload_ids uuid[] NOT NULL DEFAULT '{}', -- a late retry of one of these changes nothing
     storage_path text NOT NULL,
     content_type text NOT NULL,
     size_bytes integer NOT NULL,
@@ -86,6 +86,8 @@ CREATE TABLE submissions (
     sequence_number bigint GENERATED ALWAYS AS IDENTITY, -- creation order
     invoice_id uuid NOT NULL REFERENCES invoices ON DELETE CASCADE,
     message_id text NOT NULL,
+    recipient text NOT NULL,
+    amount_eur numeric(10, 2) NOT NULL, -- as mailed; the invoice can be edited afterwards
     outcome submission_outcome NOT NULL,
     file_hashes bytea[] NOT NULL, -- outlives the images, for the duplicate warning
     started_at timestamptz NOT NULL,

@@ -1,5 +1,5 @@
 //! Scheduled work. Each job handles whatever is due, so it catches up after downtime, and it
-//! locks its rows, so it may run on several instances at once.
+//! changes a row only once, so it may run on several instances at once.
 
 use anyhow::Result;
 use tokio_cron_scheduler::JobScheduler;
@@ -21,7 +21,7 @@ enum Job {
     EraseDueAccounts,
     ExpireOverdueSubmissions,
     ProcessOutbox,
-    RecoverStuckExtractions,
+    RecoverOverdueExtractions,
 }
 
 /// [`run_all_jobs`] keeps this order, so a job stands after those that create work for it.
@@ -30,7 +30,7 @@ const SCHEDULE: &[(Job, &str)] = &[
     (Job::DeleteExpiredRateLimitEvents, EVERY_MINUTE),
     (Job::DeleteExpiredSessions, EVERY_MINUTE),
     (Job::DeleteExpiredSignInCodes, EVERY_MINUTE),
-    (Job::RecoverStuckExtractions, EVERY_MINUTE),
+    (Job::RecoverOverdueExtractions, EVERY_MINUTE),
     (Job::DeleteDueFiles, EVERY_MINUTE),
     (Job::DeleteExpiredStaffSessions, EVERY_MINUTE),
     (Job::DeleteImagesOfPaidInvoices, EVERY_MINUTE),
@@ -57,7 +57,9 @@ async fn run_job(job: Job, state: &AppState) -> ApiResult<()> {
             crate::submissions::expire_overdue_submissions(state).await
         }
         Job::ProcessOutbox => crate::outbox::process_due_tasks(state).await,
-        Job::RecoverStuckExtractions => crate::extraction::recover_stuck_extractions(state).await,
+        Job::RecoverOverdueExtractions => {
+            crate::extraction::recover_overdue_extractions(state).await
+        }
     }
 }
 

@@ -14,7 +14,7 @@ use super::{
 use crate::{
     domain::{
         Language, Role,
-        code::generate_six_digit_code,
+        code::{generate_six_digit_code, generate_token},
         input::{FieldErrorCode, normalize_code, parse_email},
     },
     http::{ApiError, ApiResult, ErrorCode, FieldErrors},
@@ -29,6 +29,13 @@ pub(super) const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 
 const MAIL_LIMIT: RateLimit = RateLimit::for_sign_in("sign_in_mail");
 const FAILURE_LIMIT: RateLimit = RateLimit::for_sign_in("code_failure");
+/// At the rate that [`FAILURE_LIMIT`] allows, a month of guessing has a 10 % chance of a hit.
+const DAILY_FAILURE_LIMIT: RateLimit = RateLimit {
+    name: "daily_code_failure",
+    max_count: 20,
+    window: TimeDelta::days(1),
+    ..FAILURE_LIMIT
+};
 
 #[derive(Deserialize, ToSchema)]
 pub(super) struct SignInMailRequest {
@@ -84,10 +91,7 @@ impl CodeSignInRequest {
 pub(super) async fn send_mail(state: &Services, request: SignInMailRequest) -> ApiResult<()> {
     let email = parse_email(&request.email).map_err(|code| ApiError::from_field("email", code))?;
     let request = SignInMailRequest { email, ..request };
-    let secret = SignInSecret {
-        code: generate_six_digit_code(),
-        token: hex::encode(rand::random::<[u8; 32]>()),
-    };
+    let secret = SignInSecret { code: generate_six_digit_code(), token: generate_token() };
     let mail = build_sign_in_mail(&request, &secret, &state.settings.public_url);
 
     let mut transaction = state.pool.begin().await?;
@@ -138,9 +142,11 @@ async fn consume_credential(
         }
         Credential::Code { email, code } => {
             FAILURE_LIMIT.check_limit(transaction, state, &email).await?;
+            DAILY_FAILURE_LIMIT.check_limit(transaction, state, &email).await?;
             let mail_request = repository::consume_code(transaction, state, &email, &code).await?;
             if mail_request.is_none() {
                 FAILURE_LIMIT.record_event(transaction, state, &email).await?;
+                DAILY_FAILURE_LIMIT.record_event(transaction, state, &email).await?;
             }
             Ok(mail_request)
         }

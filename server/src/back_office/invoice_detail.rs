@@ -23,6 +23,7 @@ use crate::{
     profiles::{self, Profile},
     sessions::begin_account_transaction,
     state::{AppState, Services},
+    submissions::{self, Submission},
 };
 
 #[derive(Template)]
@@ -32,6 +33,7 @@ struct InvoicePage {
     invoice: Invoice,
     patient: Profile,
     contract: Option<ContractTerms>,
+    submissions: Vec<Submission>,
     form: OutcomeForm,
     error: Option<ApiError>,
     is_saved: bool,
@@ -134,6 +136,7 @@ async fn load_page(state: &Services, staff: StaffUser, id: Uuid) -> ApiResult<In
         staff,
         patient: profiles::get_profile(connection, state, profile_id).await?,
         contract: contracts.into_iter().find(|contract| Some(contract.id) == invoice.contract_id),
+        submissions: submissions::list_submissions(connection, id).await?,
         form: OutcomeForm {
             version: get_version(&invoice),
             status: invoice.status,
@@ -162,6 +165,7 @@ fn get_version(invoice: &Invoice) -> i64 {
 fn parse_typed_amount(text: &str) -> Option<Money> {
     let text = normalize_code(text).replace('€', "").replace(",-", ",00");
     match text.split_once(',') {
+        Some((euros, _)) if euros.split('.').skip(1).any(|group| group.len() != 3) => None,
         Some((euros, cents)) => format!("{}.{cents}", euros.replace('.', "")).parse().ok(),
         None => text.parse().ok(),
     }
@@ -185,7 +189,7 @@ mod tests {
 
     #[test]
     fn refuses_ambiguous_and_malformed_amounts() {
-        for text in ["", "1.234", "1,234", "1,2.3", "zehn"] {
+        for text in ["", "1.234", "1,234", "1,2.3", "1.1,50", "zehn"] {
             assert_eq!(parse_typed_amount(text), None, "{text}");
         }
     }

@@ -3,7 +3,7 @@ use chrono_tz::Europe::Berlin;
 
 use crate::{
     commissions::CommissionStatus,
-    domain::{Actor, InvoiceStatus, Money, Role},
+    domain::{Actor, InvoiceStatus, Money, Role, SubmissionOutcome},
     flyers::FlyerOrderStatus,
 };
 
@@ -52,6 +52,17 @@ impl ToLabel for InvoiceStatus {
             Self::Approved => "Genehmigt",
             Self::Rejected => "Abgelehnt",
             Self::Paid => "Ausgezahlt",
+        })
+    }
+}
+
+impl ToLabel for SubmissionOutcome {
+    fn to_label(&self) -> String {
+        String::from(match self {
+            Self::Sending => "Wird gesendet",
+            Self::Accepted => "Gesendet",
+            Self::Refused => "Nicht gesendet",
+            Self::Unknown => "Versand unklar",
         })
     }
 }

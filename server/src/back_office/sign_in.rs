@@ -15,7 +15,7 @@ use super::{
 use crate::{
     auth::password::verify_password,
     domain::{
-        code::generate_six_digit_code,
+        code::{generate_six_digit_code, generate_token},
         input::{normalize_code, parse_email},
     },
     http::{ApiError, ApiResult, ErrorCode},
@@ -125,7 +125,7 @@ async fn open_session(state: &Services, form: &PasswordForm) -> ApiResult<String
     MAIL_LIMIT.check_limit(&mut transaction, state, &email).await?;
     MAIL_LIMIT.record_event(&mut transaction, state, &email).await?;
 
-    let token = hex::encode(rand::random::<[u8; 32]>());
+    let token = generate_token();
     let code = generate_six_digit_code();
     sqlx::query!(
         "INSERT INTO staff_sessions (token_hash, staff_email, code_hash, expires_at)
@@ -137,7 +137,7 @@ async fn open_session(state: &Services, form: &PasswordForm) -> ApiResult<String
     )
     .execute(&mut *transaction)
     .await?;
-    let task = Task::SendMail(compose_code_mail(email, &code));
+    let task = Task::SendMail(build_code_mail(email, &code));
     outbox::enqueue_task(&mut transaction, state, &task, CODE_LIFETIME).await?;
     transaction.commit().await?;
     Ok(token)
@@ -168,7 +168,7 @@ fn hash_code(state: &Services, code: &str) -> Vec<u8> {
     state.signer.hash_value("staff_code", &normalize_code(code))
 }
 
-fn compose_code_mail(email: String, code: &str) -> Mail {
+fn build_code_mail(email: String, code: &str) -> Mail {
     Mail {
         to: email,
         reply_to: None,

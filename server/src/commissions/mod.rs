@@ -70,7 +70,7 @@ pub async fn change_status(
             payee_name: midwife.name.ok_or(ErrorCode::ProfileIncomplete)?,
             encrypted_payee_iban: midwife.encrypted_iban.ok_or(ErrorCode::IbanRequired)?,
             paid_at: state.clock.now(),
-            retain_until: rules::calculate_retention_end(state.clock.today()),
+            retain_until: rules::compute_retention_end(state.clock.today()),
         };
         repository::record_payment(connection, id, payment).await?;
         if let Some(referral_id) = commission.referral_id {

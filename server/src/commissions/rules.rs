@@ -12,7 +12,7 @@ pub fn get_commission_amount(role: Role) -> Option<Money> {
 }
 
 /// Returns the last day of the retention period, which starts at the end of the year (§ 147 AO).
-pub(super) fn calculate_retention_end(payment_date: NaiveDate) -> NaiveDate {
+pub(super) fn compute_retention_end(payment_date: NaiveDate) -> NaiveDate {
     NaiveDate::from_ymd_opt(payment_date.year() + RETENTION_YEARS, 12, 31)
         .expect("every year has a 31 December")
 }
@@ -33,7 +33,7 @@ mod tests {
 
     #[test]
     fn retention_ends_eight_years_after_the_year_of_payment() {
-        let retention_end = calculate_retention_end("2027-01-01".parse().unwrap());
+        let retention_end = compute_retention_end("2027-01-01".parse().unwrap());
         assert_eq!(retention_end.to_string(), "2035-12-31");
     }
 

@@ -5,7 +5,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
-    Budget, Contract, ContractStatus, ContractTerms,
+    Budget, Contract, ContractStatus, ContractTerms, CoverageState,
     budget::compute_budget,
     estimate::compute_estimate,
     repository, usage_repository,
@@ -112,7 +112,7 @@ pub(super) async fn save_contract(
         ContractStatus::Ended => terms.marked_ended_on.or(Some(state.clock.today())),
     };
     repository::upsert_contract(connection, state, profile_id, &terms).await?;
-    if terms.status == ContractStatus::Active {
+    if terms.get_coverage_state(state.clock.today()) != CoverageState::Ended {
         referrals::record_contract_activation(connection, state, profile_id).await?;
     }
     live_updates::publish_change(connection, profile_id, AFFECTED_RESOURCES).await

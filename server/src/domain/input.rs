@@ -4,6 +4,7 @@ use chrono::{Datelike, NaiveDate};
 use iban::{Iban, IbanLike};
 use serde::Serialize;
 use unicode_normalization::UnicodeNormalization;
+use url::Host;
 use utoipa::ToSchema;
 
 use super::Money;
@@ -84,13 +85,16 @@ pub fn parse_multiline_text(text: &str, max_length: usize) -> FieldResult<String
     check_length(lines.join("\n").trim().to_owned(), max_length)
 }
 
-/// Returns the address in lower case. The domain must be a name with a dot, not an IP address.
+/// Returns the address in lower case and in ASCII, which every relay accepts: an internationalized
+/// domain becomes Punycode. The domain must be a name with a dot, not an IP address.
 pub fn parse_email(text: &str) -> FieldResult<String> {
     let email = parse_text(text, MAX_EMAIL_LENGTH)?.to_lowercase();
     let address: lettre::Address = email.parse().map_err(|_| FieldErrorCode::InvalidEmail)?;
-    match address.domain().rsplit_once('.') {
-        Some((_, suffix)) if suffix.len() >= 2 && suffix.starts_with(char::is_alphabetic) => {
-            Ok(email)
+    let has_top_level_domain =
+        address.domain().rsplit_once('.').is_some_and(|(_, suffix)| suffix.len() >= 2);
+    match Host::parse(address.domain()) {
+        Ok(Host::Domain(domain)) if has_top_level_domain && address.user().is_ascii() => {
+            Ok(format!("{}@{domain}", address.user()))
         }
         _ => Err(FieldErrorCode::InvalidEmail),
     }
@@ -141,10 +145,20 @@ mod tests {
     }
 
     #[test]
+    fn internationalized_domain_becomes_punycode() {
+        assert_eq!(parse_email("post@München.example").unwrap(), "post@xn--mnchen-3ya.example");
+    }
+
+    #[test]
     fn malformed_email_is_refused() {
-        for email in
-            ["lena", "lena@example", "le na@example.org", "a@b.org\nBcc: c@d.org", "a@[127.0.0.1]"]
-        {
+        for email in [
+            "lena",
+            "lena@example",
+            "jörg@example.org",
+            "le na@example.org",
+            "a@b.org\nBcc: c@d.org",
+            "a@[127.0.0.1]",
+        ] {
             assert_eq!(parse_email(email), Err(FieldErrorCode::InvalidEmail), "{email}");
         }
     }

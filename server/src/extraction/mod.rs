@@ -7,7 +7,7 @@ mod values;
 
 use anyhow::Context;
 use chrono::{DateTime, Utc};
-pub use recovery::recover_stuck_extractions;
+pub use recovery::recover_overdue_extractions;
 pub use routes::build_router;
 use salbei_extractor::ExtractionContext;
 use tokio::time::timeout;
@@ -19,6 +19,7 @@ use crate::{
     http::{ApiResult, ErrorCode},
     images,
     invoices::{self, Invoice},
+    profiles,
     sessions::begin_account_transaction,
     state::{AppState, Services},
 };
@@ -57,6 +58,7 @@ async fn begin_extraction(
     let mut transaction = begin_account_transaction(state, profile_id).await?;
     let invoice =
         invoices::get_editable_invoice(&mut transaction, state, profile_id, invoice_id).await?;
+    profiles::require_consent(&mut transaction, profile_id).await?;
     if invoice.was_sent {
         return Err(ErrorCode::IllegalTransition.into());
     }

@@ -10,7 +10,7 @@ use crate::{
 const GRACE_PERIOD: TimeDelta = TimeDelta::seconds(10);
 
 /// Moves the invoices whose extraction a crash or an outage interrupted to review.
-pub async fn recover_stuck_extractions(state: &Services) -> ApiResult<()> {
+pub async fn recover_overdue_extractions(state: &Services) -> ApiResult<()> {
     let cutoff = state.clock.now() - GRACE_PERIOD;
     for extraction in repository::list_overdue_extractions(&state.pool, cutoff).await? {
         match finish_extraction(state, &extraction, ExtractedValues::default()).await {

@@ -4,7 +4,6 @@ use uuid::Uuid;
 pub struct ImageRow {
     pub page: i32,
     pub upload_id: Uuid,
-    pub replaced_upload_ids: Vec<Uuid>,
     pub storage_path: String,
     pub content_type: String,
     pub size_bytes: i32,
@@ -28,7 +27,7 @@ pub async fn list_images(
 ) -> sqlx::Result<Vec<ImageRow>> {
     sqlx::query_as!(
         ImageRow,
-        "SELECT page, upload_id, replaced_upload_ids, storage_path, content_type, size_bytes, sha256
+        "SELECT page, upload_id, storage_path, content_type, size_bytes, sha256
         FROM invoice_images WHERE invoice_id = $1 ORDER BY page",
         invoice_id,
     )
@@ -45,7 +44,7 @@ pub async fn find_image(
 ) -> sqlx::Result<Option<ImageRow>> {
     sqlx::query_as!(
         ImageRow,
-        "SELECT page, upload_id, replaced_upload_ids, storage_path, content_type, size_bytes, sha256
+        "SELECT page, upload_id, storage_path, content_type, size_bytes, sha256
         FROM invoice_images JOIN invoices ON invoices.id = invoice_id
         WHERE profile_id = $1 AND invoice_id = $2 AND $3 BETWEEN page AND page + preview_count - 1",
         profile_id,
@@ -56,29 +55,46 @@ pub async fn find_image(
     .await
 }
 
+pub async fn has_upload_id(
+    connection: &mut PgConnection,
+    profile_id: Uuid,
+    invoice_id: Uuid,
+    upload_id: Uuid,
+) -> sqlx::Result<bool> {
+    let row = sqlx::query!(
+        "SELECT id FROM invoices WHERE profile_id = $1 AND id = $2 AND $3 = ANY (upload_ids)",
+        profile_id,
+        invoice_id,
+        upload_id,
+    )
+    .fetch_optional(connection)
+    .await?;
+    Ok(row.is_some())
+}
+
 /// Deletes an earlier row of the page instead of updating it, so the trigger schedules its file.
 pub async fn replace_image(
     connection: &mut PgConnection,
     image: &NewImage<'_>,
 ) -> sqlx::Result<()> {
-    let replaced_upload_ids = sqlx::query_scalar!(
-        r#"DELETE FROM invoice_images WHERE invoice_id = $1 AND page = $2
-        RETURNING replaced_upload_ids || upload_id AS "upload_ids!""#,
+    sqlx::query!(
+        "WITH deleted_page AS (DELETE FROM invoice_images WHERE invoice_id = $1 AND page = $2)
+        UPDATE invoices SET upload_ids = array_append(upload_ids, $3), images_deleted_at = NULL
+        WHERE id = $1",
         image.invoice_id,
         image.page,
+        image.upload_id,
     )
-    .fetch_optional(&mut *connection)
-    .await?
-    .unwrap_or_default();
+    .execute(&mut *connection)
+    .await?;
     sqlx::query!(
-        "INSERT INTO invoice_images (id, invoice_id, page, upload_id, replaced_upload_ids,
+        "INSERT INTO invoice_images (id, invoice_id, page, upload_id,
             storage_path, content_type, size_bytes, sha256, preview_count)
-        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)",
+        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)",
         Uuid::new_v4(),
         image.invoice_id,
         image.page,
         image.upload_id,
-        &replaced_upload_ids,
         image.storage_path,
         image.content_type,
         image.size_bytes,

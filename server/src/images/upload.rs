@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::{
     PDF_CONTENT_TYPE, UploadParameters, UploadReceipt, deletion,
-    repository::{self, ImageRow, NewImage},
+    repository::{self, NewImage},
     validation,
 };
 use crate::{
@@ -16,6 +16,7 @@ use crate::{
     http::{ApiError, ApiResult, ErrorCode},
     invoices,
     live_updates::{self, Resource},
+    profiles,
     sessions::begin_account_transaction,
     state::{AppState, Services},
 };
@@ -28,7 +29,7 @@ pub struct Upload {
     pub body: Bytes,
 }
 
-enum Admission {
+enum UploadKind {
     /// The upload id was stored before.
     Repeated(UploadReceipt),
     New {
@@ -37,8 +38,8 @@ enum Admission {
 }
 
 pub async fn store_page(state: AppState, upload: Upload) -> ApiResult<UploadReceipt> {
-    let admission = admit_upload(&mut *state.pool.acquire().await?, &state, &upload).await?;
-    if let Admission::Repeated(receipt) = admission {
+    let kind = check_upload(&mut *state.pool.acquire().await?, &state, &upload).await?;
+    if let UploadKind::Repeated(receipt) = kind {
         return Ok(receipt);
     }
     let sha256 = validation::verify_body(&upload.parameters, &upload.body)?;
@@ -61,12 +62,12 @@ pub async fn store_page(state: AppState, upload: Upload) -> ApiResult<UploadRece
     };
     let result = record_image(&state, &upload, &image).await;
     // After a database error the commit may have succeeded, so the file is left to its lease.
-    if matches!(result, Ok(Admission::Repeated(_)) | Err(ApiError::Refused(_))) {
+    if matches!(result, Ok(UploadKind::Repeated(_)) | Err(ApiError::Refused(_))) {
         deletion::discard_file(&state, &storage_path).await?;
     }
     Ok(match result? {
-        Admission::Repeated(receipt) => receipt,
-        Admission::New { .. } => upload.parameters.build_receipt(),
+        UploadKind::Repeated(receipt) => receipt,
+        UploadKind::New { .. } => upload.parameters.build_receipt(),
     })
 }
 
@@ -74,10 +75,10 @@ async fn record_image(
     state: &Services,
     upload: &Upload,
     image: &NewImage<'_>,
-) -> ApiResult<Admission> {
+) -> ApiResult<UploadKind> {
     let mut transaction = begin_account_transaction(state, upload.profile_id).await?;
-    let admission = admit_upload(&mut transaction, state, upload).await?;
-    let Admission::New { page_count } = admission else { return Ok(admission) };
+    let kind = check_upload(&mut transaction, state, upload).await?;
+    let UploadKind::New { page_count } = kind else { return Ok(kind) };
     // Checked last, so that a client knows its PDF is valid before it deletes the other pages.
     if image.content_type == PDF_CONTENT_TYPE && page_count > 1 {
         return Err(ErrorCode::PdfWithOtherPages.into());
@@ -89,22 +90,30 @@ async fn record_image(
     live_updates::publish_change(&mut transaction, upload.profile_id, &[Resource::Invoices])
         .await?;
     transaction.commit().await?;
-    Ok(admission)
+    Ok(kind)
 }
 
-async fn admit_upload(
+async fn check_upload(
     connection: &mut PgConnection,
     state: &Services,
     upload: &Upload,
-) -> ApiResult<Admission> {
+) -> ApiResult<UploadKind> {
     let Upload { profile_id, invoice_id, page, .. } = *upload;
     // A repeat is recognized first, so that it also succeeds once the invoice is read-only.
-    let image = repository::find_image(&mut *connection, profile_id, invoice_id, page).await?;
-    if let Some(receipt) = image.and_then(|image| find_earlier_receipt(&image, &upload.parameters))
-    {
-        return Ok(Admission::Repeated(receipt));
+    let upload_id = upload.parameters.upload_id;
+    if repository::has_upload_id(connection, profile_id, invoice_id, upload_id).await? {
+        let receipt = match repository::find_image(connection, profile_id, invoice_id, page).await?
+        {
+            Some(image) if image.upload_id == upload_id => {
+                UploadReceipt { size_bytes: image.size_bytes, sha256: hex::encode(image.sha256) }
+            }
+            // The page has been replaced or removed since.
+            _ => upload.parameters.build_receipt(),
+        };
+        return Ok(UploadKind::Repeated(receipt));
     }
 
+    profiles::require_consent(connection, profile_id).await?;
     let invoice = invoices::get_editable_invoice(connection, state, profile_id, invoice_id).await?;
     if page > invoice.page_count {
         return Err(ErrorCode::TooManyPages.into());
@@ -118,14 +127,5 @@ async fn admit_upload(
     {
         return Err(ErrorCode::PdfWithOtherPages.into());
     }
-    Ok(Admission::New { page_count: invoice.page_count })
-}
-
-fn find_earlier_receipt(image: &ImageRow, parameters: &UploadParameters) -> Option<UploadReceipt> {
-    if image.upload_id == parameters.upload_id {
-        Some(UploadReceipt { size_bytes: image.size_bytes, sha256: hex::encode(&image.sha256) })
-    } else {
-        let is_replaced = image.replaced_upload_ids.contains(&parameters.upload_id);
-        is_replaced.then(|| parameters.build_receipt())
-    }
+    Ok(UploadKind::New { page_count: invoice.page_count })
 }

@@ -130,7 +130,11 @@ pub async fn edit_invoice(
         fields.contract_id = None;
     }
     replace_fields(&mut invoice, fields)?;
-    invoice.page_count = check_page_count(request.page_count.unwrap_or(invoice.page_count))?;
+    let page_count = check_page_count(request.page_count.unwrap_or(invoice.page_count))?;
+    if page_count != invoice.page_count && invoice.status == InvoiceStatus::Extracting {
+        return Err(ErrorCode::ExtractionInProgress.into());
+    }
+    invoice.page_count = page_count;
     repository::update_invoice(connection, state, &invoice).await?;
 
     if request.status.is_some() && invoice.status != InvoiceStatus::Draft {

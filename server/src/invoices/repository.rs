@@ -134,14 +134,6 @@ pub async fn list_events(connection: &mut PgConnection, id: Uuid) -> ApiResult<V
     .await?)
 }
 
-pub async fn has_consent(connection: &mut PgConnection, profile_id: Uuid) -> ApiResult<bool> {
-    let consented_at =
-        sqlx::query_scalar!("SELECT consented_at FROM profiles WHERE id = $1", profile_id)
-            .fetch_one(connection)
-            .await?;
-    Ok(consented_at.is_some())
-}
-
 /// Returns false when an invoice of any account already has `id`.
 pub async fn insert_invoice(
     connection: &mut PgConnection,

@@ -11,8 +11,9 @@ use super::{
 };
 use crate::{
     domain::{Actor, InvoiceStatus},
-    http::{ApiResult, ErrorCode, Json, Path, Query},
+    http::{ApiResult, Json, Path, Query},
     live_updates::{self, Resource},
+    profiles,
     sessions::{Patient, begin_account_transaction},
     state::AppState,
 };
@@ -65,9 +66,7 @@ async fn create_invoice(
     let id = request.id;
     let page_count = edit::check_page_count(request.page_count)?;
     let mut transaction = begin_account_transaction(&state, user.id).await?;
-    if !repository::has_consent(&mut transaction, user.id).await? {
-        return Err(ErrorCode::ConsentRequired.into());
-    }
+    profiles::require_consent(&mut transaction, user.id).await?;
     let is_new =
         repository::insert_invoice(&mut transaction, &state, user.id, id, page_count).await?;
     if is_new {

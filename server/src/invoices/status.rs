@@ -39,7 +39,7 @@ pub async fn set_status(
 }
 
 /// Images are deleted 24 hours after `paid_at`, so a change to paid restarts that period and any
-/// other change cancels it. `images_deleted_at` is cleared when the invoice has new pages.
+/// other change cancels it.
 pub(super) async fn apply_status_change(
     connection: &mut PgConnection,
     state: &Services,
@@ -53,11 +53,7 @@ pub(super) async fn apply_status_change(
         "WITH updated AS (
             UPDATE invoices SET
                 status = $3, reimbursed_eur = $4, reject_reason = $5, extraction_deadline_at = $6,
-                submitted_at = coalesce($7, submitted_at), paid_at = $8,
-                images_deleted_at = CASE
-                    WHEN NOT EXISTS (SELECT FROM invoice_images WHERE invoice_id = $2)
-                    THEN images_deleted_at
-                END
+                submitted_at = coalesce($7, submitted_at), paid_at = $8
             WHERE profile_id = $1 AND id = $2
             RETURNING id, status, reimbursed_eur
         )

@@ -1,3 +1,10 @@
+@font-face {
+  font-display: swap;
+  font-family: Inter;
+  font-weight: 100 900;
+  src: url('inter.ttf');
+}
+
 :root {
   color-scheme: light dark;
   --background: #f2f2f7;
@@ -39,7 +46,7 @@
 body {
   background: var(--background);
   color: var(--text);
-  font: 500 1rem/1.375 'Plus Jakarta Sans', system-ui, sans-serif;
+  font: 500 1rem/1.375 Inter, system-ui, sans-serif;
   overflow-wrap: break-word;
 }
 

@@ -13,6 +13,7 @@ use axum::{
     response::{Html, IntoResponse, Response},
     routing::get,
 };
+use damascene_fonts_inter::INTER_VARIABLE;
 
 use crate::{domain::Language, http::ApiResult, state::AppState};
 
@@ -21,6 +22,7 @@ const SECURITY_POLICY: &str = "default-src 'none'; style-src 'self'; img-src 'se
 
 pub fn build_router() -> Router<AppState> {
     Router::new()
+        .route("/assets/inter.ttf", get(async || serve_asset("font/ttf", INTER_VARIABLE)))
         .route(
             "/assets/base.css",
             get(async || serve_asset("text/css", include_bytes!("base.css"))),

@@ -1,10 +1,13 @@
 //! Streams the export as a ZIP archive, so that it is neither held in memory nor written to disk.
 
-use std::io::{self, BufWriter, Write};
+use std::{
+    io::{self, BufWriter, Write},
+    time::Duration,
+};
 
 use anyhow::Result;
 use axum::body::Body;
-use futures_util::stream;
+use futures_util::{StreamExt, stream};
 use tokio::{runtime::Handle, sync::mpsc};
 use zip::{ZipWriter, write::SimpleFileOptions};
 
@@ -14,16 +17,19 @@ use crate::{
     state::{AppState, Services},
 };
 
+/// A client that stops reading must not keep a thread and its decrypted pages for ever.
+const WRITE_TIMEOUT: Duration = Duration::from_mins(2);
+
 pub fn stream_archive(state: AppState, data: AccountData) -> Body {
     let (sender, mut receiver) = mpsc::channel(1);
-    tokio::task::spawn_blocking(move || {
-        if let Err(error) = write_archive(&state, &data, BufWriter::new(ChunkWriter(&sender))) {
-            tracing::warn!("export aborted: {error:#}");
-            // This breaks off the response, so the client cannot mistake it for a whole archive.
-            let _ = sender.blocking_send(Err(error));
-        }
+    let writer = tokio::task::spawn_blocking(move || {
+        write_archive(&state, &data, BufWriter::new(ChunkWriter(sender)))
+            .inspect_err(|error| tracing::warn!("export aborted: {error:#}"))
     });
-    Body::from_stream(stream::poll_fn(move |context| receiver.poll_recv(context)))
+    let chunks = stream::poll_fn(move |context| receiver.poll_recv(context)).map(Ok);
+    // An error breaks off the response, so the client cannot mistake it for a whole archive.
+    let result = stream::once(async { writer.await?.map(|()| Vec::new()) });
+    Body::from_stream(chunks.chain(result))
 }
 
 fn write_archive(state: &Services, data: &AccountData, output: impl Write) -> Result<()> {
@@ -31,7 +37,12 @@ fn write_archive(state: &Services, data: &AccountData, output: impl Write) -> Re
     let mut archive = ZipWriter::new_stream(output);
     archive.start_file("data.json", options)?;
     archive.write_all(&serde_json::to_vec_pretty(data)?)?;
-    for invoice in data.invoices.iter().filter(|invoice| !invoice.images.is_empty()) {
+    for invoice in data
+        .invoices
+        .iter()
+        .map(|record| &record.invoice)
+        .filter(|invoice| !invoice.images.is_empty())
+    {
         for file in Handle::current().block_on(images::read_files(state, invoice.id))? {
             let extension = file.content_type.rsplit('/').next().unwrap_or_default();
             archive.start_file(
@@ -44,11 +55,13 @@ fn write_archive(state: &Services, data: &AccountData, output: impl Write) -> Re
     Ok(archive.finish()?.flush()?)
 }
 
-struct ChunkWriter<'a>(&'a mpsc::Sender<Result<Vec<u8>>>);
+struct ChunkWriter(mpsc::Sender<Vec<u8>>);
 
-impl Write for ChunkWriter<'_> {
+impl Write for ChunkWriter {
     fn write(&mut self, chunk: &[u8]) -> io::Result<usize> {
-        self.0.blocking_send(Ok(chunk.to_vec())).map_err(|_| io::ErrorKind::BrokenPipe)?;
+        Handle::current()
+            .block_on(self.0.send_timeout(chunk.to_vec(), WRITE_TIMEOUT))
+            .map_err(|_| io::ErrorKind::BrokenPipe)?;
         Ok(chunk.len())
     }
 

@@ -1,5 +1,6 @@
 //! Everything that is stored about an account (GDPR Art. 15 and 20).
 
+use chrono::{DateTime, Utc};
 use serde::Serialize;
 use uuid::Uuid;
 
@@ -15,16 +16,20 @@ use crate::{
     profiles::{self, Profile},
     referrals::{self, Referral},
     state::Services,
+    submissions::{self, Submission},
 };
 
 /// Covers the records of every role, because staff can change an account's role.
 #[derive(Serialize)]
 pub struct AccountData {
     profile: Profile,
+    consent_version: Option<String>,
+    consented_at: Option<DateTime<Utc>>,
+    identity_providers: Vec<String>,
     bonus_program: Option<BonusProgram>,
     insured_persons: Vec<InsuredPerson>,
     contracts: Vec<Contract>,
-    pub invoices: Vec<Invoice>,
+    pub invoices: Vec<InvoiceRecord>,
     advisor_requests: Vec<AdvisorRequest>,
     referrals: Vec<Referral>,
     #[serde(skip_serializing_if = "Vec::is_empty")]
@@ -32,13 +37,34 @@ pub struct AccountData {
     flyer_orders: Vec<FlyerOrder>,
 }
 
+#[derive(Serialize)]
+pub struct InvoiceRecord {
+    #[serde(flatten)]
+    pub invoice: Invoice,
+    submissions: Vec<Submission>,
+}
+
 pub async fn collect_account_data(state: &Services, id: Uuid) -> ApiResult<AccountData> {
     let connection = &mut state.pool.acquire().await?;
     let mut invoices = Vec::new();
     for summary in invoices::list_invoices(connection, state, id, None).await? {
-        invoices.push(invoices::get_invoice(connection, state, id, summary.id).await?);
+        invoices.push(InvoiceRecord {
+            invoice: invoices::get_invoice(connection, state, id, summary.id).await?,
+            submissions: submissions::list_submissions(connection, summary.id).await?,
+        });
     }
+    let account = sqlx::query!(
+        r#"SELECT consent_version, consented_at,
+            ARRAY(SELECT provider::text FROM identities WHERE profile_id = $1) AS "providers!"
+        FROM profiles WHERE id = $1"#,
+        id,
+    )
+    .fetch_one(&mut **connection)
+    .await?;
     Ok(AccountData {
+        consent_version: account.consent_version,
+        consented_at: account.consented_at,
+        identity_providers: account.providers,
         profile: profiles::get_profile(connection, state, id).await?,
         bonus_program: bonus::find_bonus_program(connection, state, id).await?,
         insured_persons: insured_persons::list_insured_persons(connection, id).await?,

@@ -5,7 +5,9 @@ mod repository;
 mod routes;
 
 use chrono::{DateTime, NaiveDate, Utc};
-pub use repository::{NewProfile, assign_referral_code, find_or_create_profile, get_profile};
+pub use repository::{
+    NewProfile, assign_referral_code, find_or_create_profile, get_profile, require_consent,
+};
 pub use routes::build_router;
 use serde::Serialize;
 use utoipa::ToSchema;

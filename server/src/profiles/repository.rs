@@ -151,3 +151,12 @@ pub(super) async fn set_consent(
     .await?;
     Ok(())
 }
+
+/// Fails unless the account's consent to the processing of health data is in force.
+pub async fn require_consent(connection: &mut PgConnection, id: Uuid) -> ApiResult<()> {
+    sqlx::query_scalar!("SELECT consented_at FROM profiles WHERE id = $1", id)
+        .fetch_one(connection)
+        .await?
+        .ok_or(ErrorCode::ConsentRequired)?;
+    Ok(())
+}

@@ -107,7 +107,8 @@ pub async fn apply_referral_code(
     code: &str,
 ) -> ApiResult<()> {
     let code = normalize_code(code);
-    let patient = repository::get_patient_state(connection, patient_id).await?;
+    let patient =
+        repository::get_patient_state(connection, patient_id, state.clock.today()).await?;
     if code.is_empty() || patient.is_referred {
         return Ok(());
     }
@@ -121,7 +122,7 @@ pub async fn apply_referral_code(
     let referral_id = repository::insert_referral(connection, referrer_id, patient_id, now).await?;
     repository::set_referred_by_code(connection, patient_id, &code).await?;
     // A first contract that precedes the referral earns no commission.
-    if patient.has_contract {
+    if patient.has_active_contract {
         repository::mark_contracted(connection, referral_id, now).await?;
     }
     publish_referral_change(connection, referrer_id).await

@@ -1,4 +1,4 @@
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -13,7 +13,7 @@ pub(super) struct CodeOwner {
 pub(super) struct PatientState {
     pub role: Role,
     pub is_referred: bool,
-    pub has_contract: bool,
+    pub has_active_contract: bool,
 }
 
 pub(super) struct SignedUpReferral {
@@ -87,13 +87,18 @@ pub(super) async fn lock_code_owner(
 pub(super) async fn get_patient_state(
     connection: &mut PgConnection,
     patient_id: Uuid,
+    today: NaiveDate,
 ) -> sqlx::Result<PatientState> {
     sqlx::query_as!(
         PatientState,
         r#"SELECT role, referred_by_code IS NOT NULL AS "is_referred!",
-            EXISTS (SELECT FROM contracts WHERE profile_id = $1) AS "has_contract!"
+            EXISTS (
+                SELECT FROM contracts
+                WHERE profile_id = $1 AND coalesce(end_date >= $2, status = 'active')
+            ) AS "has_active_contract!"
         FROM profiles WHERE id = $1"#,
         patient_id,
+        today,
     )
     .fetch_one(connection)
     .await

@@ -51,16 +51,21 @@ pub async fn create_session(
 pub async fn authenticate_token(state: &Services, token: &str) -> ApiResult<CurrentUser> {
     let claims: Claims = state.signer.verify_token(token).ok_or(ErrorCode::Unauthenticated)?;
     let account = sqlx::query!(
-        r#"SELECT role,
+        r#"SELECT role, deletion_requested_at,
             EXISTS (SELECT FROM sessions WHERE id = $2 AND expires_at > $3) AS "has_session!"
-        FROM profiles WHERE id = $1 AND deletion_requested_at IS NULL"#,
+        FROM profiles WHERE id = $1"#,
         claims.sub,
         claims.sid,
         state.clock.now(),
     )
     .fetch_optional(&state.pool)
     .await?
-    .ok_or(ErrorCode::AccountDeleted)?;
+    .ok_or(ErrorCode::Unauthenticated)?;
+    // The app wipes its unsent scans on this code, so a missing row does not suffice: that can
+    // also mean a restored backup.
+    if account.deletion_requested_at.is_some() {
+        return Err(ErrorCode::AccountDeleted.into());
+    }
     if !account.has_session {
         return Err(ErrorCode::Unauthenticated.into());
     }
@@ -69,7 +74,7 @@ pub async fn authenticate_token(state: &Services, token: &str) -> ApiResult<Curr
 
 /// Begins a transaction that holds the lock on one account.
 ///
-/// Every write to an account's data starts here. That serializes the account's writes across
+/// Every write by a user starts here. That serializes the account's writes across
 /// instances, and no write can complete after a deletion request.
 pub async fn begin_account_transaction(
     state: &Services,

@@ -26,13 +26,13 @@ const ATTACHMENT_NAME: &str = "Rechnung.pdf";
 const RECORD_RETRY_DELAY: Duration = Duration::from_secs(1);
 
 /// `response_deadline` is when the user stops waiting; a later outcome is announced by push.
-pub async fn deliver_claim(
+pub async fn deliver_submission(
     state: &Services,
     submission: StartedSubmission,
     response_deadline: Instant,
 ) -> ApiResult<()> {
     let key = submission.key;
-    let (outcome, result) = match send_claim(state, submission).await {
+    let (outcome, result) = match send_submission(state, submission).await {
         Ok(DeliveryOutcome::Accepted) => (SubmissionOutcome::Accepted, Ok(())),
         Ok(DeliveryOutcome::Refused) => {
             (SubmissionOutcome::Refused, Err(ErrorCode::MailRefused.into()))
@@ -46,7 +46,7 @@ pub async fn deliver_claim(
 
     // Only this task knows the outcome, so it waits for the end of a database outage.
     while let Err(error) =
-        record_outcome(state, key, outcome, Instant::now() >= response_deadline).await
+        record_submission_outcome(state, key, outcome, Instant::now() >= response_deadline).await
     {
         if error.code() != ErrorCode::ServiceUnavailable {
             return Err(error);
@@ -59,13 +59,20 @@ pub async fn deliver_claim(
 /// Ends the submissions whose server crashed during the send. They are never resent automatically.
 pub async fn expire_overdue_submissions(state: &Services) -> ApiResult<()> {
     for key in repository::list_overdue_submissions(&state.pool, state.clock.now()).await? {
-        record_outcome(state, key, SubmissionOutcome::Unknown, true).await?;
+        match record_submission_outcome(state, key, SubmissionOutcome::Unknown, true).await {
+            // The account can be deleted between the two queries.
+            Err(error) if error.code() == ErrorCode::AccountDeleted => {}
+            result => result?,
+        }
     }
     Ok(())
 }
 
 /// An error means that SMTP was not contacted.
-async fn send_claim(state: &Services, submission: StartedSubmission) -> ApiResult<DeliveryOutcome> {
+async fn send_submission(
+    state: &Services,
+    submission: StartedSubmission,
+) -> ApiResult<DeliveryOutcome> {
     let key = submission.key;
     let files = images::read_files(state, key.invoice_id).await?;
     let pdf = {
@@ -95,7 +102,7 @@ fn build_message(
     Ok(headers.multipart(parts)?)
 }
 
-async fn record_outcome(
+async fn record_submission_outcome(
     state: &Services,
     key: SubmissionKey,
     outcome: SubmissionOutcome,

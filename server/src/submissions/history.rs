@@ -2,12 +2,8 @@
 
 use uuid::Uuid;
 
+use super::Submission;
 use crate::domain::SubmissionOutcome;
-
-pub struct PastSubmission {
-    pub id: Uuid,
-    pub outcome: SubmissionOutcome,
-}
 
 /// Returns the outcome of the newest submission that may have reached the insurer and that the
 /// caller has not acknowledged. A request sends only when there is none.
@@ -15,7 +11,7 @@ pub struct PastSubmission {
 /// `history` is newest first. `previous_submission_id` acknowledges that submission and all
 /// earlier ones.
 pub fn find_unacknowledged_outcome(
-    history: &[PastSubmission],
+    history: &[Submission],
     previous_submission_id: Option<Uuid>,
 ) -> Option<SubmissionOutcome> {
     history
@@ -32,15 +28,23 @@ pub fn find_unacknowledged_outcome(
 mod tests {
     use super::{SubmissionOutcome::*, *};
 
+    fn build_submission(outcome: SubmissionOutcome) -> Submission {
+        Submission {
+            id: Uuid::new_v4(),
+            outcome,
+            message_id: String::new(),
+            recipient: String::new(),
+            amount_eur: Default::default(),
+            started_at: Default::default(),
+        }
+    }
+
     /// `outcomes` is newest first, and `named_index` points into it.
     fn find_outcome(
         outcomes: &[SubmissionOutcome],
         named_index: Option<usize>,
     ) -> Option<SubmissionOutcome> {
-        let history: Vec<_> = outcomes
-            .iter()
-            .map(|&outcome| PastSubmission { id: Uuid::new_v4(), outcome })
-            .collect();
+        let history: Vec<_> = outcomes.iter().map(|&outcome| build_submission(outcome)).collect();
         find_unacknowledged_outcome(&history, named_index.map(|index| history[index].id))
     }
 

@@ -11,9 +11,24 @@ mod repository;
 mod routes;
 mod start;
 
+use chrono::{DateTime, Utc};
 pub use delivery::expire_overdue_submissions;
+pub use repository::list_submissions;
 pub use routes::build_router;
+use serde::Serialize;
 use uuid::Uuid;
+
+use crate::domain::{Money, SubmissionOutcome};
+
+#[derive(Serialize)]
+pub struct Submission {
+    pub id: Uuid,
+    pub outcome: SubmissionOutcome,
+    pub message_id: String,
+    pub recipient: String,
+    pub amount_eur: Money,
+    pub started_at: DateTime<Utc>,
+}
 
 #[derive(Clone, Copy)]
 struct SubmissionKey {

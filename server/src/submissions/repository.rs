@@ -2,17 +2,18 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
-use super::{SubmissionKey, history::PastSubmission};
+use super::{Submission, SubmissionKey, start::StartedSubmission};
 use crate::{domain::SubmissionOutcome, invoices::Invoice};
 
 /// Returns the invoice's submissions, newest first.
-pub async fn list_history(
+pub async fn list_submissions(
     connection: &mut PgConnection,
     invoice_id: Uuid,
-) -> sqlx::Result<Vec<PastSubmission>> {
+) -> sqlx::Result<Vec<Submission>> {
     sqlx::query_as!(
-        PastSubmission,
-        "SELECT id, outcome FROM submissions WHERE invoice_id = $1 ORDER BY sequence_number DESC",
+        Submission,
+        "SELECT id, outcome, message_id, recipient, amount_eur, started_at FROM submissions
+        WHERE invoice_id = $1 ORDER BY sequence_number DESC",
         invoice_id,
     )
     .fetch_all(connection)
@@ -21,19 +22,19 @@ pub async fn list_history(
 
 pub async fn insert_submission(
     connection: &mut PgConnection,
-    key: SubmissionKey,
-    message_id: &str,
+    submission: &StartedSubmission,
     started_at: DateTime<Utc>,
     deadline_at: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO submissions
-            (id, invoice_id, message_id, started_at, deadline_at, outcome, file_hashes)
-        VALUES ($1, $2, $3, $4, $5, 'sending',
+        "INSERT INTO submissions (id, invoice_id, message_id, recipient, started_at, deadline_at,
+            outcome, amount_eur, file_hashes)
+        VALUES ($1, $2, $3, $4, $5, $6, 'sending', (SELECT amount_eur FROM invoices WHERE id = $2),
             ARRAY(SELECT sha256 FROM invoice_images WHERE invoice_id = $2))",
-        key.id,
-        key.invoice_id,
-        message_id,
+        submission.key.id,
+        submission.key.invoice_id,
+        submission.message_id,
+        submission.mail.to,
         started_at,
         deadline_at,
     )
@@ -68,14 +69,24 @@ pub async fn is_sendable(pool: &PgPool, key: SubmissionKey) -> sqlx::Result<bool
     .await
 }
 
-/// Returns false when the submission already has an outcome.
+/// Returns false when the submission already has an outcome. A definite outcome replaces `unknown`
+/// unless a user has acted on the invoice since the send began.
 pub async fn finish_submission(
     connection: &mut PgConnection,
     id: Uuid,
     outcome: SubmissionOutcome,
 ) -> sqlx::Result<bool> {
     let result = sqlx::query!(
-        "UPDATE submissions SET outcome = $2 WHERE id = $1 AND outcome = 'sending'",
+        "UPDATE submissions SET outcome = $2 FROM invoices
+        WHERE submissions.id = $1 AND invoices.id = invoice_id AND outcome <> $2
+            AND (outcome = 'sending' OR (
+                outcome = 'unknown' AND contract_id IS NOT NULL
+                AND invoices.amount_eur = submissions.amount_eur
+                AND started_at >= ALL (
+                    SELECT occurred_at FROM invoice_events WHERE invoice_id = invoices.id
+                    UNION ALL SELECT started_at FROM submissions WHERE invoice_id = invoices.id
+                )
+            ))",
         id,
         outcome
     )

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::{delivery::deliver_claim, start::start_submission};
+use super::{delivery::deliver_submission, start::start_submission};
 use crate::{
     http::{ApiResult, ErrorCode, Json, Path},
     invoices::{self, Invoice},
@@ -50,7 +50,7 @@ async fn run_submission(
     response_deadline: Instant,
 ) -> ApiResult<()> {
     match start_submission(&state, profile_id, invoice_id, request.previous_submission_id).await? {
-        Some(submission) => deliver_claim(&state, submission, response_deadline).await,
+        Some(submission) => deliver_submission(&state, submission, response_deadline).await,
         None => Ok(()),
     }
 }

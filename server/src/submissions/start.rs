@@ -6,7 +6,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
-    SubmissionKey,
+    Submission, SubmissionKey,
     claim::{Claim, Policyholder, Treatment},
     history::find_unacknowledged_outcome,
     repository,
@@ -25,7 +25,7 @@ use crate::{
     state::Services,
 };
 
-/// Longer than both SMTP timeouts together, so only a crashed send reaches its deadline.
+/// Longer than both SMTP timeouts together. Afterwards the send is presumed to have crashed.
 const MAX_SEND_DURATION: TimeDelta = TimeDelta::minutes(11);
 
 const DAILY_LIMIT: RateLimit = RateLimit {
@@ -57,7 +57,7 @@ pub async fn start_submission(
         InvoiceStatus::Extracting => return Err(ErrorCode::ExtractionInProgress.into()),
         InvoiceStatus::Draft | InvoiceStatus::Review | InvoiceStatus::Rejected => {}
     }
-    let history = repository::list_history(&mut transaction, invoice_id).await?;
+    let history = repository::list_submissions(&mut transaction, invoice_id).await?;
     match find_unacknowledged_outcome(&history, previous_submission_id) {
         Some(SubmissionOutcome::Sending) => return Err(ErrorCode::SubmissionInProgress.into()),
         Some(SubmissionOutcome::Unknown) => return Err(ErrorCode::SubmissionOutcomeUnknown.into()),
@@ -65,28 +65,29 @@ pub async fn start_submission(
         None => {}
     }
 
-    let is_resubmission = history.iter().any(|past| past.outcome != SubmissionOutcome::Refused);
-    let mail = compose_mail(&mut transaction, state, profile_id, &invoice, is_resubmission).await?;
+    profiles::require_consent(&mut transaction, profile_id).await?;
+    let mail = build_claim_mail(&mut transaction, state, profile_id, &invoice, &history).await?;
     DAILY_LIMIT.check_limit(&mut transaction, state, &profile_id.to_string()).await?;
     DAILY_LIMIT.record_event(&mut transaction, state, &profile_id.to_string()).await?;
 
     let key = SubmissionKey { id: Uuid::new_v4(), invoice_id, profile_id };
     let message_id = format_message_id(key.id, &state.settings.mail_from);
+    let submission = StartedSubmission { key, message_id, mail };
     let now = state.clock.now();
-    repository::insert_submission(&mut transaction, key, &message_id, now, now + MAX_SEND_DURATION)
+    repository::insert_submission(&mut transaction, &submission, now, now + MAX_SEND_DURATION)
         .await?;
     repository::assign_contract(&mut transaction, &invoice).await?;
     live_updates::publish_change(&mut transaction, profile_id, &[Resource::Invoices]).await?;
     transaction.commit().await?;
-    Ok(Some(StartedSubmission { key, message_id, mail }))
+    Ok(Some(submission))
 }
 
-async fn compose_mail(
+async fn build_claim_mail(
     connection: &mut PgConnection,
     state: &Services,
     profile_id: Uuid,
     invoice: &Invoice,
-    is_resubmission: bool,
+    history: &[Submission],
 ) -> ApiResult<Mail> {
     let treatment = Treatment::try_from(invoice)?;
     let contract_id = invoice.require_contract_id()?;
@@ -101,6 +102,10 @@ async fn compose_mail(
         .find(|person| Some(person.id) == invoice.insured_person_id);
     let policyholder =
         Policyholder::try_from(profiles::get_profile(connection, state, profile_id).await?)?;
+    let is_resubmission = history.iter().any(|earlier| {
+        earlier.outcome != SubmissionOutcome::Refused
+            && earlier.recipient == contract.insurer_claims_email
+    });
     let reference = invoice.reference.clone();
     let claim =
         Claim { reference, policyholder, insured_person, contract, treatment, is_resubmission };

@@ -23,10 +23,15 @@
       <dt>Praxis</dt><dd>{{ invoice.provider_name.to_label() }}</dd>
       <dt>Behandlung</dt><dd>{{ invoice.service_date.to_label() }}</dd>
       <dt>Rechnungsbetrag</dt><dd>{{ invoice.amount_eur.to_label() }}</dd>
-      {% if let Some(submission) = invoice.latest_submission %}
-      <dt>Message-ID</dt><dd class="caption">{{ submission.id }}</dd>
-      {% endif %}
     </dl>
+    <h2 class="label">Versand</h2>
+    {% for submission in submissions %}
+    <dl class="card">
+      <dt>{{ submission.started_at.to_label() }}</dt><dd>{{ submission.outcome.to_label() }}, {{ submission.amount_eur.to_label() }}</dd>
+      <dt>An</dt><dd>{{ submission.recipient }}</dd>
+      <dt>Message-ID</dt><dd class="caption">{{ submission.message_id }}</dd>
+    </dl>
+    {% endfor %}
     <h2 class="label">Verlauf</h2>
     <dl class="card">
       {% for event in invoice.timeline %}

@@ -122,3 +122,20 @@ async fn deleting_an_invoice_deletes_its_files(pool: PgPool) {
 
     assert!(app.read_stored_files().await.is_empty());
 }
+
+#[sqlx::test]
+async fn late_retry_does_not_overwrite_the_successor_of_a_removed_page(pool: PgPool) {
+    let patient = TestApp::new(pool).create_patient().await;
+    let id = patient.create_draft(2).await;
+    let removed_page = create_blank_page(255);
+    let query = build_upload_query(&removed_page);
+    patient.build_upload(id, 2, &query, &removed_page).await;
+    for page_count in [1, 2] {
+        patient.update_invoice(&json!({ "id": id }), json!({ "page_count": page_count })).await;
+    }
+    patient.upload_page(id, 2, INVOICE_PHOTO).await;
+
+    patient.build_upload(id, 2, &query, &removed_page).await.assert_status_ok();
+
+    assert_eq!(patient.get_preview(id, 2).await.as_bytes(), INVOICE_PHOTO);
+}

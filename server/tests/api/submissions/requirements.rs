@@ -91,3 +91,12 @@ async fn account_makes_at_most_thirty_submissions_a_day(pool: PgPool) {
     app.advance_time(TimeDelta::days(1)).await;
     patient.submit_invoice(&invoice).await.assert_status_ok();
 }
+
+#[sqlx::test]
+async fn withdrawn_consent_is_refused(pool: PgPool) {
+    let patient = TestApp::new(pool).create_insured_patient().await;
+    let invoice = patient.create_submittable_invoice(json!({})).await;
+    patient.patch("/me").json(&json!({ "health_data_consent": false })).await;
+
+    patient.submit_invoice(&invoice).await.assert_problem(403, "consent_required");
+}

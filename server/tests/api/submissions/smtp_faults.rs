@@ -184,3 +184,13 @@ async fn account_deletion_stops_a_send_before_its_body(pool: PgPool) {
 
     assert!(fixture.smtp.get_mails().is_empty());
 }
+
+#[sqlx::test]
+async fn acceptance_after_the_deadline_replaces_the_unknown_outcome(pool: PgPool) {
+    let fixture = Fixture::with_stalled_send(pool, SmtpBehavior::StallAfterBody).await;
+    fixture.app.advance_time(TimeDelta::minutes(11)).await;
+
+    fixture.finish_send().await;
+
+    assert_eq!(fixture.get_invoice().await["status"], "submitted");
+}
