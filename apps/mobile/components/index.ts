@@ -52,7 +52,6 @@ export { Divider } from './layout/divider';
 export { FormScreen } from './layout/form-screen';
 export { PageIntro } from './layout/page-intro';
 export { Screen } from './layout/screen';
-export { ScreenFooter } from './layout/screen-footer';
 export { ScreenFrame } from './layout/screen-frame';
 export { Section } from './layout/section';
 export { SectionHeader } from './layout/section-header';

@@ -1,6 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 
-export interface AuthenticationPrompt {
+interface AuthenticationPrompt {
   promptMessage: string;
   cancelLabel: string;
 }

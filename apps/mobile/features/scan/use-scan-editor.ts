@@ -12,7 +12,7 @@ import { useQueuedScan, useUploadQueue } from '@/features/upload-queue/upload-qu
 import type { CameraHandle } from '@/services/camera';
 import { useServices } from '@/services/context';
 
-export type ScanFailure = ImportFailure | 'captureFailed' | 'pdfWithPhotos';
+type ScanFailure = ImportFailure | 'captureFailed' | 'pdfWithPhotos';
 
 export interface ScanEditor {
   pages: ScanPage[];
