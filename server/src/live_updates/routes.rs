@@ -54,7 +54,7 @@ async fn serve_socket(socket: &mut WebSocket, state: &Services) -> Result<()> {
     let first_message =
         timeout(TOKEN_TIMEOUT, socket.recv()).await?.context("no token received")?;
     let token = first_message?.into_text()?;
-    let user = authenticate_token(state, &token).await?;
+    let user = authenticate_token(state, &token).await?.0;
 
     let mut updates = state.instance.subscribers.subscribe(user.id);
     let result = forward_updates(socket, state, &token, &mut updates).await;

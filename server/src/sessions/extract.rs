@@ -1,5 +1,6 @@
 use axum::{extract::FromRequestParts, http::request::Parts};
 use axum_extra::headers::{Authorization, HeaderMapExt, authorization::Bearer};
+use sqlx::{Postgres, pool::PoolConnection};
 
 use super::{CurrentUser, authenticate_token};
 use crate::{
@@ -14,7 +15,11 @@ pub struct Patient(pub CurrentUser);
 /// A signed-in practice or midwife.
 pub struct Partner(pub CurrentUser);
 
-impl FromRequestParts<AppState> for CurrentUser {
+/// A user and the connection that authenticated it, which saves a frequent read one acquire from
+/// the pool. Only for requests without a body, since a slow upload would hold the connection.
+pub struct WithConnection<T>(pub T, pub PoolConnection<Postgres>);
+
+impl FromRequestParts<AppState> for WithConnection<CurrentUser> {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
@@ -24,11 +29,32 @@ impl FromRequestParts<AppState> for CurrentUser {
     }
 }
 
+impl FromRequestParts<AppState> for WithConnection<Patient> {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let WithConnection(user, connection) =
+            WithConnection::<CurrentUser>::from_request_parts(parts, state).await?;
+        match user.role {
+            Role::Patient => Ok(Self(Patient(user), connection)),
+            Role::Practice | Role::Midwife => Err(ErrorCode::Forbidden.into()),
+        }
+    }
+}
+
+impl FromRequestParts<AppState> for CurrentUser {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        Ok(WithConnection::<Self>::from_request_parts(parts, state).await?.0)
+    }
+}
+
 impl FromRequestParts<AppState> for Patient {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        require_role(parts, state, &[Role::Patient]).await.map(Self)
+        Ok(WithConnection::<Self>::from_request_parts(parts, state).await?.0)
     }
 }
 
@@ -36,15 +62,10 @@ impl FromRequestParts<AppState> for Partner {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        require_role(parts, state, &[Role::Practice, Role::Midwife]).await.map(Self)
+        let user = CurrentUser::from_request_parts(parts, state).await?;
+        match user.role {
+            Role::Practice | Role::Midwife => Ok(Self(user)),
+            Role::Patient => Err(ErrorCode::Forbidden.into()),
+        }
     }
-}
-
-async fn require_role(
-    parts: &mut Parts,
-    state: &AppState,
-    roles: &[Role],
-) -> ApiResult<CurrentUser> {
-    let user = CurrentUser::from_request_parts(parts, state).await?;
-    if roles.contains(&user.role) { Ok(user) } else { Err(ErrorCode::Forbidden.into()) }
 }

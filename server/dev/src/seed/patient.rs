@@ -17,7 +17,9 @@ const SUB_LIMITS: [(&str, &str); 4] = [
 ];
 
 /// Days ago, provider, category, amount, status and reimbursement.
-const INVOICES: [(i64, &str, &str, &str, &str, Option<&str>); 8] = [
+type SampleInvoice<'a> = (i64, &'a str, &'a str, &'a str, &'a str, Option<&'a str>);
+
+const INVOICES: [SampleInvoice; 8] = [
     (120, "Osteopathie Lindner", "outpatient", "540.00", "paid", Some("486.00")),
     (62, "Chiropraktik am Hafen", "outpatient", "75.00", "draft", None),
     (39, "Optik Brandt", "outpatient", "240.00", "rejected", None),
