@@ -11,7 +11,7 @@ use zune_jpeg::zune_core::colorspace::ColorSpace;
 use zune_jpeg::zune_core::options::DecoderOptions;
 
 use crate::file::detect_format;
-use crate::resize::limit_long_edge;
+use crate::resize::{resize_rgb_to_long_edge, resize_to_long_edge};
 use crate::{FileError, FileFormat};
 
 const MAX_PIXEL_COUNT: u64 = 50_000_000;
@@ -19,16 +19,20 @@ const MAX_PIXEL_COUNT: u64 = 50_000_000;
 /// Decodes a JPEG or PNG: EXIF orientation applied, transparency flattened on white, and scaled
 /// down to `max_long_edge`. This blocks, so async callers use `spawn_blocking`.
 pub fn decode_image(bytes: &[u8], max_long_edge: u32) -> Result<RgbImage, FileError> {
-    let (image, orientation) = decode_pixels(bytes, ColorSpace::RGB)?;
-    let mut image = DynamicImage::from(limit_long_edge(image.into_rgb8(), max_long_edge));
+    let (mut image, orientation) = decode_pixels(bytes, ColorSpace::RGB)?;
+    if image.width().max(image.height()) > max_long_edge {
+        image = resize_rgb_to_long_edge(&image.into_rgb8(), max_long_edge).into();
+    }
     image.apply_orientation(orientation);
     Ok(image.into_rgb8())
 }
 
 /// Like [`decode_image`], in a third of the memory.
 pub fn decode_gray_image(bytes: &[u8], max_long_edge: u32) -> Result<GrayImage, FileError> {
-    let (image, orientation) = decode_pixels(bytes, ColorSpace::Luma)?;
-    let mut image = DynamicImage::from(limit_long_edge(image.into_luma8(), max_long_edge));
+    let (mut image, orientation) = decode_pixels(bytes, ColorSpace::Luma)?;
+    if image.width().max(image.height()) > max_long_edge {
+        image = resize_to_long_edge(&image.into_luma8(), max_long_edge).into();
+    }
     image.apply_orientation(orientation);
     Ok(image.into_luma8())
 }
@@ -58,9 +62,7 @@ fn decode_jpeg(
         .set_max_width(usize::MAX)
         .set_max_height(usize::MAX);
     let mut decoder = JpegDecoder::new_with_options(ZCursor::new(bytes), options);
-    decoder
-        .decode_headers()
-        .or(Err(FileError::UndecodableImage))?;
+    decoder.decode_headers().or(Err(FileError::UndecodableImage))?;
     let info = decoder.info().ok_or(FileError::UndecodableImage)?;
     let (width, height) = (u32::from(info.width), u32::from(info.height));
     check_dimensions(width, height)?;

@@ -33,15 +33,9 @@ pub enum Error {
     #[error("missing prerequisites: {}", .0.join(", "))]
     MissingPrerequisites(Vec<&'static str>),
     #[error("cannot run {program}: {source}")]
-    ToolIo {
-        program: &'static str,
-        source: io::Error,
-    },
+    ToolIo { program: &'static str, source: io::Error },
     #[error("{program} failed with {status}")]
-    ToolFailed {
-        program: &'static str,
-        status: std::process::ExitStatus,
-    },
+    ToolFailed { program: &'static str, status: std::process::ExitStatus },
     #[error("a blocking task failed: {0}")]
     Task(#[from] tokio::task::JoinError),
 }

@@ -6,9 +6,8 @@ pub const MAX_IMAGE_BYTES: usize = 10 * 1024 * 1024;
 pub const MAX_PDF_BYTES: usize = 7_000_000;
 pub const MAX_PAGE_COUNT: u32 = 5;
 
-const HEIF_BRANDS: [&[u8]; 8] = [
-    b"heic", b"heix", b"heim", b"heis", b"hevc", b"hevx", b"mif1", b"msf1",
-];
+const HEIF_BRANDS: [&[u8]; 8] =
+    [b"heic", b"heix", b"heim", b"heis", b"hevc", b"hevx", b"mif1", b"msf1"];
 /// PDF readers accept a header anywhere in this many leading bytes.
 const PDF_HEADER_SEARCH_BYTES: usize = 1024;
 
@@ -39,19 +38,11 @@ pub async fn inspect_file(bytes: &[u8]) -> Result<FileInfo, Error> {
 pub async fn read_file_info(bytes: &[u8]) -> Result<FileInfo, Error> {
     let format = detect_format(bytes)?;
     let is_pdf = format == FileFormat::Pdf;
-    let max_bytes = if is_pdf {
-        MAX_PDF_BYTES
-    } else {
-        MAX_IMAGE_BYTES
-    };
+    let max_bytes = if is_pdf { MAX_PDF_BYTES } else { MAX_IMAGE_BYTES };
     if bytes.len() > max_bytes {
         return Err(FileError::TooLarge.into());
     }
-    let page_count = if is_pdf {
-        pdf::count_pages(bytes).await?
-    } else {
-        1
-    };
+    let page_count = if is_pdf { pdf::count_pages(bytes).await? } else { 1 };
     if page_count > MAX_PAGE_COUNT {
         return Err(FileError::PdfTooManyPages.into());
     }
@@ -74,8 +65,5 @@ pub fn detect_format(bytes: &[u8]) -> Result<FileFormat, FileError> {
 }
 
 fn has_pdf_header(bytes: &[u8]) -> bool {
-    bytes
-        .windows(5)
-        .take(PDF_HEADER_SEARCH_BYTES)
-        .any(|window| window == b"%PDF-")
+    bytes.windows(5).take(PDF_HEADER_SEARCH_BYTES).any(|window| window == b"%PDF-")
 }

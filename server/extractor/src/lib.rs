@@ -1,15 +1,20 @@
-//! Reads the fields of an invoice from its files.
+//! Reads the fields of an invoice from its files. docs/extraction.md describes the stages.
 
 mod decode;
 mod error;
 mod extract;
 mod fields;
 mod file;
+mod girocode;
+mod layout;
 mod model;
+mod ocr;
 mod pdf;
 mod prerequisites;
 mod resize;
+mod statistics;
 mod tool;
+mod tsv;
 
 pub use decode::decode_image;
 pub use error::{Error, FileError};

@@ -26,6 +26,28 @@ pub struct ExtractedFields {
     pub confidence: Confidence,
 }
 
+impl ExtractedFields {
+    pub(crate) fn is_complete(&self) -> bool {
+        self.amount_eur.is_some() && self.provider_name.is_some() && self.service_date.is_some()
+    }
+
+    pub(crate) fn fill_missing(&mut self, other: Self) {
+        if self.amount_eur.is_none() {
+            self.amount_eur = other.amount_eur;
+            self.confidence.amount = other.confidence.amount;
+        }
+        if self.provider_name.is_none() {
+            self.provider_name = other.provider_name;
+            self.confidence.provider = other.confidence.provider;
+        }
+        if self.service_date.is_none() {
+            self.service_date = other.service_date;
+            self.confidence.date = other.confidence.date;
+        }
+        self.category = self.category.or(other.category);
+    }
+}
+
 #[derive(Clone, Copy, Debug, Eq, PartialEq, Serialize)]
 #[serde(rename_all = "snake_case")]
 pub enum Category {
@@ -34,10 +56,19 @@ pub enum Category {
     Inpatient,
 }
 
-/// Each value is between 0 and 1. Below 0.7, the user should check the field.
+/// Each value is between 0 and 1.
 #[derive(Clone, Copy, Debug, Default, PartialEq, Serialize)]
 pub struct Confidence {
     pub amount: f32,
     pub provider: f32,
     pub date: f32,
+}
+
+impl Confidence {
+    /// The user is asked to check a field whose confidence is below this.
+    pub const REVIEW_THRESHOLD: f32 = 0.7;
+
+    pub fn needs_review(&self) -> bool {
+        self.amount.min(self.provider).min(self.date) < Self::REVIEW_THRESHOLD
+    }
 }

@@ -7,10 +7,8 @@ const POPPLER: &str = "Poppler 22.05 or newer (package poppler-utils)";
 
 /// Checks that the external programs are installed. The error names every missing one.
 pub async fn check_prerequisites() -> Result<(), Error> {
-    let (languages, pdftotext_help) = tokio::join!(
-        read_message("tesseract", "--list-langs"),
-        read_message("pdftotext", "-h"),
-    );
+    let (languages, pdftotext_help) =
+        tokio::join!(read_message("tesseract", "--list-langs"), read_message("pdftotext", "-h"),);
     let missing = list_missing(languages.as_deref(), pdftotext_help.as_deref());
     if !missing.is_empty() {
         return Err(Error::MissingPrerequisites(missing));
@@ -50,10 +48,7 @@ mod tests {
 
     #[test]
     fn names_missing_german_data() {
-        assert_eq!(
-            list_missing(Some("eng\nosd\n"), Some("-tsv")),
-            [GERMAN_DATA]
-        );
+        assert_eq!(list_missing(Some("eng\nosd\n"), Some("-tsv")), [GERMAN_DATA]);
     }
 
     #[test]

@@ -69,11 +69,7 @@ async fn exchange_data(child: &mut Child, input: &[u8]) -> io::Result<Output> {
         read_bounded(child.stderr.take().expect("stderr is piped")),
     )?;
     let status = child.wait().await?;
-    Ok(Output {
-        status,
-        stdout,
-        stderr,
-    })
+    Ok(Output { status, stdout, stderr })
 }
 
 /// Closes the pipe at the limit, so a process that writes more fails on its next write.
@@ -81,4 +77,24 @@ async fn read_bounded(pipe: impl AsyncRead + Unpin) -> io::Result<Vec<u8>> {
     let mut bytes = Vec::new();
     pipe.take(MAX_OUTPUT_BYTES).read_to_end(&mut bytes).await?;
     Ok(bytes)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[tokio::test]
+    async fn dropping_a_tool_kills_its_process() {
+        let mut tool = Tool::spawn("sleep", &["600"]).unwrap();
+        let stdout = tool.child.stdout.take().unwrap();
+        drop(tool);
+        // The pipe closes only when the process has ended.
+        assert!(tokio::time::timeout(TIMEOUT, read_bounded(stdout)).await.is_ok());
+    }
+
+    #[tokio::test]
+    async fn reports_a_process_that_fails_without_reading_its_input() {
+        let result = Tool::spawn("false", &[]).unwrap().read_stdout(&vec![0; 1_000_000]).await;
+        assert!(matches!(result, Err(Error::ToolFailed { program: "false", .. })));
+    }
 }

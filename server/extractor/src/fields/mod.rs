@@ -1,84 +1,85 @@
 //! Finds the fields in an invoice's text.
 
-use std::sync::LazyLock;
+mod amount;
+mod category;
+mod date;
+mod label;
+mod money;
+#[cfg(test)]
+mod property_tests;
+mod provider;
+mod rules;
 
-use chrono::NaiveDate;
-use regex::{Captures, Regex};
 use rust_decimal::Decimal;
 
-use crate::{Category, Confidence, ExtractedFields, ExtractionContext};
+use crate::girocode::GiroCode;
+use crate::layout::Document;
+use crate::{Confidence, ExtractedFields, ExtractionContext};
 
-const MONTHS: [&str; 12] = [
-    "Jan", "Feb", "Mär", "Apr", "Mai", "Jun", "Jul", "Aug", "Sep", "Okt", "Nov", "Dez",
-];
-/// No value is cross-checked, so each stays below the review threshold.
-const UNCHECKED_CONFIDENCE: f32 = 0.6;
-
-static TOTAL: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(r"(?im)(?:betrag|summe|berechne)\D*(\d[\d.]*)(?:,(\d\d)|[,\- ]*€)")
-});
-static DATE: LazyLock<Regex> =
-    LazyLock::new(|| compile_pattern(r"\b(\d\d?)\. ?(\d\d?|\p{L}{3,9})[. ](\d{4}|\d\d)\b"));
-static PRACTICE: LazyLock<Regex> = LazyLock::new(|| {
-    compile_pattern(r"[\p{L}-]*(?:[Pp]raxis|Osteopathie|Apotheke|Optik)\p{L}*(?: \p{L}+)+")
-});
-
-fn compile_pattern(pattern: &str) -> Regex {
-    Regex::new(pattern).expect("the pattern is valid")
+/// Why a value can or cannot be trusted.
+#[derive(Clone, Copy, Debug, PartialEq)]
+enum Certainty {
+    /// Clearly the field, and read from a text layer or confirmed by a cross-check.
+    Confirmed,
+    /// Clearly the field and clearly legible, but read only once.
+    Likely,
+    /// Clearly the field, but hard to read or at odds with its surroundings.
+    PossiblyMisread,
+    /// Another value could be the field.
+    Ambiguous,
 }
 
-pub fn find_fields(text: &str, context: &ExtractionContext) -> ExtractedFields {
-    let amount_eur = TOTAL.captures_iter(text).filter_map(parse_amount).max();
-    let provider_name = PRACTICE.find(text).map(|name| name.as_str().to_owned());
-    let service_date = text
-        .lines()
-        .filter(|line| !line.to_lowercase().contains("geb"))
-        .flat_map(|line| DATE.captures_iter(line).filter_map(parse_date))
-        .filter(|&date| date <= context.today)
-        .filter(|&date| {
-            context
-                .known_persons
-                .iter()
-                .all(|person| person.birth_date != Some(date))
-        })
-        .min();
-    let rate_field = |is_found: bool| if is_found { UNCHECKED_CONFIDENCE } else { 0.0 };
+impl Certainty {
+    /// Roughly the share of such values that are right; see docs/extraction.md.
+    fn to_confidence(self) -> f32 {
+        match self {
+            Self::Confirmed => 0.98,
+            Self::Likely => 0.9,
+            Self::PossiblyMisread => 0.6,
+            Self::Ambiguous => 0.5,
+        }
+    }
+}
+
+#[derive(Debug, PartialEq)]
+struct Finding<T> {
+    value: T,
+    certainty: Certainty,
+}
+
+pub fn find_fields(
+    document: &Document,
+    giro_code: Option<&GiroCode>,
+    context: &ExtractionContext,
+) -> ExtractedFields {
+    let amount = amount::find_amount(document, giro_code);
+    let date = date::find_service_date(document, context);
+    let provider = provider::find_provider(document, giro_code, &context.known_persons);
+    // Large print alone, such as a shop sign in a photo, does not make an invoice.
+    if amount.is_none()
+        && date.is_none()
+        && provider.as_ref().is_none_or(|name| name.certainty == Certainty::Ambiguous)
+    {
+        return ExtractedFields::default();
+    }
     ExtractedFields {
         confidence: Confidence {
-            amount: rate_field(amount_eur.is_some()),
-            provider: rate_field(provider_name.is_some()),
-            date: rate_field(service_date.is_some()),
+            amount: get_confidence(&amount),
+            provider: get_confidence(&provider),
+            date: get_confidence(&date),
         },
-        category: amount_eur.map(|_| find_category(text)),
-        amount_eur,
-        provider_name,
-        service_date,
+        amount_eur: amount.map(|cents| Decimal::new(cents.value, 2)),
+        provider_name: provider.map(|name| name.value),
+        service_date: date.map(|date| date.value),
+        category: Some(category::find_category(document)),
     }
 }
 
-fn parse_amount(captures: Captures) -> Option<Decimal> {
-    let cents = captures.get(2).map_or("00", |cents| cents.as_str());
-    format!("{}.{cents}", captures[1].replace('.', ""))
-        .parse()
-        .ok()
+fn get_confidence<T>(finding: &Option<Finding<T>>) -> f32 {
+    finding.as_ref().map_or(0.0, |finding| finding.certainty.to_confidence())
 }
 
-fn parse_date(captures: Captures) -> Option<NaiveDate> {
-    let month = match MONTHS.iter().position(|name| captures[2].starts_with(name)) {
-        Some(index) => index as u32 + 1,
-        None => captures[2].parse().ok()?,
-    };
-    let year: i32 = captures[3].parse().ok()?;
-    let year = if year < 100 { year + 2000 } else { year };
-    NaiveDate::from_ymd_opt(year, month, captures[1].parse().ok()?)
-}
-
-fn find_category(text: &str) -> Category {
-    if text.contains("GOZ") {
-        Category::Dental
-    } else if text.contains("stationär") {
-        Category::Inpatient
-    } else {
-        Category::Outpatient
-    }
+/// Adds up the weights whose condition holds.
+fn sum_weights(conditions: impl IntoIterator<Item = (f32, bool)>) -> f32 {
+    conditions.into_iter().filter_map(|(weight, applies)| applies.then_some(weight)).sum()
 }

@@ -1,0 +1,199 @@
+//! Retraces the invoice's arithmetic, to confirm a total and to tell it from the amounts around it.
+
+use std::collections::{BTreeSet, HashMap, HashSet};
+
+use super::MIN_CLEAR_READING;
+use super::roles::{Mention, Role};
+use crate::fields::money::{Notation, is_line_item};
+
+/// Bounds the search, and with it the chance that unrelated amounts add up by accident.
+const MAX_PARTIAL_SUM_COUNT: usize = 48;
+const MAX_TERM_COUNT: usize = 120;
+/// The rows of a closing calculation lie within this many amounts of each other.
+const CLOSING_BLOCK_LENGTH: usize = 4;
+
+/// All amounts are in cents.
+#[derive(Default)]
+pub struct Ledger {
+    /// Equal to the signed sum of the amounts above them.
+    pub computed: HashSet<i64>,
+    /// Close a calculation, with or without a known label.
+    pub results: HashSet<i64>,
+    /// A step towards a later result: a line item, a subtotal, a total before a deduction.
+    pub intermediate: HashSet<i64>,
+    /// What is left after a payment or an account charge.
+    pub balances: HashSet<i64>,
+    /// The amount that such a balance was computed from.
+    pub settled: HashSet<i64>,
+    /// Differ in one digit from the sum of clearly legible amounts above them.
+    pub contradicted: HashSet<i64>,
+    /// From a contradicted result that is barely legible to that sum.
+    pub corrections: HashMap<i64, i64>,
+}
+
+impl Ledger {
+    pub fn new(mentions: &[Mention]) -> Self {
+        let column: Vec<Mention> = mentions
+            .chunk_by(|a, b| a.money.span.row_index == b.money.span.row_index)
+            .filter_map(|row| row.last().copied())
+            .filter(|mention| mention.money.cents > 0 && mention.role != Role::Unrelated)
+            .collect();
+        let mut ledger = Self::default();
+        for (index, result) in column.iter().enumerate() {
+            match find_terms(&column[..index], |sum| sum == result.money.cents) {
+                Some((_, terms)) => ledger.record_calculation(result, &terms),
+                None => {
+                    ledger.record_closing_block(result, &column[..index]);
+                    ledger.record_near_miss(result, &column[..index]);
+                }
+            }
+        }
+        ledger.record_differences(mentions);
+        ledger
+    }
+
+    fn record_calculation(&mut self, result: &Mention, terms: &[&Mention]) {
+        let cents = result.money.cents;
+        if terms.iter().any(|term| is_settlement(term.role)) {
+            self.balances.insert(cents);
+            let charges: Vec<_> = terms.iter().filter(|term| !is_settlement(term.role)).collect();
+            if let [total] = charges[..] {
+                self.settled.insert(total.money.cents);
+                self.results.insert(total.money.cents);
+            }
+            return;
+        }
+        self.computed.insert(cents);
+        let follows_adjustment = terms.iter().any(|term| {
+            is_deduction(term.role) || term.role == Role::Tax || term.money.is_negative
+        });
+        if result.role.is_result() || (result.role == Role::Item && follows_adjustment) {
+            self.results.insert(cents);
+            self.intermediate
+                .extend(terms.iter().map(|term| term.money.cents).filter(|&term| term != cents));
+        }
+    }
+
+    /// Goes by the order "result, steps, next result" where a misread digit breaks the sum.
+    fn record_closing_block(&mut self, result: &Mention, above: &[Mention]) {
+        if !result.role.is_result() {
+            return;
+        }
+        let block = &above[above.len().saturating_sub(CLOSING_BLOCK_LENGTH)..];
+        let Some(start) = block.iter().rposition(|mention| mention.role.is_result()) else {
+            return;
+        };
+        let (earlier, steps) = (block[start].money, &block[start + 1..]);
+        let has_step = |is_kind: fn(Role) -> bool| steps.iter().any(|step| is_kind(step.role));
+        if steps.is_empty()
+            || earlier.cents == result.money.cents
+            || earlier.span.page_index() != result.money.span.page_index()
+        {
+            return;
+        }
+        let is_smaller = result.money.cents < earlier.cents;
+        let adds_charges = result.role == Role::Total
+            && block[start].role != Role::Total
+            && !has_step(is_deduction)
+            && !has_step(is_settlement);
+        if is_smaller && has_step(is_settlement) {
+            self.balances.insert(result.money.cents);
+        } else if (is_smaller && has_step(is_deduction)) || (!is_smaller && adds_charges) {
+            self.intermediate.insert(earlier.cents);
+        }
+    }
+
+    /// Looks for a line sum that misses `result` by one digit, so that one of them is misread.
+    fn record_near_miss(&mut self, result: &Mention, above: &[Mention]) {
+        if !result.role.is_result() || result.money.span.is_exact() {
+            return;
+        }
+        let digits = result.money.cents.to_string();
+        let differs_in_one_digit =
+            |sum: i64| sum > 0 && strsim::levenshtein(&sum.to_string(), &digits) == 1;
+        let Some((sum, terms)) = find_terms(above, differs_in_one_digit) else {
+            return;
+        };
+        let is_clear = |mention: &Mention| mention.money.span.confidence() >= MIN_CLEAR_READING;
+        if terms.into_iter().all(is_clear) {
+            self.contradicted.insert(result.money.cents);
+            if !is_clear(result) {
+                self.corrections.insert(result.money.cents, sum);
+            }
+        }
+    }
+
+    /// Finds "result - deduction = result" in any order, as in a sentence or across columns.
+    fn record_differences(&mut self, mentions: &[Mention]) {
+        let results: BTreeSet<i64> = mentions
+            .iter()
+            .filter(|mention| mention.role.is_result())
+            .map(|mention| mention.money.cents)
+            .collect();
+        for step in mentions.iter().filter(|step| step.money.cents > 0) {
+            for &total in &results {
+                let remainder = total - step.money.cents;
+                if remainder <= 0 || !results.contains(&remainder) {
+                    continue;
+                }
+                if step.role == Role::InsurerShare {
+                    self.intermediate.insert(total);
+                    self.computed.insert(remainder);
+                } else if step.role == Role::Paid && !self.intermediate.contains(&total) {
+                    self.settled.insert(total);
+                    self.balances.insert(remainder);
+                }
+            }
+        }
+    }
+}
+
+fn is_deduction(role: Role) -> bool {
+    matches!(role, Role::InsurerShare | Role::Discount)
+}
+
+fn is_settlement(role: Role) -> bool {
+    matches!(role, Role::Paid | Role::AccountCharge)
+}
+
+/// Walks up from a result and returns the first two or more amounts whose sum is a target.
+fn find_terms<'a, 'b>(
+    above: &'b [Mention<'a>],
+    is_target: impl Fn(i64) -> bool,
+) -> Option<(i64, Vec<&'b Mention<'a>>)> {
+    let mut partial_sums: Vec<(i64, Vec<&Mention>)> = vec![(0, Vec::new())];
+    for mention in above.iter().rev().take(MAX_TERM_COUNT) {
+        let mut extended_sums = Vec::new();
+        for (sum, terms) in &partial_sums {
+            for &sign in list_signs(mention) {
+                let (sum, mut terms) = (sum + sign * mention.money.cents, terms.clone());
+                if sign != 0 {
+                    terms.push(mention);
+                }
+                if terms.len() >= 2 && is_target(sum) {
+                    return Some((sum, terms));
+                }
+                extended_sums.push((sum, terms));
+            }
+        }
+        extended_sums.truncate(MAX_PARTIAL_SUM_COUNT);
+        partial_sums = extended_sums;
+    }
+    None
+}
+
+/// The signs with which an amount can enter a sum, likeliest first. 0 leaves it out.
+fn list_signs(mention: &Mention) -> &'static [i64] {
+    match mention.role {
+        Role::Discount | Role::InsurerShare | Role::Paid => &[-1, 0],
+        _ if mention.money.is_negative => &[-1, 1],
+        Role::Item
+            if mention.money.notation == Notation::DecimalComma
+                && is_line_item(mention.money.span) =>
+        {
+            &[1]
+        }
+        Role::Item => &[1, 0],
+        _ => &[0, 1],
+    }
+}

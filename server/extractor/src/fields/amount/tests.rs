@@ -1,0 +1,213 @@
+use super::*;
+
+fn find_in_rows(rows: &[&str], confidence: f32) -> Option<Finding<i64>> {
+    find_amount(&Document::from_text(&rows.join("\n"), confidence), None)
+}
+
+fn read_cents(rows: &[&str]) -> Option<i64> {
+    find_in_rows(rows, 1.0).map(|finding| finding.value)
+}
+
+fn find_with_giro_code(text: &str, cents: i64) -> Finding<i64> {
+    let code = GiroCode { payee: String::new(), amount_cents: Some(cents) };
+    find_amount(&Document::from_text(text, 0.5), Some(&code)).unwrap()
+}
+
+#[test]
+fn prefers_gross_to_net() {
+    assert_eq!(
+        read_cents(&["Gesamtbetrag netto  100,00", "19 % MwSt.  19,00", "Gesamt  119,00"]),
+        Some(11900)
+    );
+}
+
+#[test]
+fn ignores_a_carryover() {
+    assert_eq!(
+        read_cents(&["Übertrag  90,00\x0cÜbertrag  90,00", "Visite  10,00", "Summe  100,00"]),
+        Some(10000)
+    );
+}
+
+#[test]
+fn deducts_the_statutory_insurers_share() {
+    assert_eq!(
+        read_cents(&["Rechnungsbetrag  700,00", "Festzuschuss  250,00", "Zu zahlen  450,00"]),
+        Some(45000)
+    );
+}
+
+#[test]
+fn deducts_an_insurers_share_that_a_sentence_states() {
+    let rows =
+        ["Rechnungsbetrag  700,00 €", "Ihre Kasse zahlt 250,00 €. Bitte überweisen Sie 450,00 €."];
+    assert_eq!(read_cents(&rows), Some(45000));
+}
+
+#[test]
+fn deducts_a_discount() {
+    assert_eq!(
+        read_cents(&["Gesamthonorar  400,00", "Minderung 25 %  100,00-", "Summe  300,00"]),
+        Some(30000)
+    );
+}
+
+#[test]
+fn finds_an_unlabelled_result_by_its_arithmetic() {
+    assert_eq!(
+        read_cents(&["Honorar  195,87", "Kassenanteil  66,25", "Es bleiben  129,62"]),
+        Some(12962)
+    );
+}
+
+#[test]
+fn never_deducts_a_prepayment() {
+    let rows = [
+        "Gesamt  736,10",
+        "Anzahlung  200,00",
+        "Zu zahlen  536,10",
+        "Bitte überweisen Sie 536,10 €.",
+    ];
+    assert_eq!(read_cents(&rows), Some(73610));
+}
+
+#[test]
+fn reads_the_total_of_a_paid_invoice() {
+    assert_eq!(
+        read_cents(&["Honorar  89,00", "bar bezahlt  89,00", "offener Betrag  0,00"]),
+        Some(8900)
+    );
+}
+
+#[test]
+fn excludes_a_reminder_fee() {
+    assert_eq!(
+        read_cents(&["Rechnungsbetrag  120,00", "Mahngebühr  5,00", "Gesamtbetrag  125,00"]),
+        Some(12000)
+    );
+}
+
+#[test]
+fn ignores_cash_that_was_handed_over() {
+    assert_eq!(read_cents(&["SUMME EUR  27,40", "Bar  50,00", "Rückgeld  22,60"]), Some(2740));
+}
+
+#[test]
+fn ignores_the_total_of_an_attached_lab_invoice() {
+    let rows = [
+        "Honorar  300,00",
+        "Fremdlabor  387,88",
+        "Summe  687,88\x0cKrone  362,50",
+        "MwSt.  25,38",
+        "Gesamtbetrag  387,88",
+    ];
+    assert_eq!(read_cents(&rows), Some(68788));
+}
+
+#[test]
+fn reads_a_total_whose_sentence_began_a_line_above() {
+    let rows = [
+        "Für die Sitzung zu 2,00 € je Minute danke ich Ihnen.",
+        "Wie vereinbart berechne ich Ihnen dafür ein Honorar",
+        "von 115,– Euro.",
+    ];
+    assert_eq!(read_cents(&rows), Some(11500));
+}
+
+#[test]
+fn reads_a_total_below_its_label() {
+    assert_eq!(
+        read_cents(&[
+            "Preisliste  900,00",
+            "Netto     USt.     Endbetrag",
+            "160,12    4,82     164,94"
+        ]),
+        Some(16494)
+    );
+}
+
+#[test]
+fn returns_nothing_for_amounts_without_a_total() {
+    assert_eq!(read_cents(&["Beratung  20,00", "Akupunktur  26,00"]), None);
+}
+
+#[test]
+fn returns_nothing_for_a_foreign_currency() {
+    assert_eq!(read_cents(&["Total CHF  150.00"]), None);
+}
+
+#[test]
+fn a_barely_legible_total_is_flagged() {
+    assert_eq!(
+        find_in_rows(&["Rechnungsbetrag  46,00"], 0.5).unwrap().certainty,
+        Certainty::PossiblyMisread
+    );
+}
+
+#[test]
+fn the_line_sum_confirms_a_total() {
+    let finding = find_in_rows(&["Beratung  20,00", "Akupunktur  26,00", "Summe  46,00"], 0.5);
+    assert_eq!(finding.unwrap().certainty, Certainty::Confirmed);
+}
+
+#[test]
+fn a_repetition_confirms_a_total() {
+    let finding = find_in_rows(&["Rechnungsbetrag  46,00", "Bitte überweisen Sie 46,00 €."], 0.5);
+    assert_eq!(finding.unwrap().certainty, Certainty::Confirmed);
+}
+
+#[test]
+fn a_giro_code_confirms_a_total() {
+    assert_eq!(find_with_giro_code("Rechnungsbetrag  46,00", 4600).certainty, Certainty::Confirmed);
+}
+
+#[test]
+fn a_total_that_contradicts_the_giro_code_is_flagged() {
+    assert_eq!(find_with_giro_code("Rechnungsbetrag  48,00", 4600).certainty, Certainty::Ambiguous);
+}
+
+#[test]
+fn the_line_sum_restores_a_lost_comma() {
+    let finding = find_in_rows(&["Beratung  20,50", "Akupunktur  26,00", "Summe  4650"], 0.9);
+    assert_eq!(finding.unwrap().value, 4650);
+}
+
+#[test]
+fn a_sum_above_an_unread_total_is_flagged() {
+    let finding =
+        find_in_rows(&["Visite  20,00", "Verband  26,00", "Summe  46,00", "Rechnungsbetrag"], 0.9);
+    assert_eq!(finding.unwrap().certainty, Certainty::Ambiguous);
+}
+
+#[test]
+fn clear_line_items_correct_one_digit_of_a_barely_legible_total() {
+    let document = Document::from_page_texts(&[
+        ("Fassung  299,00\nGläser  639,00", 0.95),
+        ("Endbetrag  9383,00", 0.6),
+    ]);
+    assert_eq!(
+        find_amount(&document, None),
+        Some(Finding { value: 93800, certainty: Certainty::PossiblyMisread })
+    );
+}
+
+#[test]
+fn ignores_the_total_of_an_instalment_offer() {
+    let rows = ["Summe  452,10", "12 Raten zu 39,90 EUR, Gesamtbetrag 478,80 EUR"];
+    assert_eq!(read_cents(&rows), Some(45210));
+}
+
+#[test]
+fn ignores_a_column_of_reimbursable_rates() {
+    let rows = [
+        "           Betrag   beihilfefähig",
+        "Beratung   153,00   41,00",
+        "Summe      153,00   41,00",
+    ];
+    assert_eq!(read_cents(&rows), Some(15300));
+}
+
+#[test]
+fn reads_euros_and_cents_from_the_columns_of_a_form() {
+    assert_eq!(read_cents(&["Gesamt EUR   90   50"]), Some(9050));
+}

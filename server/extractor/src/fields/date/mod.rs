@@ -1,0 +1,174 @@
+//! The service date: the earliest treatment date, or else the invoice date.
+
+mod parse;
+mod roles;
+#[cfg(test)]
+mod tests;
+
+use chrono::{Datelike, NaiveDate};
+
+use self::roles::{Mention, Role, find_mentions};
+use super::money::{has_price, is_line_item};
+use super::rules::Pattern;
+use super::{Certainty, Finding};
+use crate::ExtractionContext;
+use crate::layout::{Document, Span};
+
+/// A date further than this from the invoice's other dates is a birth date or a misreading.
+const MAX_DISTANCE_DAYS: i64 = 550;
+/// A treatment date with no other date this soon after it is suspicious.
+const MAX_USUAL_GAP_DAYS: i64 = 100;
+const MIN_CLEAR_READING: f32 = 0.7;
+
+static SERVICE_DATE_LABEL: Pattern = Pattern::new(
+    r"(leistungs|behandlungs|liefer)(datum|tag|zeitraum)|behandlung (am|vom)|termine?:|aufnahme|^(datum|tag)\t.*\t",
+);
+static SAME_AS_INVOICE_DATE: Pattern =
+    Pattern::new(r"(entspricht|gleich|=|ist).{0,12}(rechnungs|leistungs|liefer|beleg|abgabe)datum");
+
+#[derive(Clone, Copy)]
+struct Candidate<'a> {
+    date: NaiveDate,
+    role: Role,
+    span: Span<'a>,
+}
+
+pub fn find_service_date(
+    document: &Document,
+    context: &ExtractionContext,
+) -> Option<Finding<NaiveDate>> {
+    let candidates = list_candidates(&find_mentions(document), context);
+    let select_past = |roles: &'static [Role]| {
+        candidates
+            .iter()
+            .filter(|candidate| roles.contains(&candidate.role) && candidate.date <= context.today)
+    };
+    let periods =
+        select_past(&[Role::Period]).filter(|period| starts_treatment(period, &candidates));
+    let treatments = select_past(&[Role::Service, Role::Item]).chain(periods);
+    if let Some(earliest) = treatments.min_by_key(|candidate| candidate.date) {
+        return Some(Finding {
+            value: earliest.date,
+            certainty: rate_treatment_date(earliest, &candidates),
+        });
+    }
+    let invoice_date = select_past(&[Role::Invoice]).chain(select_past(&[Role::Payment])).next();
+    let unlabelled_dates = select_past(&[Role::Unknown]).filter(|candidate| {
+        invoice_date.is_none() || candidate.span.confidence() >= MIN_CLEAR_READING
+    });
+    let fallback =
+        invoice_date.into_iter().chain(unlabelled_dates).min_by_key(|candidate| candidate.date)?;
+    Some(Finding {
+        value: fallback.date,
+        certainty: rate_fallback_date(fallback, &candidates, document),
+    })
+}
+
+/// Resolves the mentions, and drops birth dates and dates far from all others.
+fn list_candidates<'a>(
+    mentions: &[Mention<'a>],
+    context: &ExtractionContext,
+) -> Vec<Candidate<'a>> {
+    let mut birth_dates: Vec<NaiveDate> =
+        context.known_persons.iter().filter_map(|person| person.birth_date).collect();
+    let mut full_dates = Vec::new();
+    for mention in mentions.iter().filter(|mention| mention.date.has_year()) {
+        let dates = if mention.role == Role::Birth { &mut birth_dates } else { &mut full_dates };
+        dates.extend(mention.date.resolve_near(context.today));
+    }
+    full_dates.retain(|date| {
+        !birth_dates.contains(date) && (*date - context.today).num_days() < MAX_USUAL_GAP_DAYS
+    });
+    // The date with the most others near it stands for the time of the invoice.
+    let count_near = |date: NaiveDate| {
+        full_dates
+            .iter()
+            .filter(|&&other| (other - date).num_days().abs() < MAX_USUAL_GAP_DAYS)
+            .count()
+    };
+    let Some(reference) = full_dates.iter().copied().max_by_key(|&date| (count_near(date), date))
+    else {
+        return Vec::new();
+    };
+    mentions
+        .iter()
+        .filter_map(|&Mention { date, role }| {
+            Some(Candidate { date: date.resolve_near(reference)?, role, span: date.span })
+        })
+        .filter(|candidate| {
+            !birth_dates.contains(&candidate.date)
+                && (candidate.date - reference).num_days().abs() < MAX_DISTANCE_DAYS
+        })
+        .collect()
+}
+
+/// A calendar month or quarter, or a course that began long ago, gives way to a dated treatment.
+fn starts_treatment(period: &Candidate, candidates: &[Candidate]) -> bool {
+    let treatments =
+        candidates.iter().filter(|other| matches!(other.role, Role::Service | Role::Item));
+    let first_date = treatments.map(|treatment| treatment.date).min();
+    first_date.is_none_or(|date| {
+        period.date.day() != 1 && (date - period.date).num_days() < MAX_USUAL_GAP_DAYS
+    })
+}
+
+fn rate_treatment_date(earliest: &Candidate, candidates: &[Candidate]) -> Certainty {
+    let first_item = candidates.iter().find(|other| other.role == Role::Item);
+    let precedes_items = earliest.role == Role::Service
+        && first_item
+            .is_some_and(|item| (item.date - earliest.date).num_days() > MAX_USUAL_GAP_DAYS);
+    let has_earlier_date = candidates.iter().any(|other| {
+        matches!(other.role, Role::Unknown | Role::Invoice) && other.date < earliest.date
+    });
+    if precedes_items || has_earlier_date {
+        return Certainty::Ambiguous;
+    }
+    let is_labelled =
+        candidates.iter().any(|other| other.role == Role::Service && other.date == earliest.date);
+    // Line items are listed by date, so the first one should carry the earliest.
+    let breaks_item_order = first_item
+        .is_some_and(|first| first.date != earliest.date || follows_undated_item(first.span));
+    if !earliest.span.is_exact() && !is_labelled && breaks_item_order {
+        return Certainty::PossiblyMisread;
+    }
+    rate_reading(earliest, candidates)
+}
+
+fn follows_undated_item(date: Span) -> bool {
+    let is_table_header = |row: &Span| row.cells().count() >= 3 && !has_price(*row);
+    date.rows_above().take(3).take_while(|row| !is_table_header(row)).any(is_line_item)
+}
+
+fn rate_fallback_date(
+    fallback: &Candidate,
+    candidates: &[Candidate],
+    document: &Document,
+) -> Certainty {
+    let has_alternative = candidates.iter().any(|other| match other.role {
+        Role::Unrelated | Role::Payment => other.date < fallback.date,
+        _ => other.date != fallback.date,
+    });
+    let may_have_other_date = has_alternative || SERVICE_DATE_LABEL.occurs_in(document);
+    if may_have_other_date && !SAME_AS_INVOICE_DATE.occurs_in(document) {
+        return Certainty::Ambiguous;
+    }
+    rate_reading(fallback, candidates)
+}
+
+fn rate_reading(chosen: &Candidate, candidates: &[Candidate]) -> Certainty {
+    let is_repeated = candidates.iter().filter(|other| other.date == chosen.date).count() >= 2;
+    if chosen.span.is_exact() || is_repeated {
+        return Certainty::Confirmed;
+    }
+    let gap_days = candidates
+        .iter()
+        .map(|other| (other.date - chosen.date).num_days())
+        .filter(|&days| days > 0)
+        .min();
+    let is_isolated = gap_days.is_some_and(|days| days > MAX_USUAL_GAP_DAYS);
+    if is_isolated || chosen.span.confidence() < MIN_CLEAR_READING {
+        Certainty::PossiblyMisread
+    } else {
+        Certainty::Likely
+    }
+}

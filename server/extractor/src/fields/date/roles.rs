@@ -1,0 +1,197 @@
+//! Decides from its label and position what a date stands for.
+
+use super::parse::{PrintedDate, find_dates};
+use crate::fields::label::{has_words, read_label};
+use crate::fields::money::{has_price, is_line_item};
+use crate::fields::rules::{Pattern, RuleTable};
+use crate::layout::{Document, Span};
+
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub enum Role {
+    /// Labelled as the day or the period of the treatment.
+    Service,
+    /// A month or a quarter that is billed, or the start of a course of treatment.
+    Period,
+    /// The date of a line item.
+    Item,
+    Invoice,
+    /// The day of a payment, which dates a receipt.
+    Payment,
+    Birth,
+    /// A due date, a prescription, a later appointment.
+    Unrelated,
+    Unknown,
+}
+
+/// The keyword nearest to the date wins.
+#[rustfmt::skip]
+static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
+    (Role::Birth, r"\bgeb\b\W*(am|dat\w*|tag)?|geboren|geburts(datum|tag)|\bgeburt\b|entbindung(stag|sdatum)?|entbunden|\* ?$|birth", "geb. am"),
+    (Role::Unrelated, r"fallig\w*|zahlbar|zahlungs(ziel|frist|termin)|spatestens|uberweis\w*|\bfrist|\bdue( date)?
+        |(\bzahl|betrag|ausgleich|konto|begleich|\btagen?\b).*\bbis\b|lastschrift|\w*buchung|\bbuchen|\bziehen|einzug|\brate\b|mandat\w*", "zahlbar bis"),
+    (Role::Unrelated, r"(rezept|verordn|\bvo\b|empfehlung|attest)\w*(\W*datum|.*ausgestellt)?", "Privatrezept von Dr. Abel, ausgestellt"),
+    (Role::Unrelated, r"(\w*plan|\bhkp|voranschlag|angebot|vereinbarung|vertrag|bewillig|genehmig|einwillig|zusage|auftrag|bestell|schreiben)\w*", "Behandlungsvertrag vom"),
+    (Role::Unrelated, r"(nachste|kommende|errechnete|voraussichtliche|geplante)\w* \w+( \w*termin)?|(geburts|entbindungs)termin|\bet\b|vorgemerkt|recall|wiedervorstellung", "Ihr nächster Termin"),
+    (Role::Unrelated, r"\bstand\b|fassung vo[mn]|gultig|garantie|\bseit\b|unfall\w*|erlaubnis|erteilt|mahnung|erinnerung
+        |(letzte|vorige|vorherige|fruhere)\w* \w+( vom)?|refraktion|befund(datum| vom)|diagnosen?\b|\bz\. ?n\..*|zustand nach.*", "GOÄ, Stand"),
+    (Role::Payment, r"zahlung\w*|[bg]ezahlt|beglichen|(betrag|dankend|bar) erhalten", "Anzahlung vom"),
+    (Role::Period, r"rechnungs(zeitraum|monat)|quartal\b|(behandlungs|therapie)beginn", "Abrechnungszeitraum"),
+    (Role::Service, r"(leistungs?|behandlungs?|liefer|abgabe|abhol|aufn(ahme)?|entl\w*|versorgungs|besuchs|sitzungs|untersuchungs|kauf|entnahme|eingangs|\bop|\bbeh|\bleist)\W{0,2}(datum|dat\b|tag)
+        |zeitraum|zeit vom|date of service|service date", "Leistungsdatum"),
+    (Role::Invoice, r"(rechnungs?|beleg|ausstellungs|liquidations|druck|\bre|\brg|\brechn)\W{0,2}(datum|dat\b|tag)|\bdat(um|e)\b|ausgestellt|erstellt|geschrieben|gedruckt", "Re.-Datum"),
+    (Role::Invoice, r"(rechnung|liquidation|quittung|beleg|\bnr\b)[^\t]*\d\S*\s+vom\W*$|(rechnung|liquidation|quittung) vom|, den\W*$", "Rechnung 2025-17 vom"),
+    (Role::Service, r"behandlung|behandelt am|termin|sitzung|untersuchung|beratung|besuch|anamnese|konsultation|therapie\b|erbracht|\bleistung(en)?\b|durchgefuhrt|treatment", "osteopathische Behandlung am"),
+    (Role::Service, r"opathie|punktur|massage|gymnastik|praktik\b|reinigung|drainage|prophylaxe|impfung", "Akupunktur am"),
+    (Role::Service, r"aufnahme|\baufn\.|aufgenommen|aufenthalt|stationar|entlass|verweildauer|operation|eingriff|eingegliedert|eingliederung", "Stationär vom"),
+    (Role::Service, r"abgabe|abgegeben|lieferung|geliefert|abholung|abgeholt|ubergabe|anpassung|entnahme|abnahme|\b(proben|material)?eingang|bereitschaft|betreuung|kurs", "Abgabe"),
+]);
+
+/// For the words after a date in a sentence.
+#[rustfmt::skip]
+static TRAILING_RULES: RuleTable<Role> = RuleTable::new(&[
+    (Role::Birth, r"^ (geboren|zur welt|entbunden)", " geborenen Sohn"),
+    (Role::Unrelated, r"^[a-z ]{0,30}(verordnet|bewilligt|genehmigt|fallig|abgebucht|eingezogen|uberweisen|konto)", " auf unser Konto"),
+    (Role::Payment, r"^[a-z ]{0,20}([bg]ezahlt|beglichen|(dankend|bar) erhalten)", " bar bezahlt"),
+    (Role::Service, r"^([a-z ,]|\d\.?){0,110}(behand|untersuch|durchgefuhrt|erbracht|berat|praxis|punktur|teilgenommen|bei (mir|uns))", " in meiner Praxis untersucht"),
+]);
+
+static LIST_SEPARATOR: Pattern =
+    Pattern::new(r"^\W*((bis|zum|und|sowie|am|u|mo|di|mi|do|fr|sa|so)\W+)*$");
+static PLACE: Pattern = Pattern::new(r"^[a-z][a-z ./()-]{2,30},( (am|d\.))? ?$");
+static WEEKDAY_OR_INDEX: Pattern =
+    Pattern::new(r"^\W*(\d\d?\W+)?((mo|di|mi|do|fr|sa|so)(\w*tag|ttwoch)?\W*)?$");
+static ITEM_HEADER: Pattern = Pattern::new(
+    r"\t\W*(leistung(en|stext|sbe\w+)?|bezeichnung|beschreibung|ziffer|gebuh|goz|goa|faktor)\b",
+);
+static EXPLICIT_LABEL_END: Pattern =
+    Pattern::new(r"(:|\b(am|vom|bis|zum|geb\.)|datum|ziel|fallig\w*)\t$");
+/// A bare "Datum" may head the line items instead.
+static INVOICE_HEADER: Pattern = Pattern::new(r"rechn|ausstell|beleg|\br[eg]\b");
+static TIME: Pattern = Pattern::new(r"\b\d\d?:\d\d\b");
+
+#[derive(Clone, Copy)]
+pub struct Mention<'a> {
+    pub date: PrintedDate<'a>,
+    pub role: Role,
+}
+
+/// Returns every date of `document` in reading order.
+pub fn find_mentions(document: &Document) -> Vec<Mention<'_>> {
+    let mut mentions: Vec<Mention> = Vec::new();
+    for date in document.rows().flat_map(find_dates) {
+        let role = find_role(date.span, mentions.last());
+        mentions.push(Mention { date, role });
+    }
+    mentions
+}
+
+fn find_role(value: Span, previous: Option<&Mention>) -> Role {
+    let label = value.prefix_since(previous.map(|mention| mention.date.span));
+    let previous_in_row = previous.filter(|mention| mention.date.span.row_index == value.row_index);
+    let starts_cell = WEEKDAY_OR_INDEX.is_match(value.cell_prefix().folded());
+    if let Some(previous) =
+        previous_in_row.filter(|_| !starts_cell && LIST_SEPARATOR.is_match(label.folded()))
+    {
+        return previous.role;
+    }
+    if starts_cell {
+        return find_cell_role(value, label, previous_in_row);
+    }
+    let line_above = value
+        .cell()
+        .cell_above()
+        .filter(|line| previous_in_row.is_none() && !line.folded().ends_with(['.', '!']));
+    classify_label(&read_label(label))
+        .or_else(|| find_trailing_role(value))
+        .or(is_line_item(value).then_some(Role::Item))
+        .or_else(|| PLACE.is_match(value.cell_prefix().folded()).then_some(Role::Invoice))
+        .or_else(|| find_header_role(line_above?))
+        .unwrap_or(Role::Unknown)
+}
+
+/// Classifies a date that starts its cell, from the cells to its left and above it.
+fn find_cell_role(value: Span, label: Span, previous_in_row: Option<&Mention>) -> Role {
+    let header = value.header();
+    let is_priced = is_line_item(value);
+    let is_described_item = is_priced && has_words(value.row().folded());
+    let has_invoice_header = header.is_some_and(|header| INVOICE_HEADER.is_match(header.folded()));
+    match (classify_label(&read_label(label)), header.and_then(find_header_role)) {
+        (Some(role @ (Role::Payment | Role::Invoice)), _) => role,
+        (Some(role), _) if EXPLICIT_LABEL_END.is_match(label.folded()) => role,
+        (None, Some(role @ (Role::Birth | Role::Unrelated))) if !is_described_item => role,
+        (None, Some(Role::Invoice)) if has_invoice_header => Role::Invoice,
+        // In a line item, a word such as "Rezept" describes the service and labels nothing.
+        _ if is_priced => Role::Item,
+        (Some(role), _) | (None, Some(role @ Role::Service)) => role,
+        _ if is_in_date_column(value) => Role::Item,
+        (None, Some(role)) => role,
+        (None, None) => find_position_role(value, previous_in_row),
+    }
+}
+
+/// A cell that has a date of its own labels that date, unless its sentence goes on.
+fn find_header_role(header: Span) -> Option<Role> {
+    let label = match find_dates(header).last() {
+        Some(date) if !header.folded().ends_with([',', ';']) => date.span.cell_suffix(),
+        _ => header,
+    };
+    classify_label(&read_label(label))
+        .filter(|_| !has_price(header.row()) || header.words().count() >= 6)
+}
+
+/// A sentence, unlike a short cell, may go on in the next line.
+fn find_trailing_role(value: Span) -> Option<Role> {
+    let next_line = value.cell().cell_below().filter(|_| value.cell().words().count() >= 8);
+    TRAILING_RULES.find_first(&format!(
+        "{} {}",
+        value.cell_suffix().folded(),
+        next_line.map_or("", Span::folded)
+    ))
+}
+
+fn is_in_date_column(value: Span) -> bool {
+    value.rows_above().take(1).any(|row| ITEM_HEADER.is_match(row.folded()))
+        || [value.cell_above(), value.cell_below()].into_iter().flatten().any(|cell| {
+            find_dates(cell)
+                .first()
+                .is_some_and(|date| WEEKDAY_OR_INDEX.is_match(date.span.cell_prefix().folded()))
+        })
+}
+
+/// Classifies a date that starts its cell and has no label.
+fn find_position_role(value: Span, previous_in_row: Option<&Mention>) -> Role {
+    let adjoins_items =
+        value.rows_below().take(2).chain(value.rows_above().take(1)).any(is_line_item)
+            && !TIME.is_match(value.row().folded());
+    let stands_alone = !has_words(value.cell().folded()) || TIME.is_match(value.cell().folded());
+    find_trailing_role(value)
+        .or(previous_in_row
+            .map(|previous| previous.role)
+            .filter(|role| matches!(role, Role::Item | Role::Service)))
+        .or(adjoins_items.then_some(Role::Item))
+        .or(stands_alone.then_some(Role::Invoice))
+        .unwrap_or(Role::Unknown)
+}
+
+fn classify_label(label: &str) -> Option<Role> {
+    LABEL_RULES.find_last(label).map(|(role, _)| role)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn each_label_rule_classifies_its_example() {
+        for (expected, example) in LABEL_RULES.list_examples() {
+            assert_eq!(classify_label(&example), Some(expected), "{example}");
+        }
+    }
+
+    #[test]
+    fn each_trailing_rule_classifies_its_example() {
+        for (expected, example) in TRAILING_RULES.list_examples() {
+            assert_eq!(TRAILING_RULES.find_first(&example), Some(expected), "{example}");
+        }
+    }
+}

@@ -1,0 +1,167 @@
+//! The signs that a name is the issuer's, each with a weight.
+
+use std::collections::BTreeSet;
+
+use super::names::{Name, split_words};
+use super::roles::Role;
+use super::vocabulary::{HEALTH_TERM, WordClass, classify_word};
+use crate::fields::money::is_line_item;
+use crate::fields::rules::Pattern;
+use crate::girocode::GiroCode;
+use crate::layout::{Document, Span, fold_text};
+use crate::statistics::find_median;
+
+const HEADING_SIZE_RATIO: f32 = 1.25;
+const LETTERHEAD_ROW_COUNT: usize = 8;
+
+static ADDRESS_AFTER: Pattern = Pattern::new(r"[a-z.] ?\d{1,3} ?[a-z]?\b.{1,6}\d{5} [a-z]");
+static POSTCODE_AND_CITY: Pattern = Pattern::new(r"\b\d{5} [a-z]{3}");
+static CLOSING: Pattern =
+    Pattern::new(r"\bgrus+(en?)?\b|wunsch(en|t)|^herzlich(st)?\W*$|alles gute|regards");
+static WEB_ADDRESS: Pattern = Pattern::new(r"@|www\.|\.(de|com|net|org|eu|info|example)\b");
+static ASSIGNED_CLAIM: Pattern = Pattern::new("abgetreten|abtretung");
+static AGENCY_TERM: Pattern = Pattern::new(
+    r"abgetreten|abtretung|(ab|ver)rechnungs(stelle|gesellschaft|zentrum|dienst|service)|rechenzentrum|factoring|im auftrag|leistungserbringer|behandelnde",
+);
+
+#[derive(Clone, Copy, Debug, Eq, Ord, PartialEq, PartialOrd)]
+pub enum Evidence {
+    PractitionerLabel,
+    OwnerLabel,
+    /// Large print at the top of the first page.
+    Letterhead,
+    FirstRows,
+    /// Followed by an address on the same line.
+    SenderLine,
+    /// Followed by an address on the next lines.
+    AddressBlock,
+    Signature,
+    /// Next to a profession, such as "Heilpraktikerin".
+    Profession,
+    HealthTerm,
+    Title,
+    WebAddress,
+    GiroCodePayee,
+}
+
+impl Evidence {
+    fn weight(self) -> f32 {
+        match self {
+            Self::PractitionerLabel => 6.0,
+            Self::Letterhead | Self::SenderLine | Self::Profession => 3.5,
+            Self::HealthTerm | Self::OwnerLabel => 2.5,
+            Self::GiroCodePayee | Self::Signature => 2.0,
+            Self::AddressBlock | Self::FirstRows | Self::Title | Self::WebAddress => 1.5,
+        }
+    }
+
+    /// Whether this shows that the name treats patients, and not just that it sent the invoice.
+    fn is_medical(self) -> bool {
+        matches!(self, Self::PractitionerLabel | Self::Profession | Self::HealthTerm | Self::Title)
+    }
+}
+
+/// What the whole invoice says about its issuer.
+pub struct IssuerFacts {
+    pub heading_size: f32,
+    mentions_agency: bool,
+    is_claim_assigned: bool,
+    web_addresses: String,
+    payee: String,
+}
+
+impl IssuerFacts {
+    pub fn new(document: &Document, giro_code: Option<&GiroCode>) -> Self {
+        let list_words = || document.rows().flat_map(Span::words);
+        let body_size =
+            find_median(list_words().filter(|word| word.page_index() == 0).map(Span::font_size));
+        let web_addresses: String =
+            list_words().map(Span::folded).filter(|word| WEB_ADDRESS.is_match(word)).collect();
+        Self {
+            heading_size: HEADING_SIZE_RATIO * body_size.unwrap_or(f32::INFINITY),
+            mentions_agency: AGENCY_TERM.occurs_in(document),
+            is_claim_assigned: ASSIGNED_CLAIM.occurs_in(document),
+            web_addresses: shorten_umlauts(&web_addresses),
+            payee: giro_code.map(|code| fold_text(&code.payee)).unwrap_or_default(),
+        }
+    }
+
+    pub fn weigh_evidence(&self, evidence: &BTreeSet<Evidence>) -> f32 {
+        let score: f32 = evidence.iter().map(|evidence| evidence.weight()).sum();
+        if self.is_claim_assigned && evidence.contains(&Evidence::PractitionerLabel) {
+            2.0 * score
+        } else if self.mentions_agency && !evidence.iter().any(|evidence| evidence.is_medical()) {
+            score / 3.0
+        } else {
+            score
+        }
+    }
+
+    pub fn collect_evidence(&self, name: &Name, role: Option<Role>) -> Vec<Evidence> {
+        let span = name.span;
+        let starts_cell = span.cell_prefix().folded().len() <= 5;
+        let is_in_sentence =
+            span.cell().words().filter(|word| word.text().chars().all(char::is_lowercase)).count()
+                >= 4;
+        let stands_out = starts_cell && !is_in_sentence;
+        let mut cells_below =
+            std::iter::successors(span.cell_below(), |cell| cell.cell_below()).take(3);
+        let checks = [
+            (Evidence::PractitionerLabel, role == Some(Role::Practitioner)),
+            (Evidence::OwnerLabel, role == Some(Role::Owner)),
+            (
+                Evidence::Letterhead,
+                stands_out && is_above_body(span) && span.font_size() >= self.heading_size,
+            ),
+            (Evidence::FirstRows, stands_out && span.row_index < 2),
+            (Evidence::SenderLine, ADDRESS_AFTER.is_match(span.cell_suffix().folded())),
+            (
+                Evidence::AddressBlock,
+                stands_out && cells_below.any(|cell| POSTCODE_AND_CITY.is_match(cell.folded())),
+            ),
+            (
+                Evidence::Signature,
+                stands_out && span.rows_above().take(2).any(|row| CLOSING.is_match(row.folded())),
+            ),
+            (
+                Evidence::Profession,
+                !is_in_sentence && name.word_count >= 2 && is_next_to_profession(span),
+            ),
+            (Evidence::HealthTerm, name.has_health_term),
+            (Evidence::Title, name.has_title),
+            (
+                Evidence::WebAddress,
+                name.proper_words.iter().any(|word| {
+                    word.len() >= 5 && self.web_addresses.contains(&shorten_umlauts(word))
+                }),
+            ),
+            (
+                Evidence::GiroCodePayee,
+                name.is_covered_by(&split_words(&self.payee).collect::<Vec<_>>()),
+            ),
+        ];
+        checks.into_iter().filter_map(|(evidence, applies)| applies.then_some(evidence)).collect()
+    }
+}
+
+fn is_above_body(name: Span) -> bool {
+    name.row_index < LETTERHEAD_ROW_COUNT && !name.rows_above().any(is_line_item)
+}
+
+/// A web address spells "ü" as "ue", and folded text as "u".
+fn shorten_umlauts(text: &str) -> String {
+    text.replace("ae", "a").replace("oe", "o").replace("ue", "u").replace("ss", "s")
+}
+
+fn is_next_to_profession(name: Span) -> bool {
+    [Some(name.cell_suffix()), Some(name.cell_prefix()), name.cell_below(), name.cell_above()]
+        .into_iter()
+        .flatten()
+        .any(|text| {
+            let first_words = || split_words(text.folded()).take(2);
+            first_words().any(|word| HEALTH_TERM.is_match(word))
+                && first_words().all(|word| {
+                    matches!(classify_word(word), WordClass::Generic | WordClass::Connector)
+                })
+        })
+}

@@ -1,0 +1,143 @@
+//! The provider: the practice or the practitioner who treated.
+
+mod evidence;
+mod names;
+mod roles;
+#[cfg(test)]
+mod tests;
+mod vocabulary;
+
+use std::collections::BTreeSet;
+
+use self::evidence::{Evidence, IssuerFacts};
+use self::names::{Name, find_names, split_words};
+use self::roles::{Role, find_role};
+use super::{Certainty, Finding, sum_weights};
+use crate::KnownPerson;
+use crate::girocode::GiroCode;
+use crate::layout::{Document, fold_text};
+
+/// Far more than five pages hold. It bounds the quadratic comparison of names.
+const MAX_NAME_COUNT: usize = 1000;
+const MIN_SCORE: f32 = 3.0;
+const MIN_CONFIDENT_SCORE: f32 = 5.0;
+const MIN_CLEAR_READING: f32 = 0.6;
+
+/// One place where a name is printed.
+struct Candidate<'a> {
+    name: &'a Name<'a>,
+    evidence: Vec<Evidence>,
+}
+
+pub fn find_provider(
+    document: &Document,
+    giro_code: Option<&GiroCode>,
+    known_persons: &[KnownPerson],
+) -> Option<Finding<String>> {
+    let facts = IssuerFacts::new(document, giro_code);
+    let names = find_names(document, facts.heading_size);
+    let mentions: Vec<(&Name, Option<Role>)> =
+        names.iter().take(MAX_NAME_COUNT).map(|name| (name, find_role(name))).collect();
+    let candidates: Vec<Candidate> = mentions
+        .iter()
+        .filter(|(_, role)| matches!(role, None | Some(Role::Practitioner | Role::Owner)))
+        .map(|&(name, role)| Candidate { name, evidence: facts.collect_evidence(name, role) })
+        .filter(|Candidate { name, evidence }| {
+            !evidence.is_empty()
+                && !is_known_person(name, known_persons)
+                && !is_excluded_elsewhere(name, &mentions)
+        })
+        .collect();
+
+    let (_, score, best) = candidates
+        .iter()
+        .rev()
+        .map(|candidate| {
+            let score = candidate.compute_score(&candidates, &facts);
+            (score + candidate.rate_spelling(&candidates), score, candidate)
+        })
+        .filter(|(_, score, _)| *score >= MIN_SCORE)
+        .max_by(|a, b| a.0.total_cmp(&b.0))?;
+    Some(Finding {
+        value: best.name.text.clone(),
+        certainty: best.rate_certainty(score, &candidates),
+    })
+}
+
+impl Candidate<'_> {
+    /// Adds up the evidence of every place that names the same bearer, each kind once.
+    fn compute_score(&self, candidates: &[Self], facts: &IssuerFacts) -> f32 {
+        let evidence: BTreeSet<Evidence> = candidates
+            .iter()
+            .filter(|other| {
+                self.name.shares_last_word(other.name)
+                    || other.name.is_covered_by(&self.name.proper_words)
+            })
+            .flat_map(|other| other.evidence.iter().copied())
+            .collect();
+        facts.weigh_evidence(&evidence)
+    }
+
+    /// Ranks the places of one bearer by how complete and how legible the name is there.
+    fn rate_spelling(&self, candidates: &[Self]) -> f32 {
+        let text = &self.name.text;
+        let has_mixed_case = text.contains(char::is_uppercase) && text.contains(char::is_lowercase);
+        let qualities = [
+            (3.0, self.is_complete()),
+            (1.0, has_mixed_case),
+            (1.0, self.is_read_twice(candidates)),
+        ];
+        0.45 * self.evidence.len() as f32
+            + 5.0 * self.name.confidence.min(0.9)
+            + sum_weights(qualities)
+    }
+
+    fn rate_certainty(&self, score: f32, candidates: &[Self]) -> Certainty {
+        // One word is a whole name only as a brand that recurs.
+        let is_whole_name = self.is_complete()
+            || (self.is_read_twice(candidates) && score >= 2.0 * MIN_CONFIDENT_SCORE);
+        if score < MIN_CONFIDENT_SCORE || !is_whole_name {
+            Certainty::Ambiguous
+        } else if self.name.span.is_exact() || self.is_read_twice(candidates) {
+            Certainty::Confirmed
+        } else if self.name.confidence >= MIN_CLEAR_READING {
+            Certainty::Likely
+        } else {
+            Certainty::PossiblyMisread
+        }
+    }
+
+    /// A first and a last name, or a name with the kind of practice.
+    fn is_complete(&self) -> bool {
+        self.name.proper_words.len() >= 2
+            || (self.name.has_health_term && split_words(&self.name.folded).count() >= 2)
+    }
+
+    fn is_read_twice(&self, candidates: &[Self]) -> bool {
+        candidates.iter().filter(|other| other.name.proper_words == self.name.proper_words).count()
+            >= 2
+    }
+}
+
+/// A practice that merely shares the patient's surname stays a candidate.
+fn is_known_person(name: &Name, known_persons: &[KnownPerson]) -> bool {
+    let is_named_after_surname = name.has_health_term && name.proper_words.len() == 1;
+    !is_named_after_surname
+        && known_persons.iter().any(|person| {
+            name.is_covered_by(&split_words(&fold_text(&person.name)).collect::<Vec<_>>())
+        })
+}
+
+/// Whether another place shows `name` to be the patient's or the agency's.
+fn is_excluded_elsewhere(name: &Name, mentions: &[(&Name, Option<Role>)]) -> bool {
+    mentions.iter().any(|(other, role)| {
+        let is_excluded = match role {
+            Some(Role::Patient) => !name.has_health_term && (other.has_title || !name.has_title),
+            Some(Role::Agency) => {
+                !name.has_title && (name.word_count == 1 || !name.has_health_term)
+            }
+            _ => false,
+        };
+        is_excluded && name.is_covered_by(&other.proper_words)
+    })
+}

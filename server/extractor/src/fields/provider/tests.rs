@@ -1,0 +1,126 @@
+use super::*;
+
+fn find_in_rows(rows: &[&str], known_names: &[&str]) -> Option<String> {
+    let persons: Vec<_> = known_names
+        .iter()
+        .map(|&name| KnownPerson { name: name.into(), birth_date: None })
+        .collect();
+    find_provider(&Document::from_text(&rows.join("\n"), 1.0), None, &persons)
+        .map(|finding| finding.value)
+}
+
+fn read_provider(rows: &[&str]) -> String {
+    find_in_rows(rows, &[]).unwrap()
+}
+
+#[test]
+fn prefers_the_sender_to_the_addressee() {
+    let rows = [
+        "Jana Lenz · Amselweg 3 · 50823 Köln",
+        "Frau",
+        "Dr. Ute Brandt",
+        "Ringstraße 8",
+        "50823 Köln",
+    ];
+    assert_eq!(read_provider(&rows), "Jana Lenz");
+}
+
+#[test]
+fn prefers_a_name_to_a_generic_description() {
+    assert_eq!(
+        read_provider(&["Praxis für Physiotherapie und Osteopathie", "Jana Lenz"]),
+        "Jana Lenz"
+    );
+}
+
+#[test]
+fn keeps_connectors_and_accents() {
+    assert_eq!(
+        read_provider(&["Dr. med. Zoë van der Wał", "Fachärztin für Orthopädie"]),
+        "Dr. med. Zoë van der Wał"
+    );
+}
+
+#[test]
+fn cuts_off_an_address_that_lost_its_separator() {
+    assert_eq!(
+        read_provider(&["Osteopathie Jana Lenz Amselweg 3 50823 Köln"]),
+        "Osteopathie Jana Lenz"
+    );
+}
+
+#[test]
+fn prefers_the_practitioner_to_the_billing_agency() {
+    let rows = [
+        "Medifakt GmbH · Postfach 12 · 34117 Kassel",
+        "",
+        "",
+        "",
+        "Rechnung im Auftrag von",
+        "Dr. Jana Lenz",
+    ];
+    assert_eq!(read_provider(&rows), "Dr. Jana Lenz");
+}
+
+#[test]
+fn returns_nothing_when_only_the_agency_is_named() {
+    assert_eq!(
+        find_in_rows(&["Dentafin Süd", "Zahnärztliche Abrechnungsgesellschaft mbH"], &[]),
+        None
+    );
+}
+
+#[test]
+fn ignores_the_referring_doctor() {
+    assert_eq!(find_in_rows(&["Verordnung von Dr. med. Ulf Abel, Orthopäde"], &[]), None);
+}
+
+#[test]
+fn ignores_the_bank() {
+    assert_eq!(find_in_rows(&["Apotheker- und Ärztebank · Ringstraße 8 · 50823 Köln"], &[]), None);
+}
+
+#[test]
+fn reads_a_stamp_at_the_bottom() {
+    let rows = [
+        "Quittung",
+        "für Frau  Ute Brandt",
+        "Gesamt  83,50",
+        "",
+        "Onno Lenz",
+        "Heilpraktiker",
+        "Amselweg 3 · 26605 Aurich",
+    ];
+    assert_eq!(read_provider(&rows), "Onno Lenz");
+}
+
+#[test]
+fn never_chooses_a_known_person() {
+    assert_eq!(
+        find_in_rows(&["Ute Bröckmann, Ringstraße 8, 50823 Köln"], &["ute  BRÖCKMANN"]),
+        None
+    );
+}
+
+#[test]
+fn accepts_a_practice_that_shares_a_known_persons_surname() {
+    assert_eq!(
+        find_in_rows(&["Naturheilpraxis Brandt"], &["Ute Brandt"]).unwrap(),
+        "Naturheilpraxis Brandt"
+    );
+}
+
+#[test]
+fn takes_the_spelling_from_the_most_legible_place() {
+    let document = Document::from_page_texts(&[
+        ("Physiotherapie Rosenhöbe", 0.3),
+        ("Physiotherapie Rosenhöhe", 0.9),
+    ]);
+    assert_eq!(find_provider(&document, None, &[]).unwrap().value, "Physiotherapie Rosenhöhe");
+}
+
+#[test]
+fn flags_a_barely_legible_name() {
+    let document = Document::from_text("Jana Lenz\nHeilpraktikerin", 0.3);
+    assert_eq!(find_provider(&document, None, &[]).unwrap().certainty, Certainty::PossiblyMisread);
+}

@@ -1,0 +1,71 @@
+//! Classifies single words by the part they can play in a name.
+
+use crate::fields::rules::{Pattern, RuleTable};
+
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub enum WordClass {
+    /// Never part of a name.
+    Stop,
+    Title,
+    /// Joins the parts of a name, but neither starts nor ends it.
+    Connector,
+    /// Describes a provider without identifying one.
+    Generic,
+    /// Any other word: a surname, a place, a brand.
+    Proper,
+}
+
+/// Matches a whole word without its outer punctuation. The first matching rule wins.
+#[rustfmt::skip]
+static WORD_RULES: RuleTable<WordClass> = RuleTable::new(&[
+    (WordClass::Stop, r"\d.*\d|^\d|@|^www|\.(de|com|net|org|eu|info|example)$", "www.praxis.de"),
+    (WordClass::Title, r"^((dr|dres|prof|med|dent|rer|nat|phil|habil|univ|priv|doz|pd|za|hp|mudr)\b\W*)+$|^dipl\b", "Dr.med."),
+    (WordClass::Connector, r"^(a[mn]|i[mn]|de[rnm]?|fur|und|u|v[ao][nm]|zu[mr]?|beim?|auf|vor|te[nr]|d[aiu]|el|al)$", "für"),
+    (WordClass::Stop, r"rechnung(en)?$|^rechnungs|liquidation|quittung|honorarnote|beleg|^(kassen)?bon$|^(invoice|duplikat|kopie|original|zweitschrift|muster|bezahlt|mahnung|anlage|seite|blatt)$|aufstellung|erinnerung|bescheinigung", "Privatrechnung"),
+    (WordClass::Stop, r"^(tel|telefon|fon|fax|telefax|mobil|e-?mail|mail|web|internet|iban|bic|blz|ik|postfach|abs|absender|anschrift|adresse|durchwahl|konto|bankverbindung|ust\b.*|hr[ab])$|(\bnr|snr|nummer|datum|zeiten|zeitraum)$", "Telefon"),
+    (WordClass::Stop, r"^(herrn?|frau|hr|fr|familie|eheleute|inh|(konto|praxis)?inhaber\S*|patient\S*|kund(e|in)|name|behandler\S*|behandelnde.?|\w*arztes|leistungserbringer\S*|diagnosen?|\w*stempel|unterschrift|gez|\w*team)$", "Inhaberin"),
+    (WordClass::Stop, r"^(ich|wir|sie|uns|mir|ihnen|(ihr|unser|mein|dein|ein)(e[mnrs]?)?|eure?|des|mit|durch|nach|bis|aus|ist|sind|hat|wurde|bitte|sehr|geehrte.?|liebe.?|hallo|gute.?|vielen|danke?|grus+en?|(freundlich|herzlich)\w*)$", "Ihre"),
+    (WordClass::Stop, r"(betrag|summe|preis|leistung|leistungen)$|^(eur|euro|gesamt|netto|brutto|mwst|pos|menge|anzahl|faktor|ziffer|bezeichnung|beschreibung|artikel|goz|goa|gebuh|uber)$", "Einzelpreis"),
+    (WordClass::Stop, r"(rezept|verordnung|empfehlung|uberweisung|auftrag|forderung|ordnung|verzeichnis)$|^(geb|namen|versicherte[rn]?|geschaftsfuhr\w+|vorstand|sekretariat|leitung|einsender|ansprechpartner\w*|personlich|vertraulich)$", "Privatrezept"),
+    (WordClass::Generic, r"^(g?gmbh|mbh|mbb|ag|kg|ohg|gbr|ug|co|partg\w*|e\.? ?(k|kfr|kfm|v)|mvz|bag|[mb]\.? ?(sc|a)|d\.o|bao|tcm|hno|kfo|[a-z])$", "GmbH"),
+    (WordClass::Generic, r"(praxis|praxen|zentrum|centrum|institut|gemeinschaft|partnerschaft|gesellschaft|betrieb|geschaft|studio|abteilung|ambulanz)$
+        |^((privat|fach|tages|zahn|augen|lehr|kreis|universitats)?(klinik(um|en)?|krankenhaus)|hospital|apotheke|labor|sanitatshaus|partner|kollegen|raum|haus|filiale|die|das)$", "Gemeinschaftspraxis"),
+    (WordClass::Generic, r"(arzt|arzte|praktiker|therapeut|opath|olog|ologe|opad|opade|optiker|akustiker|meister|apotheker|praktor|chirurg|masseur|berater|hebammen?)(in|innen|en)?$", "Heilpraktikerin"),
+    (WordClass::Generic, r"(therapien?|pathie|medizin|heilkunde|logie|padie|chirurgie|praktik|iatrie|verfahren|gymnastik|massagen?|drainage|pflege|diagnostik|behandlung(en)?|beratung|sorge|hilfe|metrie)$
+        |^((augen)?optik|(hor)?akustik|akupunktur|prophylaxe|brillen|kontaktlinsen|horgerate|horsysteme|physio|wochenbett|zahnersatz|kinder|erwachsene|sauglinge|gesundheit|training|reha|pravention|coaching|hypnose)$", "Physiotherapie"),
+    (WordClass::Generic, r"(ische|liche|elle|ierte|ative|sektorale|innere|allgemein|anerkannte|geprufte|sa[ck]rale?|viszerale?|parietale?)[rsn]?$|^staatl", "Ganzheitliche"),
+]);
+
+pub static HEALTH_TERM: Pattern = Pattern::new(
+    r"praxis|arzt|zahn|dental|kiefer(ortho|chir)|heil(prakt|kund|verf)|therap|osteo|opath|physio|medizin|chirurg|olog(ie|e|in|ikum)|opad|chiroprakt
+    |opti[kc]|brille|augen|akustik|\bhor(gerat|system|stu|zentr|haus|werk|welt)|apothe|klinik|krankenhaus|spital|hebamme|geburtshaus|\blabor|sanitats
+    |\bmvz\b|\breha|gesundheit|akupunktur|\btcm\b|\bhno\b|\bkfo\b|gymnastik|massage|fus+pflege",
+);
+
+pub fn classify_word(folded_word: &str) -> WordClass {
+    match folded_word.trim_matches(|character: char| !character.is_ascii_alphanumeric()) {
+        "" if folded_word == "&" => WordClass::Connector,
+        "" => WordClass::Stop,
+        word => match WORD_RULES.find_first(word) {
+            Some(WordClass::Generic) if has_proper_part(word) => WordClass::Proper,
+            class => class.unwrap_or(WordClass::Proper),
+        },
+    }
+}
+
+/// Whether `word` is a compound such as "Linden-Praxis".
+fn has_proper_part(word: &str) -> bool {
+    word.split('-').any(|part| WORD_RULES.find_first(part).is_none())
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn each_word_rule_classifies_its_example() {
+        for (expected, example) in WORD_RULES.list_examples() {
+            assert_eq!(classify_word(&example), expected, "{example}");
+        }
+    }
+}

@@ -1,0 +1,71 @@
+//! Finds table borders and underlines, which would join the glyphs that touch them.
+
+use image::{GrayImage, Luma};
+
+use super::geometry::{Bounds, Point, Rotation, find_principal_angle};
+use super::ink::{Component, INK, find_components};
+
+const MAX_THICKNESS: usize = 5;
+const MIN_LENGTH: f32 = 36.0;
+/// Covers the blurred edge of a stroke too.
+const ERASE_RADIUS: f32 = 1.3;
+const PAPER: Luma<u8> = Luma([245]);
+
+/// Removes long, thin strokes from `mask` and returns them.
+pub fn remove_rulings(mask: &mut GrayImage) -> Vec<Component> {
+    let mut rulings = Vec::new();
+    for stride in [mask.width() as usize, 1] {
+        let strokes = find_components(keep_thin_runs(mask, stride));
+        rulings.extend(strokes.into_iter().filter(is_ruling));
+    }
+    for &pixel in rulings.iter().flat_map(|ruling| &ruling.0) {
+        mask[pixel] = Luma([0]);
+    }
+    rulings
+}
+
+/// Paints `rulings` white in `image`, which is `scale` times as large as their mask.
+pub fn erase_rulings(image: &mut GrayImage, rulings: &[Component], scale: f32) {
+    let scale_range = |position: u32, limit: u32| {
+        let center = position as f32 + 0.5;
+        ((center - ERASE_RADIUS) * scale).round() as u32
+            ..(((center + ERASE_RADIUS) * scale).round() as u32).min(limit)
+    };
+    for &(mask_x, mask_y) in rulings.iter().flat_map(|ruling| &ruling.0) {
+        for y in scale_range(mask_y, image.height()) {
+            for x in scale_range(mask_x, image.width()) {
+                image.put_pixel(x, y, PAPER);
+            }
+        }
+    }
+}
+
+/// Keeps the runs of at most `MAX_THICKNESS` ink pixels that are `stride` apart in the buffer.
+fn keep_thin_runs(mask: &GrayImage, stride: usize) -> GrayImage {
+    let mut thin_mask = GrayImage::new(mask.width(), mask.height());
+    let (source, target): (&[u8], &mut [u8]) = (mask, &mut thin_mask);
+    for start in 0..source.len() {
+        if source[start] != INK || (start >= stride && source[start - stride] == INK) {
+            continue;
+        }
+        let run = (start..source.len()).step_by(stride).take_while(|&index| source[index] == INK);
+        if run.clone().count() <= MAX_THICKNESS {
+            run.for_each(|index| target[index] = INK);
+        }
+    }
+    thin_mask
+}
+
+/// A blurred word in small print is long and thin too, but it is not straight.
+fn is_ruling(stroke: &Component) -> bool {
+    let points: Vec<Point> = stroke.to_upright(Rotation::new(0.0)).collect();
+    let bounds = Bounds::from_pixels(points.iter().copied());
+    let length = bounds.width().max(bounds.height());
+    if length < MIN_LENGTH {
+        return false;
+    }
+    let aligned =
+        Bounds::from_pixels(stroke.to_upright(Rotation::new(find_principal_angle(&points))));
+    let mean_thickness = stroke.0.len() as f32 / length;
+    length > 3.0 * MIN_LENGTH || aligned.height() < mean_thickness + 3.0
+}
