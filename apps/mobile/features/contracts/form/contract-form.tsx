@@ -42,6 +42,12 @@ export function ContractForm({ contract }: { contract?: Contract }): ReactElemen
   });
   const { discardPrompt, allowLeave } = useDiscardGuard(form.formState.isDirty);
 
+  function leaveScreen(): void {
+    showToast({ message: t('form.saved') });
+    allowLeave();
+    navigateBack();
+  }
+
   const submit = useFormSubmit(form, async (fields) => {
     // A typo in the address would send health data to a stranger.
     if (fields.insurer_claims_email !== confirmedEmail.current) {
@@ -50,12 +56,6 @@ export function ContractForm({ contract }: { contract?: Contract }): ReactElemen
     }
     await mutateAsync({ id, isNew: !contract, fields }, { onSuccess: leaveScreen });
   });
-
-  function leaveScreen(): void {
-    showToast({ message: t('form.saved') });
-    allowLeave();
-    navigateBack();
-  }
 
   function confirmEmail(): void {
     confirmedEmail.current = unconfirmedEmail;
