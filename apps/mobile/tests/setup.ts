@@ -23,14 +23,22 @@ jest.mock('expo-crypto', () => ({
 }));
 // The app loads its fonts before it renders. An icon without its font updates outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
-// expo-router's testing library replaces Reanimated with this mock, which lacks these two.
+// expo-router's testing library installs this mock too, but only for modules imported after it.
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+// Reanimated's mock lacks these two functions.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   clamp: (value: number, min: number, max: number) => Math.min(Math.max(value, min), max),
   useReducedMotion: () => false,
 }));
 
-configure({ asyncUtilTimeout: 10_000 });
+// With a cold cache, a query that waits for a screen also waits for Babel to compile its modules.
+configure({ asyncUtilTimeout: 30_000 });
+
+// React captures a stack trace for each element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+// React calls this for each component that it renders, and the preset's jest.fn() stores each call.
+performance.now = Date.now;
 
 // React reports act() violations and invalid props through console.error, so each call fails the test.
 const consoleErrorSpy = jest.spyOn(console, 'error');
