@@ -5,7 +5,7 @@ mod partners;
 mod patient;
 
 use anyhow::Result;
-use salbei_server::state::AppState;
+use salbei_server::{outbox, state::AppState};
 
 use crate::services::Fakes;
 
@@ -23,5 +23,6 @@ pub async fn seed_empty_database(state: AppState, fakes: Fakes) -> Result<()> {
     }
     let seeder = client::Seeder::new(state, fakes);
     patient::seed_patient(&seeder).await?;
-    partners::seed_partners(&seeder).await
+    partners::seed_partners(&seeder).await?;
+    Ok(outbox::process_due_tasks(&seeder.state).await?)
 }
