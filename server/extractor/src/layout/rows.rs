@@ -119,7 +119,12 @@ fn build_row(mut words: Vec<Word>, page_index: usize) -> Row {
 
 fn is_same_cell(left: &Word, right: &Word) -> bool {
     let min_gap = if left.confidence < 1.0 { MIN_RECOGNIZED_CELL_GAP } else { MIN_CELL_GAP };
-    measure_gap(left, right) < min_gap
+    let spacing = if is_letter(left) && is_letter(right) { 2.0 } else { 1.0 };
+    measure_gap(left, right) < spacing * min_gap
+}
+
+fn is_letter(word: &Word) -> bool {
+    word.text.chars().count() == 1 && word.text.chars().all(char::is_alphabetic)
 }
 
 fn measure_gap(left: &Word, right: &Word) -> f32 {
@@ -128,9 +133,7 @@ fn measure_gap(left: &Word, right: &Word) -> f32 {
 
 /// In letter-spaced text, only a gap that is clearly wider than the usual one separates words.
 fn find_min_word_gap(cell: &[Word]) -> f32 {
-    let is_letter =
-        |word: &&Word| word.text.chars().count() == 1 && word.text.chars().all(char::is_alphabetic);
-    let letter_count = cell.iter().filter(is_letter).count();
+    let letter_count = cell.iter().filter(|word| is_letter(word)).count();
     if letter_count >= 3 && 5 * letter_count >= 2 * cell.len() {
         let gaps = cell.windows(2).map(|pair| measure_gap(&pair[0], &pair[1]));
         return find_median(gaps).map_or(MIN_WORD_GAP, |letter_gap| 1.5 * letter_gap);

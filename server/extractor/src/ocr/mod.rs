@@ -19,7 +19,7 @@ use std::sync::Arc;
 
 use tokio::task::spawn_blocking;
 
-use self::reading::{Reading, rate_readings, read_crops, reread_unclear_lines};
+use self::reading::{Reading, has_legible_text, rate_readings, read_crops, reread_unclear_lines};
 use self::segment::PreparedPage;
 use self::tesseract::Recognizer;
 use crate::Error;
@@ -67,6 +67,9 @@ pub async fn scan_page(image_file: Vec<u8>) -> Result<ScannedPage, Error> {
         if rate_readings(&flipped) > rate_readings(&readings) {
             readings = flipped;
         }
+    }
+    if !has_legible_text(&readings) {
+        readings.clear();
     }
     Ok(ScannedPage { giro_code: giro_code.await?, readings })
 }

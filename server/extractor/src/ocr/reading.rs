@@ -7,6 +7,7 @@ use crate::Error;
 use crate::layout::Word;
 
 const MIN_CLEAR_CONFIDENCE: f32 = 0.85;
+const MIN_CLEAR_WORD_COUNT: usize = 2;
 /// The summed crop width that is read again: about a third of a typical page.
 const MAX_RETRY_WIDTH: u32 = 9000;
 
@@ -84,6 +85,14 @@ pub async fn reread_unclear_lines(mut readings: Vec<&mut Reading>) -> Result<(),
     Ok(())
 }
 
+/// Foliage or gravel can be recognized as a stray "3 €", but not as several clear words.
+pub fn has_legible_text(readings: &[Reading]) -> bool {
+    let words = readings.iter().flat_map(|reading| &reading.words);
+    let clear_words = words
+        .filter(|word| word.text.chars().count() >= 4 && word.confidence >= MIN_CLEAR_CONFIDENCE);
+    clear_words.count() >= MIN_CLEAR_WORD_COUNT
+}
+
 pub fn rate_readings(readings: &[Reading]) -> f32 {
     rate_words(readings.iter().flat_map(|reading| &reading.words))
 }
@@ -107,5 +116,45 @@ fn trim_borders(words: &[Word]) -> &[Word] {
     match (words.iter().position(is_content), words.iter().rposition(is_content)) {
         (Some(start), Some(end)) => &words[start..=end],
         _ => &[],
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use image::GrayImage;
+
+    use super::*;
+
+    fn create_reading(text: &str, confidence: f32) -> Reading {
+        let (left, center_y, font_size) = (0.0, 0.0, 10.0);
+        let create_word = |text: &str| Word {
+            text: text.into(),
+            left,
+            right: 10.0,
+            center_y,
+            font_size,
+            confidence,
+        };
+        Reading {
+            words: text.split(' ').map(create_word).collect(),
+            crop: LineCrop { image: GrayImage::new(1, 1), left, width: 10.0, center_y, font_size },
+        }
+    }
+
+    #[test]
+    fn stray_characters_are_not_legible_text() {
+        assert!(!has_legible_text(&[create_reading("3 €", 0.9), create_reading("wenn Bere", 0.5)]));
+    }
+
+    #[test]
+    fn a_total_alone_on_its_page_is_legible_text() {
+        assert!(has_legible_text(&[create_reading("Summe 120,00", 0.9)]));
+    }
+
+    #[test]
+    fn trimming_borders_keeps_a_currency_sign() {
+        let reading = create_reading("| 12,00 € |", 0.9);
+        let texts: Vec<_> = trim_borders(&reading.words).iter().map(|word| &word.text).collect();
+        assert_eq!(texts, ["12,00", "€"]);
     }
 }

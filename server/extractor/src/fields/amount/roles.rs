@@ -3,7 +3,7 @@
 use std::iter::successors;
 
 use crate::fields::label::{has_words, read_label, read_wrapped_label};
-use crate::fields::money::{Money, find_money, has_price};
+use crate::fields::money::{Money, find_money, has_price, is_line_item};
 use crate::fields::rules::{Pattern, RuleTable};
 use crate::layout::{CELL_SEPARATOR, Document, Span};
 
@@ -158,6 +158,7 @@ fn find_role(value: Span, label: Span) -> Option<Role> {
         .or_else(|| find_sentence_role(value))
         .or(trailing_role)
         .or_else(|| find_header_role(value, label))
+        .or_else(|| find_adjacent_row_role(value, label))
 }
 
 fn find_sentence_role(value: Span) -> Option<Role> {
@@ -184,6 +185,22 @@ fn find_header_role(value: Span, label: Span) -> Option<Role> {
         _ => !has_words(label.folded()),
     };
     is_summary.then_some(role)
+}
+
+/// Reads a label that wrapped, or that a fold in the paper moved into a row of its own.
+fn find_adjacent_row_role(value: Span, label: Span) -> Option<Role> {
+    let row_below = value.rows_below().next().filter(|_| !has_words(label.folded()));
+    let is_bare_label =
+        |row: &Span| row.cells().count() == 1 && row.words().count() <= 4 && !has_price(*row);
+    let role = value
+        .rows_above()
+        .take(1)
+        .chain(row_below)
+        .filter(is_bare_label)
+        .find_map(|row| classify_label(&read_label(row)))?;
+    (is_line_item(value)
+        && matches!(role, Role::Total | Role::Payable | Role::PatientShare | Role::InsurerShare))
+    .then_some(role)
 }
 
 fn classify_label(label: &str) -> Option<Role> {

@@ -211,3 +211,15 @@ fn ignores_a_column_of_reimbursable_rates() {
 fn reads_euros_and_cents_from_the_columns_of_a_form() {
     assert_eq!(read_cents(&["Gesamt EUR   90   50"]), Some(9050));
 }
+
+#[test]
+fn reads_a_total_whose_label_wraps() {
+    assert_eq!(
+        read_cents(&[
+            "Rechnungsbetrag",
+            "(steuerfrei)                150,00",
+            "Stundensatz  200,00"
+        ]),
+        Some(15000)
+    );
+}

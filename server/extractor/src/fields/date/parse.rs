@@ -6,23 +6,25 @@ use regex::bytes::Captures;
 use crate::fields::rules::{Pattern, parse_group};
 use crate::layout::Span;
 
-const MONTH_PREFIXES: [&[&str]; 12] = [
-    &["jan"],
-    &["feb"],
-    &["mar", "mae", "mrz"],
-    &["apr"],
-    &["mai", "may"],
-    &["jun"],
-    &["jul"],
-    &["aug"],
-    &["sep"],
-    &["okt", "oct"],
-    &["nov"],
-    &["dez", "dec"],
+const MONTH_NAMES: [&str; 12] = [
+    "januar",
+    "februar",
+    "marz",
+    "april",
+    "mai",
+    "juni",
+    "juli",
+    "august",
+    "september",
+    "oktober",
+    "november",
+    "dezember",
 ];
+const OTHER_MONTH_PREFIXES: [(u32, &str); 5] =
+    [(3, "mae"), (3, "mrz"), (5, "may"), (10, "oct"), (12, "dec")];
 
 /// Where two notations match the same text, the earlier one wins.
-static NOTATIONS: [Pattern; 9] = [
+static NOTATIONS: [Pattern; 10] = [
     Pattern::new(r"\b(?<year>20\d\d)-(?<month>\d\d)-(?<day>\d\d)"),
     // OCR turns dots into commas, and loses them.
     Pattern::new(r"(?<day>\d\d?) ?[.,]{1,2} ?(?<month>\d\d?) ?[.,:]{0,2} ?(?<year>(19|20)\d\d)\b"),
@@ -34,6 +36,7 @@ static NOTATIONS: [Pattern; 9] = [
         r"\b(?<day>\d\d?)[.,]?[ -]?(?<month_name>jan(uary?)?|feb(r|ruary?)?|mar(z|ch)?|maerz|mrz|apr(il)?|ma[iy]|jun[ie]?|jul[iy]?
         |aug(ust)?|sep(t|tember)?|o[kc]t(ober)?|nov(ember)?|de[zc](ember)?)(\.?[ -]?(?<year>(19|20)\d\d))?\b",
     ),
+    Pattern::new(r"\b(?<day>\d\d?)[.,] ?(?<month_name>[a-z]{4,10}) (?<year>20\d\d)\b"),
     Pattern::new(r"\b(?<month_name>[a-z]{3,9})\.? (?<day>\d\d?), (?<year>20\d\d)\b"),
     Pattern::new(r"\b(?<day>\d\d?)\.(?<month>\d\d?)\.\B"),
 ];
@@ -98,11 +101,17 @@ fn parse_date<'a>(span: Span<'a>, captures: &Captures) -> Option<PrintedDate<'a>
     is_valid.then_some(PrintedDate { span, day, month, year: parse_group(captures, "year") })
 }
 
+/// Accepts an abbreviation, or a misread letter that leaves only one month possible.
 fn parse_month_name(name: &[u8]) -> Option<u32> {
-    let (month, _) = (1..)
-        .zip(MONTH_PREFIXES)
-        .find(|(_, prefixes)| prefixes.iter().any(|prefix| name.starts_with(prefix.as_bytes())))?;
-    Some(month)
+    let name = str::from_utf8(name).ok()?;
+    let months = (1..).zip(MONTH_NAMES);
+    let mut spellings = months.clone().chain(OTHER_MONTH_PREFIXES);
+    if let Some((month, _)) = spellings.find(|(_, spelling)| name.starts_with(&spelling[..3])) {
+        return Some(month);
+    }
+    let mut similar = months.filter(|(_, month_name)| strsim::levenshtein(name, month_name) == 1);
+    let (month, _) = similar.next()?;
+    similar.next().is_none().then_some(month)
 }
 
 fn extend_to_first_day(date: PrintedDate<'_>) -> PrintedDate<'_> {

@@ -152,3 +152,13 @@ fn flags_the_invoice_date_when_the_treatment_date_is_unreadable() {
     let finding = find_in_rows(&["Rechnungsdatum: 15.02.2026", "Behandlungsdatum: &?"], 0.95);
     assert_eq!(finding.unwrap().certainty, Certainty::Ambiguous);
 }
+
+#[test]
+fn reads_a_month_name_with_one_misread_letter() {
+    assert_eq!(read_date(&["Behandlung am 4. Fcbruar 2026"]), "2026-02-04");
+}
+
+#[test]
+fn does_not_guess_between_june_and_july() {
+    assert_eq!(find_in_rows(&["Behandlung am 4. Juhi 2025"], 0.9), None);
+}

@@ -12,16 +12,26 @@ use crate::layout::{Document, Span, fold_text};
 use crate::statistics::find_median;
 
 const HEADING_SIZE_RATIO: f32 = 1.25;
+const FOOTER_ROW_COUNT: usize = 5;
 const LETTERHEAD_ROW_COUNT: usize = 8;
 
 static ADDRESS_AFTER: Pattern = Pattern::new(r"[a-z.] ?\d{1,3} ?[a-z]?\b.{1,6}\d{5} [a-z]");
 static POSTCODE_AND_CITY: Pattern = Pattern::new(r"\b\d{5} [a-z]{3}");
+static CONTACT_DETAIL: Pattern =
+    Pattern::new(r"\b(tel|telefon|iban|bic|steuer-?n\w+|st\W*nr|ust-id\w*)\b");
+static OCCUPATION: Pattern = Pattern::new(
+    r"^\W*\w*(arzt|praktiker|therapeut|opath|olog|opad|optiker|akustiker|meister|berater|direktor|hebamme)(e|in)?\b",
+);
+static LAB: Pattern = Pattern::new("labor|patholog");
+static SPECIMEN: Pattern =
+    Pattern::new(r"\bproben?\b|probeneingang|einsend|eingesandt|untersuchungsmaterial");
 static CLOSING: Pattern =
     Pattern::new(r"\bgrus+(en?)?\b|wunsch(en|t)|^herzlich(st)?\W*$|alles gute|regards");
 static WEB_ADDRESS: Pattern = Pattern::new(r"@|www\.|\.(de|com|net|org|eu|info|example)\b");
-static ASSIGNED_CLAIM: Pattern = Pattern::new("abgetreten|abtretung");
+static ASSIGNED_CLAIM: Pattern =
+    Pattern::new("abgetreten|abtretung|(abrechnung|einzug) .*beauftragt");
 static AGENCY_TERM: Pattern = Pattern::new(
-    r"abgetreten|abtretung|(ab|ver)rechnungs(stelle|gesellschaft|zentrum|dienst|service)|rechenzentrum|factoring|im auftrag|leistungserbringer|behandelnde",
+    r"abgetreten|abtretung|(ab|ver)rechnungs(stelle|gesellschaft|zentrum|dienst|service)|rechenzentrum|factoring|im auftrag|beauftragt|treuhand|leistungserbringer|behandelnde",
 );
 
 #[derive(Clone, Copy, Debug, Eq, Ord, PartialEq, PartialOrd)]
@@ -36,6 +46,8 @@ pub enum Evidence {
     /// Followed by an address on the next lines.
     AddressBlock,
     Signature,
+    /// Among the contact and bank details at the foot of a page.
+    Footer,
     /// Next to a profession, such as "Heilpraktikerin".
     Profession,
     HealthTerm,
@@ -50,7 +62,7 @@ impl Evidence {
             Self::PractitionerLabel => 6.0,
             Self::Letterhead | Self::SenderLine | Self::Profession => 3.5,
             Self::HealthTerm | Self::OwnerLabel => 2.5,
-            Self::GiroCodePayee | Self::Signature => 2.0,
+            Self::Footer | Self::GiroCodePayee | Self::Signature => 2.0,
             Self::AddressBlock | Self::FirstRows | Self::Title | Self::WebAddress => 1.5,
         }
     }
@@ -66,6 +78,8 @@ pub struct IssuerFacts {
     pub heading_size: f32,
     mentions_agency: bool,
     is_claim_assigned: bool,
+    /// On a lab's invoice, the treating doctor is the one who sent the specimen.
+    is_from_lab: bool,
     web_addresses: String,
     payee: String,
 }
@@ -81,6 +95,7 @@ impl IssuerFacts {
             heading_size: HEADING_SIZE_RATIO * body_size.unwrap_or(f32::INFINITY),
             mentions_agency: AGENCY_TERM.occurs_in(document),
             is_claim_assigned: ASSIGNED_CLAIM.occurs_in(document),
+            is_from_lab: SPECIMEN.occurs_in(document) && LAB.occurs_in(document),
             web_addresses: shorten_umlauts(&web_addresses),
             payee: giro_code.map(|code| fold_text(&code.payee)).unwrap_or_default(),
         }
@@ -98,6 +113,9 @@ impl IssuerFacts {
     }
 
     pub fn collect_evidence(&self, name: &Name, role: Option<Role>) -> Vec<Evidence> {
+        if self.is_from_lab && role == Some(Role::Practitioner) && !LAB.is_match(&name.folded) {
+            return Vec::new();
+        }
         let span = name.span;
         let starts_cell = span.cell_prefix().folded().len() <= 5;
         let is_in_sentence =
@@ -125,8 +143,11 @@ impl IssuerFacts {
             ),
             (
                 Evidence::Profession,
-                !is_in_sentence && name.word_count >= 2 && is_next_to_profession(span),
+                (!is_in_sentence || (self.mentions_agency && name.has_title))
+                    && name.word_count >= 2
+                    && is_next_to_profession(span),
             ),
+            (Evidence::Footer, stands_out && name.word_count >= 2 && is_in_footer(span)),
             (Evidence::HealthTerm, name.has_health_term),
             (Evidence::Title, name.has_title),
             (
@@ -148,12 +169,26 @@ fn is_above_body(name: Span) -> bool {
     name.row_index < LETTERHEAD_ROW_COUNT && !name.rows_above().any(is_line_item)
 }
 
+fn is_in_footer(name: Span) -> bool {
+    let mut remaining_rows = std::iter::once(name.row()).chain(name.rows_below());
+    name.rows_below().count() < FOOTER_ROW_COUNT
+        && !name.rows_below().any(is_line_item)
+        && remaining_rows.any(|row| {
+            CONTACT_DETAIL.is_match(row.folded()) || POSTCODE_AND_CITY.is_match(row.folded())
+        })
+}
+
 /// A web address spells "ü" as "ue", and folded text as "u".
 fn shorten_umlauts(text: &str) -> String {
     text.replace("ae", "a").replace("oe", "o").replace("ue", "u").replace("ss", "s")
 }
 
 fn is_next_to_profession(name: Span) -> bool {
+    let is_occupation =
+        |text: Span| OCCUPATION.is_match(text.folded()) && !text.folded().contains(':');
+    if is_occupation(name.cell_suffix()) || name.cell_below().is_some_and(is_occupation) {
+        return true;
+    }
     [Some(name.cell_suffix()), Some(name.cell_prefix()), name.cell_below(), name.cell_above()]
         .into_iter()
         .flatten()
@@ -161,7 +196,10 @@ fn is_next_to_profession(name: Span) -> bool {
             let first_words = || split_words(text.folded()).take(2);
             first_words().any(|word| HEALTH_TERM.is_match(word))
                 && first_words().all(|word| {
-                    matches!(classify_word(word), WordClass::Generic | WordClass::Connector)
+                    matches!(
+                        classify_word(word),
+                        WordClass::Generic | WordClass::Connector | WordClass::Title
+                    )
                 })
         })
 }

@@ -96,7 +96,12 @@ impl Candidate<'_> {
         // One word is a whole name only as a brand that recurs.
         let is_whole_name = self.is_complete()
             || (self.is_read_twice(candidates) && score >= 2.0 * MIN_CONFIDENT_SCORE);
-        if score < MIN_CONFIDENT_SCORE || !is_whole_name {
+        let names_other_doctor = candidates.iter().any(|other| {
+            other.evidence == [Evidence::Title] && !self.name.shares_last_word(other.name)
+        });
+        let may_bill_for_doctor =
+            names_other_doctor && !self.name.has_title && !self.name.has_health_term;
+        if score < MIN_CONFIDENT_SCORE || !is_whole_name || may_bill_for_doctor {
             Certainty::Ambiguous
         } else if self.name.span.is_exact() || self.is_read_twice(candidates) {
             Certainty::Confirmed

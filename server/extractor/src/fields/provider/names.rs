@@ -100,16 +100,18 @@ fn find_second_line(cell: Span<'_>, heading_size: f32) -> Option<Vec<Token<'_>>>
     let [run] = &split_runs(below)[..] else {
         return None;
     };
-    let size_ratio = below.font_size() / cell.font_size();
+    let has_equal_size = (0.72..1.4).contains(&(below.font_size() / cell.font_size()));
     let is_heading = cell.font_size().max(below.font_size()) >= heading_size;
     let is_single_word = cell.words().count() == 1;
     let has_connector = run[0].class == WordClass::Connector
         || classify_word(cell.words().last()?.folded()) == WordClass::Connector;
-    let continues = has_connector
-        || (is_single_word && (0.75..1.35).contains(&size_ratio))
-        || (is_single_word && run.len() == 1);
-    (is_heading && continues && run.len() == below.words().count() && run.len() <= 4)
-        .then(|| run.clone())
+    let is_kind_of_practice = is_single_word && classify_word(cell.folded()) == WordClass::Generic;
+    let continues = if is_kind_of_practice && HEALTH_TERM.is_match(cell.folded()) {
+        has_connector || run.len() == 1 || (is_heading && has_equal_size)
+    } else {
+        is_heading && (has_connector || (is_single_word && has_equal_size && run.len() == 1))
+    };
+    (continues && run.len() == below.words().count() && run.len() <= 4).then(|| run.clone())
 }
 
 fn split_runs(cell: Span<'_>) -> Vec<Vec<Token<'_>>> {

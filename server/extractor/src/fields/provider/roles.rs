@@ -2,7 +2,7 @@
 
 use super::names::{Name, split_words};
 use super::vocabulary::{WordClass, classify_word};
-use crate::fields::label::{read_label, read_wrapped_label};
+use crate::fields::label::{has_words, read_label, read_wrapped_label};
 use crate::fields::rules::{Pattern, RuleTable};
 
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -22,7 +22,7 @@ pub enum Role {
 /// For the words of the name itself. The first matching rule wins.
 #[rustfmt::skip]
 static NAME_RULES: RuleTable<Role> = RuleTable::new(&[
-    (Role::Agency, r"rechnungs|rechenzentrum|factoring|inkasso|honorar(kontor|service|buro|stelle|management|zentrum|dienst)|finanz(dienst|service)|finance|\b(pvs|dzr|bfs|zab?)\b .*(gmbh|ag)$|\bpvs\b", "Ärztliche Verrechnungsstelle Süd"),
+    (Role::Agency, r"rechnungs|rechenzentrum|factoring|inkasso|treuhand|arzte-?service|honorar(kontor|service|buro|stelle|management|zentrum|dienst)|finanz(dienst|service)|finance|\b(pvs|dzr|bfs|zab?)\b .*(gmbh|ag)$|\bpvs\b", "Ärztliche Verrechnungsstelle Süd"),
     (Role::ThirdParty, r"bank\b|bankhaus|kasse\b|kredit|\beg$", "Volksbank Mittelhessen"),
     (Role::ThirdParty, r"versicherung|\b(aok|bkk|ikk|dak|barmer)\b|gericht|finanzamt|gesundheitsamt|kammer\b|verband|^ag ", "Amtsgericht Köln"),
     (Role::ThirdParty, r"(zahn|dental)-?(techni|labor)", "Dentallabor Krause"),
@@ -32,18 +32,18 @@ static NAME_RULES: RuleTable<Role> = RuleTable::new(&[
 #[rustfmt::skip]
 static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::ThirdParty, r"(verordn|uberweisende|uberweiser|zuweis|einsend|einweis|veranlass|anforder)\w*( \w*arzt\w*)?|rezept\w*|empfehlung|uberwiesen|hausarzt\w*:
-        |uberweisung (von|durch)|auftraggeber", "auf Verordnung von"),
-    (Role::ThirdParty, r"geschaftsfuhr\w*|\bgf\b|vorstand|vorsitz\w*|\w+srat\b|(sach)?bearb\w*|sekretariat|\bi\. ?a\.|bedient\w*|beriet|kassierer\w*|fremdlabor|\bsitz\b", "Geschäftsführung:"),
+        |uberweisung (von|durch)", "auf Verordnung von"),
+    (Role::ThirdParty, r"geschaftsfuhr\w*|\bgf\b|vorstand|vorsitz\w*|\w+srat\b|(sach)?bearb\w*|sekretariat|\bi\. ?a\.|bedient\w*|beriet|kassierer\w*|fremdlabor|(erstellt|gebucht) (mit|uber)|software|powered by|\bsitz\b", "Geschäftsführung:"),
     (Role::Patient, r"\b(patient(in)?|pat\.|versicherte[rn]?|kund(e|in)|kind|betreute|klient(in)?|teilnehmer(in)?|mitglied|kaufer)(:|\s|$)|(behandelte|versicherte) person|behandelt wurde
         |(rechnungs|leistungs)(empfanger\w*|adresse|anschrift)|zahlungspflichtig\w*|rechnung an|geehrte[rs]?|\bliebe[r]? (frau|herr|familie)|guten tag", "Behandelte Person:"),
     (Role::Practitioner, r"\b(im|in) (auftrage?|namen)|\bnamens\b|(fur|auf) rechnung (von|de[rs])|(forderung|leistungen|honorar|liquidation|rechnung) (de[rs]|von|ihre[rs])\b", "im Auftrag von"),
     (Role::Practitioner, r"leistungserbringer\w*|rechnungs(aus)?steller\w*|behandler\w*|behandelnde\w*|behandelt hat|es behandelte|glaubiger:|verkaufer
-        |(behandlung|behandelt|erbracht|durchgefuhrt|leistung(en)?) (durch|bei|von)|\b(therapeut|(zahn|wahl)?arzt|praxis|hebamme)(in)?:", "Behandlung durch"),
-    (Role::Owner, r"\binh\b|inhaber\S*|kontoname|zahlungsempfanger|^abs\b|absender", "Inh."),
+        |(behandlung|behandelt|erbracht|durchgefuhrt|leistung(en)?) (durch|bei|von)|\b(therapeut|(zahn|wahl)?arzt|praxis|hebamme)(in)?:|\bihre? (\w*arzt|therapeut|heilpraktiker|hebamme|praxis)(in)?\b", "Behandlung durch"),
+    (Role::Owner, r"\binh\b|inhaber\S*|kontoname|anbieter|aussteller|firma:|arztliche leitung|zahlungsempfanger|^abs\b|absender", "Inh."),
 ]);
 
 static AGENCY_TAGLINE: Pattern = Pattern::new(
-    "(ab|ver)rechnungs(gesellschaft|zentrum|dienst|service)|verrechnungsstelle|rechenzentrum|factoring",
+    "(ab|ver)rechnungs(gesellschaft|zentrum|dienst|service)|verrechnungsstelle|rechenzentrum|factoring|liquidation fur (arzte|heil)",
 );
 static FORM_OF_ADDRESS: Pattern =
     Pattern::new(r"^\W*((an|fur|herrn?|frau|familie|eheleute|und)\W*)+$");
@@ -95,6 +95,7 @@ fn is_addressee(name: &Name) -> bool {
     ];
     name.span.page_index() == 0
         && !name.has_health_term
+        && !(name.has_title && has_words(name.span.cell_suffix().folded()))
         && introductions.into_iter().flatten().any(|text| FORM_OF_ADDRESS.is_match(text.folded()))
 }
 

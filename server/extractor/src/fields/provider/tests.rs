@@ -124,3 +124,34 @@ fn flags_a_barely_legible_name() {
     let document = Document::from_text("Jana Lenz\nHeilpraktikerin", 0.3);
     assert_eq!(find_provider(&document, None, &[]).unwrap().certainty, Certainty::PossiblyMisread);
 }
+
+#[test]
+fn reads_a_practitioner_whom_an_agency_names_in_a_sentence() {
+    let rows = [
+        "medfin GmbH · Postfach 11 · 50823 Köln",
+        "Ihr Zahnarzt, Herr Dr. Jonas Weber, hat uns mit der Abrechnung beauftragt.",
+    ];
+    assert_eq!(read_provider(&rows), "Dr. Jonas Weber");
+}
+
+#[test]
+fn prefers_a_lab_to_the_doctor_who_sent_the_specimen() {
+    let rows = [
+        "Labor Rheinblick · Markt 4 · 50823 Köln",
+        "Rechnung",
+        "Behandelnder Arzt: Dr. Olaf Kern",
+        "Probeneingang 04.02.2026",
+    ];
+    assert_eq!(read_provider(&rows), "Labor Rheinblick");
+}
+
+#[test]
+fn joins_a_name_that_spans_two_lines() {
+    assert_eq!(read_provider(&["Apotheke", "an der Linde"]), "Apotheke an der Linde");
+}
+
+#[test]
+fn reads_a_name_that_only_the_footer_gives() {
+    let rows = ["Rechnung", "Summe  120,00", "Augenzentrum Mitte | Tel. 0221 12345"];
+    assert_eq!(read_provider(&rows), "Augenzentrum Mitte");
+}
