@@ -97,11 +97,11 @@ function OutcomeForm({ invoice }: { invoice: Invoice }): ReactElement {
           />
         ))}
       </RowGroup>
-      {status === 'paid' && invoice.images.length > 0 && (
-        <Banner tone="info" icon="eye-off-outline" message={t('deletionNotice')} />
-      )}
       {(status === 'paid' || status === 'approved') && (
         <FormAmountField control={form.control} name="reimbursed_eur" label={t('amount')} />
+      )}
+      {status === 'paid' && invoice.images.length > 0 && (
+        <Banner tone="info" icon="eye-off-outline" message={t('deletionNotice')} />
       )}
       {status === 'rejected' && (
         <FormTextField multiline control={form.control} name="reject_reason" label={t('reason')} />

@@ -15,6 +15,7 @@ import {
 } from '@/components';
 import { spacing } from '@/constants';
 import { useInsuredPersons } from '@/features/insured-persons/queries';
+import { useIsOnline } from '@/features/offline/connectivity';
 import { OfflineBanner } from '@/features/offline/offline-banner';
 import { QueryFallback } from '@/features/offline/query-fallback';
 import { QueuedScanRow } from '@/features/upload-queue/queued-scan-row';
@@ -45,6 +46,7 @@ export function InvoicesScreen(): ReactElement {
   const query = useInvoices();
   const { data: persons } = useInsuredPersons();
   const scans = useQueuedScans();
+  const isOnline = useIsOnline();
   const scrollProps = useScrollProps({ onRefresh: query.refetch });
   const [filter, setFilter] = useState<InvoiceFilter>('all');
   const [searchText, setSearchText] = useState('');
@@ -110,7 +112,7 @@ export function InvoicesScreen(): ReactElement {
         stickySectionHeadersEnabled={false}
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
-          <View style={styles.controls}>
+          <View style={[styles.controls, (hasEntries || !isOnline) && styles.filledControls]}>
             <OfflineBanner />
             {hasEntries && (
               <>
@@ -129,11 +131,7 @@ export function InvoicesScreen(): ReactElement {
             )}
           </View>
         }
-        renderSectionHeader={({ section }) => (
-          <View style={styles.block}>
-            <SectionHeader title={section.title} />
-          </View>
-        )}
+        renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
         renderItem={({ item, index, section }) => (
           <RowGroupItem index={index} count={section.data.length}>
             {'reference' in item ? (
@@ -144,7 +142,7 @@ export function InvoicesScreen(): ReactElement {
           </RowGroupItem>
         )}
         ListFooterComponent={
-          <View style={styles.block}>
+          <View>
             {query.data ? (
               sections.length === 0 && emptyState
             ) : (
@@ -159,5 +157,5 @@ export function InvoicesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.cardGap },
-  block: { marginTop: spacing.lg },
+  filledControls: { marginBottom: spacing.lg },
 });
