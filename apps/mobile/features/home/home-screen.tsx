@@ -20,6 +20,7 @@ export function HomeScreen(): ReactElement {
   const query = useContracts();
   const hasNoContracts = query.data?.length === 0;
   const hasNoInvoices = useRecentInvoices().data?.length === 0;
+  const refetchAll = (): Promise<void> => queryClient.refetchQueries({ type: 'active' });
 
   return (
     <Screen
@@ -37,15 +38,18 @@ export function HomeScreen(): ReactElement {
       footer={
         !hasNoContracts && <Button icon="scan-outline" label={t('scan')} onPress={openScan} />
       }
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      onRefresh={refetchAll}
     >
       <OfflineBanner />
       {query.data ? (
         <BudgetOverview contracts={query.data} />
       ) : (
-        <QueryFallback query={query} skeleton={<SkeletonCard />} />
+        <QueryFallback
+          query={{ error: query.error, refetch: refetchAll }}
+          skeleton={<SkeletonCard />}
+        />
       )}
-      <RecentInvoices />
+      <RecentInvoices hideFallback={query.isLoadingError} />
       {(hasNoContracts || hasNoInvoices) && <HowItWorks onScan={openScan} />}
     </Screen>
   );

@@ -10,16 +10,22 @@ import { InvoiceRow } from './invoice-row';
 import { omitQueuedInvoices } from './list/invoice-list';
 import { useRecentInvoices } from './queries';
 
+interface RecentInvoicesProps {
+  /** Omits the skeleton and the error card, while the screen shows another load error. */
+  hideFallback: boolean;
+}
+
 /** Home's section of queued scans and the last invoices. Renders nothing without any. */
-export function RecentInvoices(): ReactElement | null {
+export function RecentInvoices({ hideFallback }: RecentInvoicesProps): ReactElement | null {
   const { t } = useTranslation('invoices', { keyPrefix: 'recent' });
   const query = useRecentInvoices();
   const { data: persons } = useInsuredPersons();
   const scans = useQueuedScans();
   const invoices = omitQueuedInvoices(query.data ?? [], scans);
   const hasRows = scans.length + invoices.length > 0;
+  const hasFallback = !query.data && !hideFallback;
 
-  if (query.data && !hasRows) {
+  if (!hasRows && !hasFallback) {
     return null;
   }
   return (
@@ -41,7 +47,7 @@ export function RecentInvoices(): ReactElement | null {
           ))}
         </RowGroup>
       )}
-      {!query.data && <QueryFallback query={query} skeleton={<SkeletonRows />} />}
+      {hasFallback && <QueryFallback query={query} skeleton={<SkeletonRows />} />}
     </Section>
   );
 }
