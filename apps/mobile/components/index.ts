@@ -24,6 +24,7 @@ export { SkeletonCard } from './feedback/skeleton-card';
 export { SkeletonRows } from './feedback/skeleton-rows';
 export { StatusPill } from './feedback/status-pill';
 export { StepDots } from './feedback/step-dots';
+export { SuccessMessage } from './feedback/success-message';
 export { Timeline, type TimelineItem } from './feedback/timeline';
 export { ToastProvider, useToast } from './feedback/toast-provider';
 

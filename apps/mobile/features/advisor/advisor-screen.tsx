@@ -7,7 +7,6 @@ import {
   Banner,
   Button,
   DiscardSheet,
-  EmptyState,
   FormScreen,
   FormTextField,
   navigateBack,
@@ -16,6 +15,7 @@ import {
   Screen,
   StackHeader,
   SubmitButton,
+  SuccessMessage,
 } from '@/components';
 import { useProfile } from '@/features/session/profile';
 import { allowBlank, createTextSchema, useDiscardGuard, useFormSubmit } from '@/lib/forms';
@@ -41,12 +41,8 @@ export function AdvisorScreen(): ReactElement {
 
   if (isSuccess) {
     return (
-      <Screen centered footer={<Button label={t('common:done')} onPress={navigateBack} />}>
-        <EmptyState
-          icon="checkmark"
-          title={t('sent.title')}
-          message={t('sent.message', { email })}
-        />
+      <Screen backdrop centered footer={<Button label={t('common:done')} onPress={navigateBack} />}>
+        <SuccessMessage title={t('sent.title')} message={t('sent.message', { email })} />
       </Screen>
     );
   }

@@ -6,13 +6,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
-  Button,
+  Card,
   DiscardSheet,
   FormCheckbox,
   FormDateField,
   FormScreen,
   FormTextField,
+  ListRow,
   navigateBack,
+  RowGroup,
+  Section,
   StackHeader,
   SubmitButton,
   Text,
@@ -87,18 +90,22 @@ export function PersonForm({ person }: { person?: InsuredPerson }): ReactElement
           <RemovePersonRow person={person} onRemoved={() => leaveScreen(t('remove.done'))} />
         </>
       ) : (
-        <>
-          <FormCheckbox
-            control={form.control}
-            name="health_data_consent"
-            label={t('form.consent')}
-          />
-          <Button
-            variant="plain"
-            label={t('form.privacy')}
-            onPress={() => router.navigate('/legal/privacy')}
-          />
-        </>
+        <Section>
+          <Card>
+            <FormCheckbox
+              control={form.control}
+              name="health_data_consent"
+              label={t('form.consent')}
+            />
+          </Card>
+          <RowGroup>
+            <ListRow
+              icon="document-text-outline"
+              title={t('form.privacy')}
+              onPress={() => router.navigate('/legal/privacy')}
+            />
+          </RowGroup>
+        </Section>
       )}
       <DiscardSheet {...discardPrompt} />
     </FormScreen>
