@@ -37,7 +37,11 @@ export function BonusScreen(): ReactElement {
   const { t } = useTranslation(['bonus', 'common']);
   const query = useBonusProgram();
   const program = query.data;
-  const editAction = { icon: 'pencil', label: t('common:edit'), onPress: openForm } as const;
+  const editAction = {
+    icon: 'create-outline',
+    label: t('common:edit'),
+    onPress: openForm,
+  } as const;
 
   return (
     <Screen

@@ -73,7 +73,7 @@ export function AmountCard({
                 €
               </Text>
             </View>
-            {!disabled && <Icon name="pencil" size={16} color="muted" />}
+            {!disabled && <Icon name="create-outline" size={18} color="muted" />}
             <TextInput
               ref={ref}
               aria-label={t('fields.amount')}

@@ -25,7 +25,7 @@ export function ContractDetailScreen(): ReactElement {
             <StackHeader
               title={getCategoryLabel(contract.type)}
               action={{
-                icon: 'pencil-outline',
+                icon: 'create-outline',
                 label: t('form.editTitle'),
                 onPress: () => router.navigate(`/contract/${contract.id}/edit`),
               }}

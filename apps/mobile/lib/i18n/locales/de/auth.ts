@@ -45,7 +45,7 @@ export const auth = {
         'Gib den Code ein, den wir an {{email}} geschickt haben, und wähle ein neues Passwort.',
     },
     label: 'Sechsstelliger Code',
-    hint: '10 Minuten gültig. Nichts angekommen? Schaue im Spam-Ordner nach.',
+    hint: '10 Minuten gültig. Nichts angekommen? Sieh im Spam-Ordner nach.',
     incomplete: 'Gib alle sechs Ziffern ein.',
     submit: 'Bestätigen',
     resend: 'Neuen Code senden',

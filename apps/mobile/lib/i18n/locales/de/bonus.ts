@@ -18,7 +18,7 @@ export const bonus = {
   },
   explanation: {
     title: 'So funktioniert es',
-    enrol: { title: 'Bei deiner Kasse anmelden', subtitle: 'Salbei merkt es sich nur' },
+    enrol: { title: 'Bei deiner Kasse anmelden', subtitle: 'In ihrer App oder auf ihrer Website' },
     collect: { title: 'Nachweise sammeln', subtitle: 'Etwa Vorsorge, Impfungen oder Sport' },
     receive: { title: 'Bonus erhalten', subtitle: 'Er erhöht das Budget deiner Verträge nicht' },
   },

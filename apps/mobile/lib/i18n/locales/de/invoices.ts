@@ -91,9 +91,9 @@ export const invoices = {
       action: 'Vertrag prüfen',
     },
     unknown: {
-      title: 'Wir wissen nicht, ob sie angekommen ist',
+      title: 'Ist die Rechnung angekommen?',
       message:
-        'Die E-Mail ging ohne Bestätigung raus. Frage deine Versicherung nach dem Vorgang {{reference}}, bevor du sie noch einmal sendest.',
+        'Der Versand wurde uns nicht bestätigt. Frage deine Versicherung nach dem Vorgang {{reference}}, bevor du sie noch einmal sendest.',
       action: 'Sie ist angekommen',
     },
     rejected: { title: 'Grund der Ablehnung' },

@@ -11,7 +11,7 @@ export const profile = {
     message: 'Deine Versicherung überweist Erstattungen direkt auf dein Konto.',
     label: 'Deine IBAN',
     patientHint: 'Nicht die IBAN von der Rechnung.',
-    optionalHint: 'Nicht die IBAN von der Rechnung. Geht auch später.',
+    optionalHint: 'Nicht die IBAN von der Rechnung. Du kannst sie auch später angeben.',
     midwifeHint: 'Auf dieses Konto zahlen wir deine Provisionen.',
     submit: 'Speichern und weiter',
   },

@@ -16,7 +16,7 @@ export const bonus = {
   },
   explanation: {
     title: 'How it works',
-    enrol: { title: 'Enrol with your insurer', subtitle: 'Salbei only keeps a note of it' },
+    enrol: { title: 'Enrol with your insurer', subtitle: 'In their app or on their website' },
     collect: { title: 'Collect proof', subtitle: 'Such as check-ups, vaccinations or sport' },
     receive: { title: 'Receive your bonus', subtitle: 'It doesn’t add to your contracts’ budget' },
   },
