@@ -3,8 +3,6 @@ import { addContract, addSubmittedInvoice } from '@/tests/patient-data';
 import { signInStaff } from '../fixtures';
 import { test } from './fixtures';
 
-test.use({ viewport: { width: 1280, height: 800 }, isMobile: false, deviceScaleFactor: 1 });
-
 test('pages', async ({ app, page, server }) => {
   const midwife = await server.createAccount('midwife');
   const address = { street: 'Musterweg 12', postcode: '20095', city: 'Hamburg' };

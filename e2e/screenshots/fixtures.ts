@@ -5,11 +5,14 @@ import { de } from '@/lib/i18n/locales/de';
 import { en } from '@/lib/i18n/locales/en';
 import { PINNED_TIME, type DevServer, type TestAccount } from '@/tests/dev-server';
 import { test as baseTest } from '../fixtures';
+import type { Variant, VariantOptions } from './variants';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 // Sheets and screens still fade in under reduced motion.
 const TRANSITION_DURATION_MS = 400;
+// A resize renders in steps: the event, the `onLayout` callbacks, then their state updates.
+const LAYOUT_FRAME_COUNT = 4;
 
 interface OpenOptions {
   account?: TestAccount;
@@ -22,6 +25,7 @@ class AppPreview {
   constructor(
     private readonly page: Page,
     private readonly server: DevServer,
+    private readonly variants: Variant[],
     private readonly testInfo: TestInfo,
   ) {}
 
@@ -38,8 +42,8 @@ class AppPreview {
         }),
       }),
     };
-    // The bundler's status page has the preview's origin but does not start the app.
-    await this.page.goto('/status');
+    // The export's metadata file has the preview's origin but does not start the app.
+    await this.page.goto('/metadata.json');
     await this.page.evaluate((entries) => void Object.assign(localStorage, entries), settings);
     await this.page.goto(location);
     await this.page.locator('#root [role]').first().waitFor({ state: 'attached' });
@@ -48,19 +52,27 @@ class AppPreview {
 
   /** Writes screenshots/<variant>/<feature>-<name>.png. `fullHeight` includes what scrolls. */
   async capture(name: string, { fullHeight = false } = {}) {
-    const viewport = this.page.viewportSize()!;
-    if (fullHeight) {
-      const height = viewport.height + (await this.measureScrollOverflow());
-      await this.page.setViewportSize({ ...viewport, height });
-    }
+    const fileName = `${path.basename(this.testInfo.file, '.spec.ts')}-${name}.png`;
     await this.page.evaluate(() => document.fonts.ready);
     await this.page.waitForTimeout(TRANSITION_DURATION_MS);
 
-    const feature = path.basename(this.testInfo.file, '.spec.ts');
-    await this.page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, this.testInfo.project.name, `${feature}-${name}.png`),
-    });
+    for (const variant of this.variants) {
+      await this.applyVariant(variant);
+      if (fullHeight) {
+        const height = variant.viewport.height + (await this.measureScrollOverflow());
+        await this.applyVariant({ ...variant, viewport: { ...variant.viewport, height } });
+      }
+      await this.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant.name, fileName) });
+    }
+    await this.applyVariant(this.variants[0]!);
+  }
+
+  private async applyVariant({ colorScheme, viewport }: Variant) {
+    await this.page.emulateMedia({ colorScheme });
     await this.page.setViewportSize(viewport);
+    await this.page.evaluate(async (frameCount) => {
+      for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame);
+    }, LAYOUT_FRAME_COUNT);
   }
 
   private measureScrollOverflow() {
@@ -80,8 +92,10 @@ interface Fixtures {
   texts: typeof en;
 }
 
-export const test = baseTest.extend<Fixtures>({
-  app: ({ page, server }, provide, testInfo) => provide(new AppPreview(page, server, testInfo)),
+export const test = baseTest.extend<Fixtures & VariantOptions>({
+  variants: [[], { option: true }],
+  app: ({ page, server, variants }, provide, testInfo) =>
+    provide(new AppPreview(page, server, variants, testInfo)),
   async page({ page }, provide) {
     const devToolsSession = await page.context().newCDPSession(page);
     await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '@/lib/api/schemas';
 import { addContract, addInvoice, addSubmittedInvoice, uploadInvoice } from '@/tests/patient-data';
+import { addChild } from './contract-data';
 import { test } from './fixtures';
 
 /** Changes the server's answer, for states that depend on timing or on the extraction's result. */
@@ -70,6 +71,25 @@ test('duplicate with sub-limits', async ({ app, context, page, server, texts }) 
   await context.setOffline(true);
   await page.getByRole('button', { name: texts.review.submit }).click();
   await app.capture('offline');
+});
+
+test('a family without an IBAN', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount('patient', { iban: null });
+  await addContract(account, { insured_person_id: await addChild(account) });
+  const { id } = await addInvoice(account);
+  await app.open(`/invoice/${id}/review`, { account });
+  await page.getByRole('button', { name: texts.review.submit }).click();
+  await page.getByRole('radio', { name: /Mia/ }).click();
+  await app.capture('person');
+
+  await page.getByRole('button', { name: texts.review.saveAndSend }).click();
+  await page.getByRole('textbox', { name: texts.profile.iban.label }).waitFor();
+  await app.capture('iban');
+
+  await page.getByRole('button', { name: texts.common.close }).click();
+  await app.capture('family', { fullHeight: true });
+  await page.getByRole('button', { name: texts.review.delete }).click();
+  await app.capture('delete');
 });
 
 for (const outcome of ['sending', 'refused', 'unknown'] as const) {
