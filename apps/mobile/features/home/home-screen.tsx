@@ -50,7 +50,9 @@ export function HomeScreen(): ReactElement {
         />
       )}
       <RecentInvoices hideFallback={query.isLoadingError} />
-      {(hasNoContracts || hasNoInvoices) && <HowItWorks onScan={openScan} />}
+      {(hasNoContracts || hasNoInvoices) && (
+        <HowItWorks onScan={hasNoContracts ? openScan : undefined} />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Section } from '@/components';
 
-export function HowItWorks({ onScan }: { onScan: () => void }): ReactElement {
+/** With `onScan`, the first step is a button, for a Home screen that has no other scan button. */
+export function HowItWorks({ onScan }: { onScan?: () => void }): ReactElement {
   const { t } = useTranslation('home');
   return (
     <Section title={t('howItWorks.title')}>
