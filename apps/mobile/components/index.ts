@@ -6,6 +6,7 @@ export { Text } from './base/text';
 export { ThemeProvider, useTheme } from './base/theme-provider';
 export { Touchable } from './base/touchable';
 export { useIsLargeText } from './base/use-is-large-text';
+export { useIsNarrowWindow } from './base/use-is-narrow-window';
 
 export { Button } from './buttons/button';
 export { IconButton } from './buttons/icon-button';

@@ -2,7 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, IconContainer, StatColumns, StatusPill, Text, useIsLargeText } from '@/components';
+import {
+  Card,
+  IconContainer,
+  StatColumns,
+  StatusPill,
+  Text,
+  useIsLargeText,
+  useIsNarrowWindow,
+} from '@/components';
 import { spacing } from '@/constants';
 import { useFamilyMemberName } from '@/features/insured-persons/queries';
 import { useFormat } from '@/lib/format';
@@ -18,13 +26,14 @@ export function ContractCard({ contract }: { contract: Contract }): ReactElement
   const getCategoryLabel = useCategoryLabel();
   const personName = useFamilyMemberName(contract.insured_person_id);
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const { budget_cap_eur: cap, coverage_state: coverageState } = contract;
   const subtitleParts = [personName, getCategoryLabel(contract.type), contract.policy_no];
 
   return (
     <Card onPress={() => router.navigate(`/contract/${contract.id}`)}>
       <View style={isLargeText ? styles.headerColumn : styles.headerRow}>
-        {!isLargeText && <IconContainer icon={categoryIcons[contract.type]} />}
+        {!isNarrowWindow && <IconContainer icon={categoryIcons[contract.type]} />}
         <View style={!isLargeText && styles.titles}>
           <Text variant="rowTitle">{contract.insurer_name}</Text>
           <Text variant="caption" color="muted">

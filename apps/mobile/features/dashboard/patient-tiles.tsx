@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Columns, Icon, Text, type IconName } from '@/components';
+import { Card, Columns, Icon, Text, useIsNarrowWindow, type IconName } from '@/components';
 import { spacing, type TextColor } from '@/constants';
 import type { Schemas } from '@/lib/api/schemas';
 import { useFormat } from '@/lib/format';
@@ -53,6 +53,7 @@ interface TileProps {
 
 function Tile({ icon, label, count, caption, captionColor, onPress }: TileProps): ReactElement {
   const value = count.toLocaleString(useLanguage());
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Card
       accessibilityLabel={`${label}: ${value}, ${caption}`}
@@ -63,7 +64,7 @@ function Tile({ icon, label, count, caption, captionColor, onPress }: TileProps)
         <Text variant="caption" color="muted" style={styles.label}>
           {label}
         </Text>
-        <Icon name={icon} size={18} color="muted" />
+        {!isNarrowWindow && <Icon name={icon} size={18} color="muted" />}
       </View>
       <Text variant="amountLarge">{value}</Text>
       <Text variant="caption" color={captionColor}>

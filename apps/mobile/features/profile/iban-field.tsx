@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Icon, TextField, useFormField } from '@/components';
+import { Icon, TextField, useFormField, useIsNarrowWindow } from '@/components';
 import { useProfile } from '@/features/session/profile';
 import { formatIban } from '@/lib/format';
 import { ibanSchema } from '@/lib/forms';
@@ -24,6 +24,7 @@ export function IbanField<Values extends FieldValues, Output>({
   const { t } = useTranslation('profile', { keyPrefix: 'iban' });
   const { role } = useProfile();
   const { ref, value, error, onChange, onBlur } = useFormField(control, name);
+  const isNarrowWindow = useIsNarrowWindow();
   const isValid = !error && ibanSchema.safeParse(value).success;
 
   return (
@@ -33,7 +34,7 @@ export function IbanField<Values extends FieldValues, Output>({
       hint={hint ?? t(role === 'midwife' ? 'midwifeHint' : 'patientHint')}
       error={error}
       value={value}
-      trailing={isValid && <Icon name="checkmark-circle" color="success" />}
+      trailing={isValid && !isNarrowWindow && <Icon name="checkmark-circle" color="success" />}
       autoCapitalize="characters"
       autoCorrect={false}
       autoComplete="off"
