@@ -63,6 +63,31 @@ test('a contract without a cap', async ({ app, page, server, texts }) => {
   await app.capture('delete');
 });
 
+test('only an ended contract', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount();
+  await addContract(account, { status: 'ended' });
+  await app.open('/home', { account });
+  await app.capture('home-all-ended');
+
+  await page.getByRole('tab', { name: texts.contracts.title }).click();
+  await page.getByRole('button', { name: /Nordlicht/ }).click();
+  await page.getByRole('button', { name: texts.contracts.reactivate.action }).click();
+  await app.capture('reactivate');
+});
+
+test('leaving an edited contract', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount();
+  const { id } = await addContract(account);
+  await app.open(`/contract/${id}`, { account });
+  await page.getByRole('button', { name: texts.common.edit }).click();
+  await page.getByRole('textbox', { name: texts.contracts.fields.policyNumber }).fill('AZ-4471903');
+  await app.capture('edit');
+
+  await page.getByRole('button', { name: texts.common.back }).click();
+  await page.getByText(texts.common.discard.title).waitFor();
+  await app.capture('discard');
+});
+
 test('contract form', async ({ app, page, server, texts: { contracts: texts } }) => {
   await app.open('/contract/new', { account: await server.createAccount() });
   await app.capture('form');

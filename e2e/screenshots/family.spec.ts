@@ -9,7 +9,7 @@ test('the first family member', async ({ app, page, server, texts }) => {
   await app.capture('form');
 });
 
-test('an existing family member', async ({ app, page, server }) => {
+test('an existing family member', async ({ app, page, server, texts }) => {
   const account = await server.createAccount();
   await addChild(account);
   await app.open('/family', { account });
@@ -17,4 +17,7 @@ test('an existing family member', async ({ app, page, server }) => {
 
   await page.getByRole('button', { name: /Mia/ }).click();
   await app.capture('edit');
+
+  await page.getByRole('button', { name: texts.family.remove.action }).click();
+  await app.capture('remove');
 });

@@ -24,6 +24,11 @@ test('patient', async ({ app, page, server, texts }) => {
   await continueButton.click();
   await page.getByRole('checkbox').waitFor();
   await app.capture('consent', { fullHeight: true });
+
+  const { profile: midwife } = await server.createAccount('midwife');
+  await page.getByLabel(texts.referrals.field.label).fill(midwife.referral_code!);
+  await page.getByText(/Morgenrot/).waitFor();
+  await app.capture('referral-code', { fullHeight: true });
 });
 
 for (const role of ['practice', 'midwife'] as const) {

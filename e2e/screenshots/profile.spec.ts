@@ -9,3 +9,10 @@ test('profile and a failed save', async ({ app, page, server, texts }) => {
   await page.getByText(texts.errors.connection).waitFor();
   await app.capture('save-failure');
 });
+
+for (const role of ['practice', 'midwife'] as const) {
+  test(`profile of a ${role}`, async ({ app, server }) => {
+    await app.open('/settings/profile', { account: await server.createAccount(role) });
+    await app.capture(role, { fullHeight: true });
+  });
+}

@@ -102,5 +102,11 @@ for (const outcome of ['sending', 'refused', 'unknown'] as const) {
     await app.open(`/invoice/${id}/review`, { account });
     await page.getByText(texts.invoices.banners[outcome].title).waitFor();
     await app.capture(outcome);
+
+    if (outcome === 'unknown') {
+      await page.getByRole('button', { name: texts.review.submit }).click();
+      await page.getByText(texts.review.resend.title).waitFor();
+      await app.capture('resend');
+    }
   });
 }
