@@ -17,8 +17,9 @@ const narrowViewport = { width: 320, height: 693 };
 
 export const germanVariants: Variant[] = [
   { name: 'dark-de', colorScheme: 'dark', viewport: phoneViewport },
-  { name: 'narrow-de', colorScheme: 'dark', viewport: narrowViewport },
   { name: 'light-de', colorScheme: 'light', viewport: phoneViewport },
+  // Last, because a resize resets the page viewer's zoom.
+  { name: 'narrow-de', colorScheme: 'dark', viewport: narrowViewport },
 ];
 
 export const englishVariants: Variant[] = [

@@ -15,6 +15,7 @@ export function QueueButtons({ scan }: { scan: Scan }): ReactElement {
 
   return (
     <>
+      <Button variant="secondary" label={t('reviewLater')} onPress={navigateBack} />
       {isWaiting && (
         <Button
           variant="plain"
@@ -23,7 +24,6 @@ export function QueueButtons({ scan }: { scan: Scan }): ReactElement {
           onPress={() => queue.retryAllScans()}
         />
       )}
-      <Button variant="secondary" label={t('reviewLater')} onPress={navigateBack} />
     </>
   );
 }
