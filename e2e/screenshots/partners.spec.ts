@@ -77,6 +77,7 @@ test('flyer order', async ({ app, page, server, texts: { flyers } }) => {
     practice_name: 'Müller & Söhne <Osteopathie>',
   });
   await app.open('/flyers', { account });
+  await page.getByText(flyers.history.emptyTitle).waitFor();
   await app.capture('flyers-empty');
 
   await page.getByRole('button', { name: flyers.order, exact: true }).click();
