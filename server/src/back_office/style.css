@@ -84,6 +84,7 @@ label .label {
 
 .segments > * {
   flex: 1;
+  padding-inline: 4px;
   position: relative;
   text-align: center;
   white-space: nowrap;

@@ -13,7 +13,7 @@
   <tbody>
     {% for row in page.rows %}
     <tr>
-      <td>{{ row.name.to_label() }}<p class="caption">{{ row.email.to_label() }}<br>{{ row.phone.to_label() }}</p></td>
+      <td>{{ row.name.to_label() }}<p class="caption">{{ row.email.to_label() }}{% if let Some(phone) = row.phone %}<br>{{ phone }}{% endif %}</p></td>
       <td class="message">{{ row.message }}</td>
       <td>{{ row.created_at.to_label() }}</td>
       <td>

@@ -18,7 +18,7 @@
       <dt>E-Mail</dt><dd>{{ patient.email }}</dd>
       {% if let Some(contract) = contract %}
       <dt>Versicherung</dt><dd>{{ contract.insurer_name }}</dd>
-      <dt>Versicherungsnummer</dt><dd>{{ contract.policy_no }}</dd>
+      <dt>Vertragsnummer</dt><dd>{{ contract.policy_no }}</dd>
       {% endif %}
       <dt>Praxis</dt><dd>{{ invoice.provider_name.to_label() }}</dd>
       <dt>Behandlung</dt><dd>{{ invoice.service_date.to_label() }}</dd>
