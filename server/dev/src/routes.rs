@@ -1,5 +1,7 @@
 //! Routes under `/dev` that expose the stand-ins.
 
+use std::time::Duration;
+
 use axum::{
     Json, Router,
     extract::{Path, Query, State},
@@ -16,8 +18,13 @@ use salbei_server::{
 };
 use serde::Deserialize;
 use serde_json::{Value, json};
+use tokio::time::{Instant, sleep};
 
 use crate::{fake_mailer::RecordedMail, fake_push_gateway::RecordedPush, services::Fakes};
+
+/// Bounds the wait for a task that has failed and stays in the outbox.
+const FLUSH_TIMEOUT: Duration = Duration::from_secs(5);
+const FLUSH_POLL_INTERVAL: Duration = Duration::from_millis(10);
 
 type DevState = State<(AppState, Fakes)>;
 
@@ -30,6 +37,18 @@ pub fn build_router(state: AppState, fakes: Fakes) -> Router {
         .with_state((state, fakes))
 }
 
+/// Runs the due tasks, and waits for those that the scheduled job is running at the same time.
+async fn flush_outbox(state: &AppState) -> ApiResult<()> {
+    outbox::process_due_tasks(state).await?;
+    let deadline = Instant::now() + FLUSH_TIMEOUT;
+    while Instant::now() < deadline
+        && sqlx::query_scalar("SELECT EXISTS (SELECT FROM outbox)").fetch_one(&state.pool).await?
+    {
+        sleep(FLUSH_POLL_INTERVAL).await;
+    }
+    Ok(())
+}
+
 #[derive(Deserialize)]
 struct MailFilter {
     to: Option<String>,
@@ -39,7 +58,7 @@ async fn list_mails(
     State((state, fakes)): DevState,
     Query(filter): Query<MailFilter>,
 ) -> ApiResult<Json<Vec<RecordedMail>>> {
-    outbox::process_due_tasks(&state).await?;
+    flush_outbox(&state).await?;
     let mut mails = fakes.mailer.get_mails();
     mails.retain(|mail| filter.to.as_ref().is_none_or(|address| *address == mail.to));
     Ok(Json(mails))
@@ -56,7 +75,7 @@ async fn get_attachment(
 }
 
 async fn list_pushes(State((state, fakes)): DevState) -> ApiResult<Json<Vec<RecordedPush>>> {
-    outbox::process_due_tasks(&state).await?;
+    flush_outbox(&state).await?;
     Ok(Json(fakes.push_gateway.get_pushes()))
 }
 
