@@ -94,7 +94,9 @@ async fn run_server(options: &Options, address: Ipv4Addr, storage_directory: &Pa
         EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,salbei_dev=info".into());
     tracing_subscriber::fmt().with_env_filter(log_filter).with_writer(std::io::stderr).init();
 
-    server::serve(listener, router, state).await
+    server::serve(listener, router, state.clone()).await?;
+    state.pool.close().await;
+    Ok(())
 }
 
 async fn create_missing_database(database_url: &str) -> Result<()> {
