@@ -86,6 +86,10 @@ pub async fn start_scheduler(state: &AppState) -> Result<JobScheduler> {
 }
 
 fn spawn_job(job: Job, state: &AppState) {
+    // The scheduler can fire once more after it was told to stop.
+    if state.instance.shutdown.is_cancelled() {
+        return;
+    }
     let job_state = state.clone();
     state.instance.tasks.spawn(async move {
         if let Err(error) = run_job(job, &job_state).await {
