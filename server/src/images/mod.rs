@@ -39,6 +39,9 @@ struct UploadParameters {
     size_bytes: i32,
     /// The SHA-256 of the body, in hexadecimal.
     sha256: String,
+    /// Only for page 1. Starts a new scan of this many pages: once the file is accepted, all
+    /// earlier pages are deleted, so that an invoice never mixes two scans.
+    page_count: Option<i32>,
 }
 
 impl UploadParameters {

@@ -72,6 +72,23 @@ pub async fn has_upload_id(
     Ok(row.is_some())
 }
 
+/// Deletes every page of the invoice and sets its `page_count`.
+pub async fn reset_pages(
+    connection: &mut PgConnection,
+    invoice_id: Uuid,
+    page_count: i32,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH deleted_pages AS (DELETE FROM invoice_images WHERE invoice_id = $1)
+        UPDATE invoices SET page_count = $2 WHERE id = $1",
+        invoice_id,
+        page_count,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 /// Deletes an earlier row of the page instead of updating it, so the trigger schedules its file.
 pub async fn replace_image(
     connection: &mut PgConnection,

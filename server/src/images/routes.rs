@@ -17,6 +17,7 @@ use super::{
 };
 use crate::{
     http::{ApiResult, ErrorCode, Json, Path, Query},
+    invoices,
     sessions::Patient,
     state::AppState,
 };
@@ -58,6 +59,12 @@ async fn upload_page(
         StatusCode::PAYLOAD_TOO_LARGE => ErrorCode::FileTooLarge,
         _ => ErrorCode::UploadIncomplete,
     })?;
+    if let Some(page_count) = parameters.page_count {
+        if page.get() != 1 {
+            return Err(ErrorCode::MalformedRequest.into());
+        }
+        invoices::check_page_count(page_count)?;
+    }
     let upload =
         Upload { profile_id: user.id, invoice_id, page: page.get().into(), parameters, body };
     Ok(Json(state.instance.run_to_completion(store_page(state.clone(), upload)).await?))

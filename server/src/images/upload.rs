@@ -79,12 +79,14 @@ async fn record_image(
     let mut transaction = begin_account_transaction(state, upload.profile_id).await?;
     let kind = check_upload(&mut transaction, state, upload).await?;
     let UploadKind::New { page_count } = kind else { return Ok(kind) };
-    // Checked last, so that a client knows its PDF is valid before it deletes the other pages.
     if image.content_type == PDF_CONTENT_TYPE && page_count > 1 {
         return Err(ErrorCode::PdfWithOtherPages.into());
     }
     if !deletion::cancel_provisional_deletion(&mut transaction, image.storage_path).await? {
         return Err(ErrorCode::UploadIncomplete.into());
+    }
+    if upload.parameters.page_count.is_some() {
+        repository::reset_pages(&mut transaction, upload.invoice_id, page_count).await?;
     }
     repository::replace_image(&mut transaction, image).await?;
     live_updates::publish_change(&mut transaction, upload.profile_id, &[Resource::Invoices])
@@ -127,5 +129,5 @@ async fn check_upload(
     {
         return Err(ErrorCode::PdfWithOtherPages.into());
     }
-    Ok(UploadKind::New { page_count: invoice.page_count })
+    Ok(UploadKind::New { page_count: upload.parameters.page_count.unwrap_or(invoice.page_count) })
 }

@@ -12,7 +12,7 @@ mod status;
 mod transitions;
 
 pub use detail::{get_editable_invoice, get_invoice};
-pub use edit::MAX_AMOUNT;
+pub use edit::{MAX_AMOUNT, check_page_count};
 pub use model::{
     Confidence, DuplicateInvoice, Invoice, InvoiceImage, InvoiceSummary, LatestSubmission,
     StoredInvoice, TimelineEvent,

@@ -1,4 +1,5 @@
 mod faults;
 mod previews;
 mod refusals;
+mod rescans;
 mod uploads;
