@@ -1,24 +1,23 @@
 //! The files of an invoice: upload, encrypted storage, previews and deletion.
 
 mod deletion;
+mod jpeg;
+mod preview;
 mod repository;
 mod routes;
 mod upload;
 mod validation;
 
-use anyhow::Context;
 pub use deletion::delete_due_files;
 use futures_util::future::try_join_all;
+pub use jpeg::{Jpeg, convert_to_jpeg};
 use object_store::ObjectStoreExt;
 pub use routes::build_router;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use crate::{
-    http::{ApiResult, ErrorCode},
-    state::Services,
-};
+use crate::{http::ApiResult, state::Services};
 
 const JPEG_CONTENT_TYPE: &str = "image/jpeg";
 const PNG_CONTENT_TYPE: &str = "image/png";
@@ -60,35 +59,14 @@ struct UploadReceipt {
 /// Returns the files in page order. The caller has checked who owns the invoice.
 pub async fn read_files(state: &Services, invoice_id: Uuid) -> ApiResult<Vec<InvoiceFile>> {
     let images = repository::list_images(&state.pool, invoice_id).await?;
-    try_join_all(images.into_iter().map(|image| read_file(state, image))).await
+    try_join_all(images.into_iter().map(async |image| {
+        let bytes = read_file(state, &image.storage_path).await?;
+        Ok(InvoiceFile { page: image.page, content_type: image.content_type, bytes })
+    }))
+    .await
 }
 
-async fn read_file(state: &Services, image: repository::ImageRow) -> ApiResult<InvoiceFile> {
-    let ciphertext = state.storage.get(&image.storage_path.into()).await?.bytes().await?;
-    Ok(InvoiceFile {
-        page: image.page,
-        content_type: image.content_type,
-        bytes: state.cipher.decrypt(&ciphertext)?,
-    })
-}
-
-/// Returns the content type and the bytes of preview `number`, counted from 1.
-async fn read_preview(
-    state: &Services,
-    profile_id: Uuid,
-    invoice_id: Uuid,
-    number: u16,
-) -> ApiResult<(String, Vec<u8>)> {
-    let image = repository::find_image(&state.pool, profile_id, invoice_id, number.into())
-        .await?
-        .ok_or(ErrorCode::NotFound)?;
-    let file = read_file(state, image).await?;
-    if file.content_type != PDF_CONTENT_TYPE {
-        return Ok((file.content_type, file.bytes));
-    }
-    let _permit = state.instance.decoding_limit.acquire_permit().await;
-    let jpeg = salbei_extractor::render_pdf_page(&file.bytes, number.into())
-        .await
-        .context("cannot render the PDF page")?;
-    Ok((JPEG_CONTENT_TYPE.to_owned(), jpeg))
+async fn read_file(state: &Services, storage_path: &str) -> ApiResult<Vec<u8>> {
+    let ciphertext = state.storage.get(&storage_path.into()).await?.bytes().await?;
+    Ok(state.cipher.decrypt(&ciphertext)?)
 }

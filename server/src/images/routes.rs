@@ -7,12 +7,14 @@ use axum::{
     response::{IntoResponse, Response},
 };
 use salbei_extractor::MAX_IMAGE_BYTES;
-use utoipa::ToSchema;
+use serde::Deserialize;
+use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
-    UploadParameters, UploadReceipt, read_preview,
+    UploadParameters, UploadReceipt,
+    preview::{PreviewSize, read_preview},
     upload::{Upload, store_page},
 };
 use crate::{
@@ -31,6 +33,15 @@ impl IntoResponse for FileBody {
     fn into_response(self) -> Response {
         self.0.into_response()
     }
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct PreviewQuery {
+    /// A thumbnail is a JPEG with a long edge of at most 480 pixels.
+    #[serde(default)]
+    #[param(inline)]
+    size: PreviewSize,
 }
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -74,7 +85,7 @@ async fn upload_page(
 #[utoipa::path(
     get,
     path = "/invoices/{id}/previews/{number}",
-    params(("id" = Uuid, Path), ("number" = u16, Path, minimum = 1)),
+    params(("id" = Uuid, Path), ("number" = u16, Path, minimum = 1), PreviewQuery),
     responses((
         status = OK,
         content((inline(FileBody) = "image/jpeg"), (inline(FileBody) = "image/png")),
@@ -84,7 +95,9 @@ async fn get_preview(
     State(state): State<AppState>,
     Patient(user): Patient,
     Path((invoice_id, number)): Path<(Uuid, u16)>,
+    Query(query): Query<PreviewQuery>,
 ) -> ApiResult<impl IntoResponse> {
-    let (content_type, bytes) = read_preview(&state, user.id, invoice_id, number).await?;
+    let (content_type, bytes) =
+        read_preview(&state, user.id, invoice_id, number, query.size).await?;
     Ok(([(CONTENT_TYPE, content_type)], FileBody(bytes)))
 }

@@ -28,6 +28,19 @@ async fn each_page_of_a_pdf_is_rendered(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn thumbnail_has_a_long_edge_of_480_pixels(pool: PgPool) {
+    let patient = TestApp::new(pool).create_patient().await;
+
+    for file in [INVOICE_PHOTO, TWO_PAGE_PDF] {
+        let id = patient.upload_invoice(&[file]).await;
+
+        let response = patient.get_preview(id, 1).add_query_param("size", "thumbnail").await;
+
+        assert_eq!(image::load_from_memory(response.as_bytes()).unwrap().height(), 480);
+    }
+}
+
+#[sqlx::test]
 async fn preview_after_the_last_page_does_not_exist(pool: PgPool) {
     let patient = TestApp::new(pool).create_patient().await;
     let id = patient.upload_invoice(&[TWO_PAGE_PDF]).await;
