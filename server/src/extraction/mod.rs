@@ -39,11 +39,10 @@ async fn run_extraction(state: AppState, profile_id: Uuid, invoice_id: Uuid) -> 
         .unwrap_or_else(|elapsed| Err(anyhow::Error::new(elapsed).into()));
 
     match result {
-        Ok(values) => finish_extraction(&state, &extraction, values).await,
+        Ok(values) => finish_extraction(&state, &extraction, Some(values)).await,
         Err(error) => {
             tracing::warn!(%error, "extraction failed");
-            let invoice =
-                finish_extraction(&state, &extraction, ExtractedValues::default()).await?;
+            let invoice = finish_extraction(&state, &extraction, None).await?;
             // An outage says nothing about the pages, so the client is told to try again.
             if error.code() == ErrorCode::ServiceUnavailable { Err(error) } else { Ok(invoice) }
         }
@@ -72,7 +71,9 @@ async fn begin_extraction(
     let status = InvoiceStatus::Extracting;
     invoices::set_status(&mut transaction, state, profile_id, invoice_id, status, Actor::System)
         .await?;
-    let deadline_at = repository::get_deadline(&mut transaction, invoice_id).await?;
+    let deadline_at = repository::find_deadline(&mut transaction, invoice_id)
+        .await?
+        .context("the extraction has no deadline")?;
     transaction.commit().await?;
     Ok(Extraction { profile_id, invoice_id, deadline_at })
 }
@@ -92,15 +93,21 @@ async fn read_values(state: &Services, extraction: &Extraction) -> ApiResult<Ext
     Ok(ExtractedValues::from_fields(fields, context.today))
 }
 
-/// Drops `values` if `extraction` is no longer the invoice's current run.
+/// `values` is `None` after a failure. Nothing changes unless `extraction` is the current run.
 async fn finish_extraction(
     state: &Services,
     extraction: &Extraction,
-    values: ExtractedValues,
+    values: Option<ExtractedValues>,
 ) -> ApiResult<Invoice> {
-    let Extraction { profile_id, invoice_id, .. } = *extraction;
+    let Extraction { profile_id, invoice_id, deadline_at } = *extraction;
     let mut transaction = begin_account_transaction(state, profile_id).await?;
-    if repository::store_values(&mut transaction, state, extraction, values).await? {
+    if repository::find_deadline(&mut transaction, invoice_id).await? == Some(deadline_at) {
+        match values {
+            Some(values) => {
+                repository::store_values(&mut transaction, state, invoice_id, values).await?;
+            }
+            None => repository::reset_confidence(&mut transaction, invoice_id).await?,
+        }
         let status = InvoiceStatus::Review;
         invoices::set_status(
             &mut transaction,

@@ -1,6 +1,6 @@
 use chrono::TimeDelta;
 
-use super::{finish_extraction, repository, values::ExtractedValues};
+use super::{finish_extraction, repository};
 use crate::{
     http::{ApiError, ApiResult, ErrorCode},
     state::Services,
@@ -13,7 +13,7 @@ const GRACE_PERIOD: TimeDelta = TimeDelta::seconds(10);
 pub async fn recover_overdue_extractions(state: &Services) -> ApiResult<()> {
     let cutoff = state.clock.now() - GRACE_PERIOD;
     for extraction in repository::list_overdue_extractions(&state.pool, cutoff).await? {
-        match finish_extraction(state, &extraction, ExtractedValues::default()).await {
+        match finish_extraction(state, &extraction, None).await {
             // The invoice or its account can be deleted between the two queries.
             Ok(_) | Err(ApiError::Refused(ErrorCode::NotFound | ErrorCode::AccountDeleted)) => {}
             Err(error) => return Err(error),

@@ -4,7 +4,7 @@ use sqlx::{PgConnection, PgPool, types::Json};
 use uuid::Uuid;
 
 use super::{Extraction, values::ExtractedValues};
-use crate::state::Services;
+use crate::{invoices::Confidence, state::Services};
 
 pub async fn count_images(connection: &mut PgConnection, invoice_id: Uuid) -> sqlx::Result<i64> {
     sqlx::query_scalar!(
@@ -15,17 +15,15 @@ pub async fn count_images(connection: &mut PgConnection, invoice_id: Uuid) -> sq
     .await
 }
 
-/// The invoice must have the status extracting.
-pub async fn get_deadline(
+/// Returns `None` unless the invoice has the status extracting.
+pub async fn find_deadline(
     connection: &mut PgConnection,
     invoice_id: Uuid,
-) -> sqlx::Result<DateTime<Utc>> {
-    sqlx::query_scalar!(
-        r#"SELECT extraction_deadline_at AS "deadline_at!" FROM invoices WHERE id = $1"#,
-        invoice_id,
-    )
-    .fetch_one(connection)
-    .await
+) -> sqlx::Result<Option<DateTime<Utc>>> {
+    sqlx::query_scalar!("SELECT extraction_deadline_at FROM invoices WHERE id = $1", invoice_id)
+        .fetch_optional(connection)
+        .await
+        .map(Option::flatten)
 }
 
 /// Returns the patient and their insured family members.
@@ -40,34 +38,45 @@ pub async fn list_known_persons(pool: &PgPool, profile_id: Uuid) -> sqlx::Result
     .await
 }
 
-/// Keeps each field that the patient has edited. Returns false if `extraction` is not current.
-pub(super) async fn store_values(
+/// Keeps each field that the patient has edited.
+pub async fn store_values(
     connection: &mut PgConnection,
     state: &Services,
-    extraction: &Extraction,
+    invoice_id: Uuid,
     values: ExtractedValues,
-) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
+) -> sqlx::Result<()> {
+    sqlx::query!(
         "UPDATE invoices SET
-            amount_eur = CASE WHEN 'amount_eur' = ANY (edited_fields) THEN amount_eur ELSE $3 END,
+            amount_eur = CASE WHEN 'amount_eur' = ANY (edited_fields) THEN amount_eur ELSE $2 END,
             provider_name =
-                CASE WHEN 'provider_name' = ANY (edited_fields) THEN provider_name ELSE $4 END,
+                CASE WHEN 'provider_name' = ANY (edited_fields) THEN provider_name ELSE $3 END,
             service_date =
-                CASE WHEN 'service_date' = ANY (edited_fields) THEN service_date ELSE $5 END,
-            category = CASE WHEN 'category' = ANY (edited_fields) THEN category ELSE $6 END,
-            confidence = $7
-        WHERE id = $1 AND status = 'extracting' AND extraction_deadline_at = $2",
-        extraction.invoice_id,
-        extraction.deadline_at,
+                CASE WHEN 'service_date' = ANY (edited_fields) THEN service_date ELSE $4 END,
+            category = CASE WHEN 'category' = ANY (edited_fields) THEN category ELSE $5 END,
+            confidence = $6
+        WHERE id = $1",
+        invoice_id,
         values.amount_eur,
         state.cipher.encrypt_optional(values.provider_name.as_deref()),
         values.service_date,
         values.category,
-        values.confidence.map(Json) as _,
+        Json(values.confidence) as _,
     )
     .execute(connection)
     .await?;
-    Ok(result.rows_affected() == 1)
+    Ok(())
+}
+
+/// Has the patient check the values of an earlier extraction, which may have read other pages.
+pub async fn reset_confidence(connection: &mut PgConnection, invoice_id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE invoices SET confidence = $2 WHERE id = $1 AND confidence IS NOT NULL",
+        invoice_id,
+        Json(Confidence { amount: 0.0, provider: 0.0, date: 0.0 }) as _,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 pub(super) async fn list_overdue_extractions(

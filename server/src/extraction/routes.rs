@@ -16,7 +16,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 
 /// Fills the fields that the patient has not edited, and moves the invoice to review.
 ///
-/// After a failure or a timeout those fields and `confidence` are null.
+/// A failure or a timeout changes no field. The values of an earlier extraction get confidence 0.
 #[utoipa::path(
     post,
     path = "/invoices/{id}/extract",

@@ -9,14 +9,13 @@ use crate::{
     invoices::{Confidence, MAX_AMOUNT},
 };
 
-/// What an extraction stores. The default is the result of a failure.
-#[derive(Default)]
+/// What an extraction stores.
 pub struct ExtractedValues {
     pub amount_eur: Option<Money>,
     pub provider_name: Option<String>,
     pub service_date: Option<NaiveDate>,
     pub category: Option<Category>,
-    pub confidence: Option<Confidence>,
+    pub confidence: Confidence,
 }
 
 impl ExtractedValues {
@@ -39,7 +38,7 @@ impl ExtractedValues {
             salbei_extractor::Category::Dental => Category::Dental,
             salbei_extractor::Category::Inpatient => Category::Inpatient,
         });
-        Self { amount_eur, provider_name, service_date, category, confidence: Some(confidence) }
+        Self { amount_eur, provider_name, service_date, category, confidence }
     }
 }
 
@@ -90,7 +89,7 @@ mod tests {
     #[test]
     fn only_a_dropped_value_loses_its_confidence() {
         let values = convert_fields(|fields| fields.service_date = TODAY.succ_opt());
-        let Confidence { amount, provider, date } = values.confidence.unwrap();
+        let Confidence { amount, provider, date } = values.confidence;
         assert_eq!([amount, provider, date], [0.9, 0.9, 0.0]);
     }
 }

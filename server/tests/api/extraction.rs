@@ -8,7 +8,8 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::support::{
-    INVOICE_PDF, INVOICE_PHOTO, ProblemAssertions, TestApp, TestUser, create_blank_page, wait_until,
+    INVOICE_PDF, INVOICE_PHOTO, ProblemAssertions, TestApp, TestUser, create_blank_page,
+    format_invoice_path, wait_until,
 };
 
 /// A patient's uploaded invoice on a server that runs one extraction at a time.
@@ -121,6 +122,21 @@ async fn timeout_gives_empty_fields(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn failure_keeps_earlier_values_with_confidence_zero(pool: PgPool) {
+    let scenario = Scenario::new(pool, INVOICE_PDF).await;
+    let earlier: Value = scenario.request_extraction().await.json();
+
+    scenario.app.run_during_storage_outage(scenario.request_extraction()).await;
+
+    let invoice = scenario.get_invoice().await;
+    assert_eq!(invoice["amount_eur"], "120.00");
+    for field in ["provider_name", "service_date", "category"] {
+        assert_eq!(invoice[field], earlier[field], "{field}");
+    }
+    assert_eq!(invoice["confidence"], json!({ "amount": 0.0, "provider": 0.0, "date": 0.0 }));
+}
+
+#[sqlx::test]
 async fn extraction_without_a_free_permit_ends_at_the_deadline(pool: PgPool) {
     let scenario = Scenario::with_timeout(pool, INVOICE_PDF, Duration::from_secs(1)).await;
     let _permit = scenario.app.state.instance.extraction_limit.acquire_permit().await;
@@ -130,13 +146,8 @@ async fn extraction_without_a_free_permit_ends_at_the_deadline(pool: PgPool) {
 
 #[sqlx::test]
 async fn birth_date_of_a_family_member_is_not_the_service_date(pool: PgPool) {
-    let scenario = Scenario::new(pool.clone(), INVOICE_PDF).await;
-    sqlx::query("INSERT INTO insured_persons VALUES ($1, $2, 'Mia Hoffmann', '2026-02-04', now())")
-        .bind(Uuid::new_v4())
-        .bind(scenario.patient.id)
-        .execute(&pool)
-        .await
-        .unwrap();
+    let scenario = Scenario::new(pool, INVOICE_PDF).await;
+    scenario.patient.create_insured_person(json!({ "birth_date": "2026-02-04" })).await;
 
     let invoice: Value = scenario.request_extraction().await.json();
 
@@ -181,11 +192,15 @@ async fn missing_page_is_refused(pool: PgPool) {
 
 #[sqlx::test]
 async fn rejected_invoice_is_not_extracted(pool: PgPool) {
-    let scenario = Scenario::new(pool.clone(), INVOICE_PDF).await;
-    let query = sqlx::query("UPDATE invoices SET status = 'rejected', submitted_at = now()");
-    query.execute(&pool).await.unwrap();
+    let patient = TestApp::new(pool).create_insured_patient().await;
+    let invoice = patient.create_submitted_invoice(json!({})).await;
+    patient
+        .record_outcome(&invoice, json!({ "status": "rejected", "reject_reason": "Irrtum" }))
+        .await;
 
-    scenario.request_extraction().await.assert_problem(409, "illegal_transition");
+    let response = patient.post(&format!("{}/extract", format_invoice_path(&invoice))).await;
+
+    response.assert_problem(409, "illegal_transition");
 }
 
 #[sqlx::test]
