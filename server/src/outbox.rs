@@ -6,11 +6,13 @@ use anyhow::{Context, Result, ensure};
 use chrono::TimeDelta;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
+use uuid::Uuid;
 
 use crate::{
     auth::apple_tokens::{self, CodeExchange},
     http::ApiResult,
-    infrastructure::mail::{DeliveryOutcome, Mail},
+    infrastructure::mail::{DeliveryOutcome, Mail, Precondition},
+    profiles,
     push::{self, PushTask},
     state::Services,
 };
@@ -24,6 +26,11 @@ const MAX_RETRY_DELAY: TimeDelta = TimeDelta::hours(1);
 #[serde(tag = "type", content = "payload", rename_all = "snake_case")]
 pub enum Task {
     SendMail(Mail),
+    /// Dropped when the account is deleted before the mail is sent.
+    SendAccountMail {
+        profile_id: Uuid,
+        mail: Mail,
+    },
     SendPush(PushTask),
     ExchangeAppleCode(CodeExchange),
     RevokeAppleToken(String),
@@ -92,16 +99,27 @@ async fn claim_task(state: &Services) -> sqlx::Result<Option<ClaimedTask>> {
 
 async fn run_task(state: &Services, encrypted_task: &[u8]) -> Result<()> {
     match serde_json::from_slice(&state.cipher.decrypt(encrypted_task)?)? {
-        Task::SendMail(mail) => send_mail(state, &mail).await,
+        Task::SendMail(mail) => send_mail(state, &mail, Box::pin(async { true })).await,
+        Task::SendAccountMail { profile_id, mail } => {
+            send_account_mail(state, profile_id, &mail).await
+        }
         Task::SendPush(task) => push::send_push(state, &task).await,
         Task::ExchangeAppleCode(exchange) => apple_tokens::exchange_code(state, &exchange).await,
         Task::RevokeAppleToken(token) => state.identity_gateway.revoke_apple_token(&token).await,
     }
 }
 
-async fn send_mail(state: &Services, mail: &Mail) -> Result<()> {
+async fn send_account_mail(state: &Services, profile_id: Uuid, mail: &Mail) -> Result<()> {
+    let is_active = || profiles::is_account_active(&state.pool, profile_id);
+    if is_active().await? {
+        send_mail(state, mail, Box::pin(async { is_active().await.unwrap_or(false) })).await?;
+    }
+    Ok(())
+}
+
+async fn send_mail(state: &Services, mail: &Mail, precondition: Precondition<'_>) -> Result<()> {
     let message = mail.build_message(&state.settings.mail_from)?;
-    let outcome = state.mailer.send(&message, Box::pin(async { true })).await;
+    let outcome = state.mailer.send(&message, precondition).await;
     ensure!(outcome == DeliveryOutcome::Accepted, "mail delivery ended as {outcome:?}");
     Ok(())
 }

@@ -1,17 +1,12 @@
 use super::AdvisorRequest;
-use crate::infrastructure::mail::Mail;
+use crate::{infrastructure::mail::Mail, profiles::Profile};
 
 const NOT_GIVEN: &str = "nicht angegeben";
-
-pub(super) struct Sender {
-    pub name: Option<String>,
-    pub email: String,
-}
 
 /// The advisor receives the message and contact details, never contracts or invoices.
 pub(super) fn build_advisor_mail(
     advisor_email: &str,
-    sender: Sender,
+    sender: Profile,
     request: &AdvisorRequest,
 ) -> Mail {
     let body = format!(

@@ -1,7 +1,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{AdvisorRequest, mail::Sender};
+use super::AdvisorRequest;
 use crate::{
     http::{ApiResult, ErrorCode},
     state::Services,
@@ -52,17 +52,4 @@ pub(super) async fn insert_advisor_request(
     .await?
     .ok_or(ErrorCode::NotFound)?;
     Ok(())
-}
-
-pub(super) async fn get_sender(
-    connection: &mut PgConnection,
-    profile_id: Uuid,
-) -> ApiResult<Sender> {
-    Ok(sqlx::query_as!(
-        Sender,
-        r#"SELECT name, email AS "email!" FROM profiles WHERE id = $1"#,
-        profile_id
-    )
-    .fetch_one(connection)
-    .await?)
 }

@@ -6,6 +6,7 @@ use super::{AdvisorRequest, CreateAdvisorRequest, mail::build_advisor_mail, repo
 use crate::{
     http::{ApiResult, ErrorCode, Json},
     outbox::{self, Task},
+    profiles,
     rate_limit::RateLimit,
     sessions::{Patient, begin_account_transaction},
     state::AppState,
@@ -46,9 +47,10 @@ async fn create_advisor_request(
     REQUEST_LIMIT.record_event(&mut transaction, &state, &subject).await?;
     repository::insert_advisor_request(&mut transaction, &state, user.id, &request).await?;
 
-    let sender = repository::get_sender(&mut transaction, user.id).await?;
+    let sender = profiles::get_profile(&mut transaction, &state, user.id).await?;
     let mail = build_advisor_mail(&state.settings.advisor_email, sender, &request);
-    outbox::enqueue_task(&mut transaction, &state, &Task::SendMail(mail), MAIL_LIFETIME).await?;
+    let task = Task::SendAccountMail { profile_id: user.id, mail };
+    outbox::enqueue_task(&mut transaction, &state, &task, MAIL_LIFETIME).await?;
     transaction.commit().await?;
     Ok((StatusCode::CREATED, Json(request)))
 }

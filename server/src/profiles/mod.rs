@@ -6,7 +6,8 @@ mod routes;
 
 use chrono::{DateTime, NaiveDate, Utc};
 pub use repository::{
-    NewProfile, assign_referral_code, find_or_create_profile, get_profile, require_consent,
+    NewProfile, assign_referral_code, find_or_create_profile, get_profile, is_account_active,
+    require_consent,
 };
 pub use routes::build_router;
 use serde::Serialize;

@@ -1,5 +1,5 @@
 use anyhow::anyhow;
-use sqlx::{Connection, PgConnection};
+use sqlx::{Connection, PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::{CONSENT_VERSION, Profile, changes::ProfileChanges};
@@ -46,6 +46,14 @@ pub async fn get_profile(
     };
     profile.onboarding_complete = profile.has_required_fields();
     Ok(profile)
+}
+
+/// False once the account's deletion has been requested.
+pub async fn is_account_active(pool: &PgPool, id: Uuid) -> sqlx::Result<bool> {
+    sqlx::query!("SELECT id FROM profiles WHERE id = $1 AND deletion_requested_at IS NULL", id)
+        .fetch_optional(pool)
+        .await
+        .map(|row| row.is_some())
 }
 
 pub struct NewProfile {

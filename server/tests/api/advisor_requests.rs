@@ -1,11 +1,15 @@
 use axum::http::StatusCode;
 use axum_test::TestResponse;
 use salbei_dev::services::ADVISOR_EMAIL;
+use salbei_server::infrastructure::mail::SmtpTimeouts;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{ProblemAssertions, TestApp, TestUser, merge_json};
+use crate::support::{
+    ProblemAssertions, TestApp, TestUser, merge_json,
+    smtp::{FakeSmtpServer, SmtpBehavior},
+};
 
 const MESSAGE: &str = "Ich suche einen Tarif für Osteopathie.\nAm liebsten ab März.";
 
@@ -38,6 +42,36 @@ async fn repeated_request_sends_one_mail(pool: PgPool) {
 
     assert_eq!(response.json::<Value>(), request);
     assert_eq!(app.get_mails(ADVISOR_EMAIL).await.len(), 1);
+}
+
+#[sqlx::test]
+async fn account_deletion_drops_a_queued_mail(pool: PgPool) {
+    let app = TestApp::new(pool.clone());
+    let patient = app.create_patient().await;
+    post_request(&patient, json!({})).await.assert_status(StatusCode::CREATED);
+
+    patient.delete("/me").await;
+
+    assert!(app.get_mails(ADVISOR_EMAIL).await.is_empty());
+    assert!(sqlx::query("SELECT FROM outbox").fetch_all(&pool).await.unwrap().is_empty());
+}
+
+#[sqlx::test]
+async fn account_deletion_stops_a_mail_before_its_body(pool: PgPool) {
+    let smtp = FakeSmtpServer::start(SmtpBehavior::StallBeforeBody).await;
+    let app = TestApp::with_services(pool, |services| {
+        services.mailer = smtp.create_mailer(SmtpTimeouts::DEFAULT);
+    });
+    let patient = app.create_patient().await;
+    post_request(&patient, json!({})).await;
+
+    tokio::join!(app.run_jobs(), async {
+        smtp.wait_until_stalled().await;
+        patient.delete("/me").await;
+        smtp.resume_session();
+    });
+
+    assert!(smtp.get_mails().is_empty());
 }
 
 #[sqlx::test]
