@@ -80,18 +80,33 @@ $$;
 CREATE TRIGGER schedule_file_deletion AFTER DELETE ON invoice_images
     FOR EACH ROW EXECUTE FUNCTION schedule_file_deletion();
 
--- One attempt to mail an invoice, committed before the SMTP connection opens.
+-- One attempt to mail an invoice, committed before the SMTP connection opens. It copies what was
+-- mailed, so that the duplicate warning survives an edit of the invoice and the deletion of its images.
 CREATE TABLE submissions (
     id uuid PRIMARY KEY,
     sequence_number bigint GENERATED ALWAYS AS IDENTITY, -- creation order
-    invoice_id uuid NOT NULL REFERENCES invoices ON DELETE CASCADE,
+    profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    invoice_id uuid REFERENCES invoices ON DELETE SET NULL, -- an unknown outcome outlives its invoice
     message_id text NOT NULL,
     recipient text NOT NULL,
-    amount_eur numeric(10, 2) NOT NULL, -- as mailed; the invoice can be edited afterwards
     outcome submission_outcome NOT NULL,
-    file_hashes bytea[] NOT NULL, -- outlives the images, for the duplicate warning
+    reference text NOT NULL,
+    amount_eur numeric(10, 2) NOT NULL,
+    provider_name bytea NOT NULL, -- encrypted
+    service_date date NOT NULL,
+    insured_person_id uuid, -- no foreign key, because null means the account holder
+    file_hashes bytea[] NOT NULL,
     started_at timestamptz NOT NULL,
     deadline_at timestamptz NOT NULL
 );
+CREATE INDEX ON submissions (profile_id);
 CREATE INDEX ON submissions (invoice_id, sequence_number);
 CREATE UNIQUE INDEX ON submissions (invoice_id) WHERE outcome = 'sending';
+
+-- The invoices that an insurer has, or may have, received, without those of deleted accounts.
+CREATE VIEW sent_invoices AS
+SELECT * FROM invoices
+WHERE EXISTS (SELECT FROM submissions WHERE invoice_id = invoices.id AND outcome <> 'refused')
+    AND NOT EXISTS (
+        SELECT FROM profiles WHERE id = invoices.profile_id AND deletion_requested_at IS NOT NULL
+    );

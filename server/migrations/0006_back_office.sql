@@ -24,12 +24,3 @@ CREATE INDEX ON audit_log (profile_id);
 CREATE INDEX ON invoices (status, sequence_number) WHERE submitted_at IS NOT NULL;
 CREATE INDEX ON submissions (invoice_id) WHERE outcome = 'unknown';
 CREATE INDEX ON commissions (status, created_at, id);
-
--- The invoices that staff may see: those that an insurer has, or may have, received.
-CREATE VIEW sent_invoices AS
-SELECT id, sequence_number, profile_id, reference, status, submitted_at FROM invoices
-WHERE (submitted_at IS NOT NULL
-        OR EXISTS (SELECT FROM submissions WHERE invoice_id = invoices.id AND outcome = 'unknown'))
-    AND NOT EXISTS (
-        SELECT FROM profiles WHERE profiles.id = profile_id AND deletion_requested_at IS NOT NULL
-    );

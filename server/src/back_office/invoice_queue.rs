@@ -104,7 +104,8 @@ async fn search_ids(pool: &PgPool, search: &str, query: PageQuery) -> sqlx::Resu
 
 async fn list_unknown_ids(pool: &PgPool, query: PageQuery) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT invoice_id FROM submissions AS latest JOIN sent_invoices ON sent_invoices.id = invoice_id
+        r#"SELECT invoice_id AS "invoice_id!"
+        FROM submissions AS latest JOIN sent_invoices ON sent_invoices.id = invoice_id
         WHERE outcome = 'unknown' AND status NOT IN ('submitted', 'approved', 'paid')
             AND NOT EXISTS (
                 SELECT FROM invoice_events WHERE invoice_id = latest.invoice_id
@@ -114,7 +115,7 @@ async fn list_unknown_ids(pool: &PgPool, query: PageQuery) -> sqlx::Result<Vec<U
                 SELECT FROM submissions WHERE invoice_id = latest.invoice_id
                     AND outcome <> 'refused' AND sequence_number > latest.sequence_number
             )
-        ORDER BY sent_invoices.sequence_number DESC LIMIT $1 OFFSET $2",
+        ORDER BY sent_invoices.sequence_number DESC LIMIT $1 OFFSET $2"#,
         PageQuery::LIMIT,
         query.offset(),
     )

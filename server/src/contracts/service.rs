@@ -125,12 +125,15 @@ async fn check_sent_invoices(
     terms: &ContractTerms,
 ) -> ApiResult<()> {
     for invoice in usage_repository::list_sent_invoices(connection, terms.id).await? {
-        let (Some(category), Some(service_date)) = (invoice.category, invoice.service_date) else {
-            continue;
+        let find_excluding_field = |terms: &ContractTerms| {
+            terms.find_excluding_field(
+                invoice.category,
+                invoice.service_date,
+                invoice.insured_person_id,
+            )
         };
-        let person_id = invoice.insured_person_id;
-        if previous_terms.find_excluding_field(category, service_date, person_id).is_none()
-            && let Some(field) = terms.find_excluding_field(category, service_date, person_id)
+        if find_excluding_field(previous_terms).is_none()
+            && let Some(field) = find_excluding_field(terms)
         {
             return Err(ApiError::from_field(field, FieldErrorCode::ExcludesSentInvoice));
         }

@@ -67,10 +67,9 @@ pub(super) async fn list_claimed_invoices(
     .await?)
 }
 
-/// A rejected invoice is editable, so its fields may have been cleared.
 pub(super) struct SentInvoice {
-    pub category: Option<Category>,
-    pub service_date: Option<NaiveDate>,
+    pub category: Category,
+    pub service_date: NaiveDate,
     pub insured_person_id: Option<Uuid>,
 }
 
@@ -81,14 +80,8 @@ pub(super) async fn list_sent_invoices(
 ) -> ApiResult<Vec<SentInvoice>> {
     Ok(sqlx::query_as!(
         SentInvoice,
-        "SELECT category, service_date, insured_person_id FROM invoices
-        WHERE contract_id = $1 AND (
-            status IN ('submitted', 'approved', 'rejected', 'paid')
-            OR EXISTS (
-                SELECT FROM submissions
-                WHERE invoice_id = invoices.id AND outcome IN ('sending', 'unknown')
-            )
-        )",
+        r#"SELECT category AS "category!", service_date AS "service_date!", insured_person_id
+        FROM sent_invoices WHERE contract_id = $1"#,
         contract_id,
     )
     .fetch_all(connection)

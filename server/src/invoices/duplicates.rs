@@ -6,8 +6,9 @@ use uuid::Uuid;
 use super::{DuplicateInvoice, StoredInvoice};
 use crate::{http::ApiResult, state::Services};
 
-/// Returns the newest sent invoice with the same file, or the same person, provider, date and
-/// amount. Provider names are encrypted, so they are compared here and not in SQL.
+/// Returns the newest claim with the same file, or the same person, provider, date and amount. A
+/// sent invoice counts both as it was mailed and as it is now. Provider names are encrypted, so
+/// they are compared here and not in SQL.
 pub async fn find_duplicate(
     connection: &mut PgConnection,
     state: &Services,
@@ -15,18 +16,23 @@ pub async fn find_duplicate(
     invoice: &StoredInvoice,
 ) -> ApiResult<Option<DuplicateInvoice>> {
     let candidates = sqlx::query!(
-        r#"SELECT invoices.id, reference, provider_name, has_same_file AS "has_same_file!"
-        FROM invoices, LATERAL (
-            SELECT count(*) > 0 AS has_submission, coalesce(bool_or(
+        r#"SELECT invoice_id, reference AS "reference!", provider_name,
+            has_same_file AS "has_same_file!"
+        FROM (
+            SELECT invoice_id, reference, amount_eur, provider_name, service_date, insured_person_id,
+                started_at AS created_at,
                 file_hashes && ARRAY(SELECT sha256 FROM invoice_images WHERE invoice_id = $2)
-            ), false) AS has_same_file
-            FROM submissions WHERE invoice_id = invoices.id AND outcome <> 'refused'
-        ) sent
-        WHERE profile_id = $1 AND invoices.id <> $2
-            AND (has_submission OR submitted_at IS NOT NULL)
-            AND (has_same_file OR (amount_eur = $3 AND service_date = $4
-                AND insured_person_id IS NOT DISTINCT FROM $5))
-        ORDER BY sequence_number DESC"#,
+                    AS has_same_file
+            FROM submissions WHERE profile_id = $1 AND outcome <> 'refused'
+            UNION ALL
+            SELECT id, reference, amount_eur, provider_name, service_date, insured_person_id,
+                created_at, false
+            FROM sent_invoices WHERE profile_id = $1
+        ) AS claims
+        WHERE invoice_id IS DISTINCT FROM $2 AND (has_same_file OR (
+            amount_eur = $3 AND service_date = $4 AND insured_person_id IS NOT DISTINCT FROM $5
+        ))
+        ORDER BY created_at DESC"#,
         profile_id,
         invoice.id,
         invoice.fields.amount_eur,
@@ -42,7 +48,10 @@ pub async fn find_duplicate(
             .zip(invoice.fields.provider_name.as_deref())
             .is_some_and(|(first, second)| normalize_name(&first) == normalize_name(second));
         if candidate.has_same_file || has_same_provider {
-            return Ok(Some(DuplicateInvoice { id: candidate.id, reference: candidate.reference }));
+            return Ok(Some(DuplicateInvoice {
+                id: candidate.invoice_id,
+                reference: candidate.reference,
+            }));
         }
     }
     Ok(None)

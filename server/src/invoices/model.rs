@@ -117,7 +117,9 @@ pub struct Confidence {
 
 #[derive(Serialize, ToSchema)]
 pub struct DuplicateInvoice {
-    pub id: Uuid,
+    /// Null when the patient deleted the invoice while the outcome of its submission was unknown.
+    #[schema(required)]
+    pub id: Option<Uuid>,
     pub reference: String,
 }
 

@@ -72,8 +72,7 @@ pub async fn get_stored_invoice(
             reject_reason, created_at, submitted_at, paid_at, images_deleted_at,
             confidence AS "confidence: Json<Confidence>",
             latest.id AS "submission_id?", latest.outcome AS "submission_outcome?",
-            EXISTS (SELECT FROM submissions WHERE invoice_id = $2 AND outcome = 'unknown')
-                AS "has_unknown_outcome!"
+            EXISTS (SELECT FROM sent_invoices WHERE id = $2) AS "was_sent!"
         FROM invoices LEFT JOIN (
             SELECT id, outcome FROM submissions WHERE invoice_id = $2
             ORDER BY sequence_number DESC LIMIT 1
@@ -104,7 +103,7 @@ pub async fn get_stored_invoice(
         reimbursed_eur: row.reimbursed_eur,
         reject_reason: state.cipher.decrypt_optional(row.reject_reason.as_deref())?,
         latest_submission: build_submission(row.submission_id, row.submission_outcome),
-        was_sent: row.submitted_at.is_some() || row.has_unknown_outcome,
+        was_sent: row.was_sent,
         created_at: row.created_at,
         submitted_at: row.submitted_at,
         paid_at: row.paid_at,
@@ -209,8 +208,12 @@ pub async fn confirm_delivery(connection: &mut PgConnection, id: Uuid) -> ApiRes
     Ok(())
 }
 
-/// A trigger schedules the deletion of the invoice's files.
+/// A trigger schedules the deletion of the invoice's files. A submission with an unknown outcome
+/// stays for the duplicate warning, because the insurer may still process it.
 pub async fn delete_invoice(connection: &mut PgConnection, id: Uuid) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM submissions WHERE invoice_id = $1 AND outcome <> 'unknown'", id)
+        .execute(&mut *connection)
+        .await?;
     sqlx::query!("DELETE FROM invoices WHERE id = $1", id).execute(connection).await?;
     Ok(())
 }

@@ -28,9 +28,12 @@ pub async fn insert_submission(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO submissions (id, invoice_id, message_id, recipient, started_at, deadline_at,
-            outcome, amount_eur, file_hashes)
-        VALUES ($1, $2, $3, $4, $5, $6, 'sending', (SELECT amount_eur FROM invoices WHERE id = $2),
-            ARRAY(SELECT sha256 FROM invoice_images WHERE invoice_id = $2))",
+            outcome, profile_id, reference, amount_eur, provider_name, service_date,
+            insured_person_id, file_hashes)
+        SELECT $1, $2, $3, $4, $5, $6,
+            'sending', profile_id, reference, amount_eur, provider_name, service_date,
+            insured_person_id, ARRAY(SELECT sha256 FROM invoice_images WHERE invoice_id = $2)
+        FROM invoices WHERE id = $2",
         submission.key.id,
         submission.key.invoice_id,
         submission.message_id,
@@ -101,10 +104,9 @@ pub async fn list_overdue_submissions(
 ) -> sqlx::Result<Vec<SubmissionKey>> {
     sqlx::query_as!(
         SubmissionKey,
-        "SELECT submissions.id, invoice_id, profile_id FROM submissions
-        JOIN invoices ON invoices.id = invoice_id
+        r#"SELECT submissions.id, invoice_id AS "invoice_id!", profile_id FROM submissions
         JOIN profiles ON profiles.id = profile_id
-        WHERE outcome = 'sending' AND deadline_at <= $1 AND deletion_requested_at IS NULL",
+        WHERE outcome = 'sending' AND deadline_at <= $1 AND deletion_requested_at IS NULL"#,
         now,
     )
     .fetch_all(pool)

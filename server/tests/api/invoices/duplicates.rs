@@ -2,7 +2,15 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::support::{INVOICE_PDF, TestApp};
+use crate::support::{INVOICE_PDF, TestApp, TestUser, format_invoice_path};
+
+async fn create_invoice_with_unknown_outcome(pool: PgPool) -> (TestUser, Value) {
+    let patient = TestApp::new(pool).create_patient().await;
+    patient.create_contract(json!({ "insurer_claims_email": "unknown@nordlicht.example" })).await;
+    let invoice = patient.create_submittable_invoice(json!({})).await;
+    patient.submit_invoice(&invoice).await;
+    (patient, invoice)
+}
 
 #[sqlx::test]
 async fn same_fields_are_a_duplicate_in_any_spelling_of_the_provider(pool: PgPool) {
@@ -52,20 +60,53 @@ async fn same_file_is_a_duplicate_after_its_images_were_deleted(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn unknown_outcome_counts_as_sent_but_a_refusal_does_not(pool: PgPool) {
-    let app = TestApp::new(pool);
+async fn refused_submission_is_no_duplicate(pool: PgPool) {
+    let patient = TestApp::new(pool).create_patient().await;
+    patient.create_contract(json!({ "insurer_claims_email": "refused@nordlicht.example" })).await;
+    patient.submit_invoice(&patient.create_submittable_invoice(json!({})).await).await;
 
-    for (claims_email, expected_warning) in
-        [("unknown@nordlicht.example", true), ("refused@nordlicht.example", false)]
-    {
-        let patient = app.create_patient().await;
-        patient.create_contract(json!({ "insurer_claims_email": claims_email })).await;
-        patient.submit_invoice(&patient.create_submittable_invoice(json!({})).await).await;
+    let invoice = patient.create_complete_invoice(json!({})).await;
 
-        let invoice = patient.create_complete_invoice(json!({})).await;
+    assert_eq!(invoice["duplicate_of"], Value::Null);
+}
 
-        assert_eq!(invoice["duplicate_of"].is_object(), expected_warning, "{claims_email}");
+#[sqlx::test]
+async fn invoice_is_no_duplicate_of_its_own_submission(pool: PgPool) {
+    let (patient, sent) = create_invoice_with_unknown_outcome(pool).await;
+
+    assert_eq!(patient.get_invoice(&sent).await["duplicate_of"], Value::Null);
+}
+
+#[sqlx::test]
+async fn unknown_outcome_counts_with_its_mailed_and_its_edited_fields(pool: PgPool) {
+    let (patient, sent) = create_invoice_with_unknown_outcome(pool).await;
+
+    patient.update_invoice(&sent, json!({ "amount_eur": "80.00" })).await.assert_status_ok();
+
+    for amount in ["120.00", "80.00"] {
+        let invoice = patient.create_complete_invoice(json!({ "amount_eur": amount })).await;
+        assert_eq!(invoice["duplicate_of"]["id"], sent["id"], "{amount}");
     }
+}
+
+#[sqlx::test]
+async fn unknown_outcome_counts_after_its_invoice_was_deleted(pool: PgPool) {
+    let (patient, sent) = create_invoice_with_unknown_outcome(pool).await;
+
+    patient.delete(&format_invoice_path(&sent)).await.assert_status_no_content();
+
+    let invoice = patient.create_complete_invoice(json!({})).await;
+    assert_eq!(invoice["duplicate_of"], json!({ "id": null, "reference": sent["reference"] }));
+}
+
+#[sqlx::test]
+async fn deleted_rejected_invoice_is_no_duplicate(pool: PgPool) {
+    let (patient, sent) = create_invoice_with_unknown_outcome(pool).await;
+    patient.record_outcome(&sent, json!({ "status": "rejected", "reject_reason": "Irrtum" })).await;
+
+    patient.delete(&format_invoice_path(&sent)).await;
+
+    assert_eq!(patient.create_complete_invoice(json!({})).await["duplicate_of"], Value::Null);
 }
 
 #[sqlx::test]
