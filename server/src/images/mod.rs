@@ -25,7 +25,6 @@ pub const PDF_CONTENT_TYPE: &str = "application/pdf";
 
 /// A decrypted page, or the invoice's one PDF.
 pub struct InvoiceFile {
-    pub page: i32,
     pub content_type: String,
     pub bytes: Vec<u8>,
 }
@@ -61,12 +60,13 @@ pub async fn read_files(state: &Services, invoice_id: Uuid) -> ApiResult<Vec<Inv
     let images = repository::list_images(&state.pool, invoice_id).await?;
     try_join_all(images.into_iter().map(async |image| {
         let bytes = read_file(state, &image.storage_path).await?;
-        Ok(InvoiceFile { page: image.page, content_type: image.content_type, bytes })
+        Ok(InvoiceFile { content_type: image.content_type, bytes })
     }))
     .await
 }
 
-async fn read_file(state: &Services, storage_path: &str) -> ApiResult<Vec<u8>> {
+/// Returns the decrypted content.
+pub async fn read_file(state: &Services, storage_path: &str) -> ApiResult<Vec<u8>> {
     let ciphertext = state.storage.get(&storage_path.into()).await?.bytes().await?;
     Ok(state.cipher.decrypt(&ciphertext)?)
 }

@@ -2,7 +2,6 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 pub struct ImageRow {
-    pub page: i32,
     pub upload_id: Uuid,
     pub storage_path: String,
     pub content_type: String,
@@ -27,7 +26,7 @@ pub async fn list_images(
 ) -> sqlx::Result<Vec<ImageRow>> {
     sqlx::query_as!(
         ImageRow,
-        "SELECT page, upload_id, storage_path, content_type, size_bytes, sha256
+        "SELECT upload_id, storage_path, content_type, size_bytes, sha256
         FROM invoice_images WHERE invoice_id = $1 ORDER BY page",
         invoice_id,
     )
@@ -44,7 +43,7 @@ pub async fn find_image(
 ) -> sqlx::Result<Option<ImageRow>> {
     sqlx::query_as!(
         ImageRow,
-        "SELECT page, upload_id, storage_path, content_type, size_bytes, sha256
+        "SELECT upload_id, storage_path, content_type, size_bytes, sha256
         FROM invoice_images JOIN invoices ON invoices.id = invoice_id
         WHERE profile_id = $1 AND invoice_id = $2 AND $3 BETWEEN page AND page + preview_count - 1",
         profile_id,

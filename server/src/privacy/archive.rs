@@ -13,6 +13,7 @@ use zip::{ZipWriter, write::SimpleFileOptions};
 
 use super::export::AccountData;
 use crate::{
+    http::ApiError,
     images,
     state::{AppState, Services},
 };
@@ -23,7 +24,7 @@ const WRITE_TIMEOUT: Duration = Duration::from_mins(2);
 pub fn stream_archive(state: AppState, data: AccountData) -> Body {
     let (sender, mut receiver) = mpsc::channel(1);
     let writer = tokio::task::spawn_blocking(move || {
-        write_archive(&state, &data, BufWriter::new(ChunkWriter(sender)))
+        write_archive(&state, data, BufWriter::new(ChunkWriter(sender)))
             .inspect_err(|error| tracing::warn!("export aborted: {error:#}"))
     });
     let chunks = stream::poll_fn(move |context| receiver.poll_recv(context)).map(Ok);
@@ -32,26 +33,26 @@ pub fn stream_archive(state: AppState, data: AccountData) -> Body {
     Body::from_stream(chunks.chain(result))
 }
 
-fn write_archive(state: &Services, data: &AccountData, output: impl Write) -> Result<()> {
+fn write_archive(state: &Services, mut data: AccountData, output: impl Write) -> Result<()> {
     let options = SimpleFileOptions::default();
     let mut archive = ZipWriter::new_stream(output);
-    archive.start_file("data.json", options)?;
-    archive.write_all(&serde_json::to_vec_pretty(data)?)?;
-    for invoice in data
-        .invoices
-        .iter()
-        .map(|record| &record.invoice)
-        .filter(|invoice| !invoice.images.is_empty())
-    {
-        for file in Handle::current().block_on(images::read_files(state, invoice.id))? {
-            let extension = file.content_type.rsplit('/').next().unwrap_or_default();
-            archive.start_file(
-                format!("pages/{}-{}.{extension}", invoice.reference, file.page),
-                options,
-            )?;
-            archive.write_all(&file.bytes)?;
+    for page in &data.pages {
+        let extension = page.content_type.rsplit('/').next().unwrap_or_default();
+        let name = format!("pages/{}-{}.{extension}", page.reference, page.page);
+        match Handle::current().block_on(images::read_file(state, &page.storage_path)) {
+            Ok(bytes) => {
+                archive.start_file(name, options)?;
+                archive.write_all(&bytes)?;
+            }
+            Err(ApiError::Storage(object_store::Error::NotFound { .. })) => {
+                tracing::error!(storage_path = page.storage_path, "file is missing from the store");
+                data.missing_pages.push(name);
+            }
+            Err(error) => return Err(error.into()),
         }
     }
+    archive.start_file("data.json", options)?;
+    archive.write_all(&serde_json::to_vec_pretty(&data)?)?;
     Ok(archive.finish()?.flush()?)
 }
 

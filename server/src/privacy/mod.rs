@@ -3,6 +3,7 @@
 mod archive;
 mod deletion;
 mod export;
+mod export_repository;
 mod image_retention;
 mod routes;
 

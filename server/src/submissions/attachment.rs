@@ -75,7 +75,7 @@ mod tests {
         let image = RgbImage::from_fn(64, 64, |x, y| Rgb([(x * y * 37) as u8; 3]));
         let mut bytes = Vec::new();
         image.write_with_encoder(PngEncoder::new(&mut bytes)).unwrap();
-        let files = [InvoiceFile { page: 1, content_type: "image/png".to_owned(), bytes }];
+        let files = [InvoiceFile { content_type: "image/png".to_owned(), bytes }];
         let max_bytes = convert_images(&files, usize::MAX).unwrap().len() - 1;
 
         assert!(convert_images(&files, max_bytes).unwrap().len() <= max_bytes);

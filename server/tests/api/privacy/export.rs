@@ -1,4 +1,7 @@
-use std::io::{Cursor, Read};
+use std::{
+    fs,
+    io::{Cursor, Read},
+};
 
 use salbei_server::domain::Role;
 use serde_json::{Value, json};
@@ -7,6 +10,10 @@ use zip::ZipArchive;
 
 use super::{ADVISOR_MESSAGE, MEMBER_NO, populate_account};
 use crate::support::{CLAIMS_EMAIL, IBAN, INVOICE_PDF, TestApp, TestUser};
+
+fn format_pdf_name(invoice: &Value) -> String {
+    format!("pages/{}-1.pdf", invoice["reference"].as_str().unwrap())
+}
 
 async fn read_exported_file(user: &TestUser, name: &str) -> Vec<u8> {
     let mut archive =
@@ -33,8 +40,11 @@ async fn holds_every_record_of_a_patient_decrypted(pool: PgPool) {
     assert_eq!(data["advisor_requests"][0]["message"], ADVISOR_MESSAGE);
     assert_eq!(data["insured_persons"], patient.get_json("/insured-persons").await);
     assert_eq!(data["contracts"], patient.get_json("/contracts").await);
-    assert_eq!(data["invoices"][0]["reject_reason"], invoice["reject_reason"]);
-    assert_eq!(data["invoices"][0]["submissions"][0]["recipient"], CLAIMS_EMAIL);
+    for field in ["amount_eur", "provider_name", "service_date", "reject_reason"] {
+        assert_eq!(data["invoices"][0][field], invoice[field], "{field}");
+    }
+    assert_eq!(data["invoices"][0]["timeline"][2]["status"], "rejected");
+    assert_eq!(data["submissions"][0]["recipient"], CLAIMS_EMAIL);
 }
 
 #[sqlx::test]
@@ -43,9 +53,20 @@ async fn holds_the_remaining_pages(pool: PgPool) {
     let patient = app.create_patient().await;
     let invoice = populate_account(&patient).await;
 
-    let name = format!("pages/{}-1.pdf", invoice["reference"].as_str().unwrap());
+    assert_eq!(read_exported_file(&patient, &format_pdf_name(&invoice)).await, INVOICE_PDF);
+}
 
-    assert_eq!(read_exported_file(&patient, &name).await, INVOICE_PDF);
+#[sqlx::test]
+async fn lists_a_page_that_the_store_has_lost(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let patient = app.create_patient().await;
+    let invoice = patient.create_invoice_with_file(json!({}), INVOICE_PDF).await;
+    fs::remove_dir_all(app.storage_directory.path().join(patient.id.to_string())).unwrap();
+    patient.create_invoice_with_file(json!({}), INVOICE_PDF).await;
+
+    let data = read_exported_data(&patient).await;
+
+    assert_eq!(data["missing_pages"], json!([format_pdf_name(&invoice)]));
 }
 
 #[sqlx::test]
