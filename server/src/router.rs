@@ -57,6 +57,7 @@ pub fn build_router(state: AppState) -> Router {
         .merge(crate::app_links::build_router())
         .merge(crate::referrals::build_page_router())
         .merge(crate::auth::build_page_router())
+        .merge(crate::legal::build_page_router())
         .fallback(async || ApiError::from(ErrorCode::NotFound))
         .method_not_allowed_fallback(async || ApiError::from(ErrorCode::MethodNotAllowed))
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))

@@ -14,6 +14,7 @@
     <main class="narrow">
       <p class="brand"><img src="/assets/logo.svg" alt="" width="36" height="36">Salbei</p>
       {%- block content %}{% endblock %}
+      {%- block footer %}{% endblock %}
     </main>
     {%- endblock %}
   </body>

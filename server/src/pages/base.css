@@ -57,6 +57,11 @@ h1 {
   line-height: 1.25;
 }
 
+h2 {
+  font-size: 1.25rem;
+  font-weight: 800;
+}
+
 p {
   color: var(--text-secondary);
 }
@@ -130,4 +135,13 @@ a {
   min-height: 53px;
   padding: 0 24px;
   text-decoration: none;
+}
+
+.legal-links {
+  display: flex;
+  gap: 24px;
+}
+
+.legal-links a {
+  line-height: 44px;
 }

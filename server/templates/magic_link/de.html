@@ -1,4 +1,4 @@
-{% extends "base.html" %}
+{% extends "public_layout/de.html" %}
 
 {% block title %}Anmelden{% endblock %}
 

@@ -1,6 +1,5 @@
-{% extends "base.html" %}
+{% extends "public_layout/en.html" %}
 
-{% block language %}en{% endblock %}
 {% block title %}Sign in{% endblock %}
 
 {% block content %}

@@ -15,6 +15,7 @@ mod flyers;
 mod images;
 mod insured_persons;
 mod invoices;
+mod legal_notice;
 mod live_updates;
 mod privacy;
 mod problems;

@@ -1,4 +1,9 @@
+//! The operator's details, for the app and for the public pages.
+
+mod page;
+
 use axum::extract::State;
+pub use page::build_page_router;
 use serde::Serialize;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
