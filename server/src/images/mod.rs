@@ -40,6 +40,9 @@ struct UploadParameters {
     /// Only for page 1. Starts a new scan of this many pages: once the file is accepted, all
     /// earlier pages are deleted, so that an invoice never mixes two scans.
     page_count: Option<i32>,
+    /// The `upload_id` of this scan's page 1. If the invoice has another first page, or none, the
+    /// answer is `pages_missing`.
+    first_upload_id: Option<Uuid>,
 }
 
 impl UploadParameters {

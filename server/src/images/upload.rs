@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::{
     PDF_CONTENT_TYPE, UploadParameters, UploadReceipt, deletion,
-    repository::{self, NewImage},
+    repository::{self, ImageRow, NewImage},
     validation,
 };
 use crate::{
@@ -123,11 +123,24 @@ async fn check_upload(
     if invoice.status == InvoiceStatus::Extracting {
         return Err(ErrorCode::ExtractionInProgress.into());
     }
-    if page > 1
-        && let Some(first) = repository::find_image(connection, profile_id, invoice_id, 1).await?
-        && first.content_type == PDF_CONTENT_TYPE
-    {
-        return Err(ErrorCode::PdfWithOtherPages.into());
+    if page > 1 {
+        let first_page = repository::find_image(connection, profile_id, invoice_id, 1).await?;
+        check_first_page(first_page, upload.parameters.first_upload_id)?;
     }
     Ok(UploadKind::New { page_count: upload.parameters.page_count.unwrap_or(invoice.page_count) })
+}
+
+/// Checks that a further page may follow `first_page`.
+fn check_first_page(
+    first_page: Option<ImageRow>,
+    expected_upload_id: Option<Uuid>,
+) -> Result<(), ErrorCode> {
+    let upload_id = first_page.as_ref().map(|image| image.upload_id);
+    if expected_upload_id.is_some() && upload_id != expected_upload_id {
+        Err(ErrorCode::PagesMissing)
+    } else if first_page.is_some_and(|image| image.content_type == PDF_CONTENT_TYPE) {
+        Err(ErrorCode::PdfWithOtherPages)
+    } else {
+        Ok(())
+    }
 }

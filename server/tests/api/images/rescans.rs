@@ -66,6 +66,21 @@ async fn late_retry_of_the_first_page_keeps_the_following_pages(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn later_page_is_accepted_only_after_its_own_first_page(pool: PgPool) {
+    let (patient, id) = create_two_page_invoice(pool).await;
+    let invoice = patient.get_invoice(&json!({ "id": id })).await;
+    let page = create_blank_page(3);
+    let upload_second_page = |first_upload_id: &Value| {
+        let query =
+            merge_json(build_upload_query(&page), json!({ "first_upload_id": first_upload_id }));
+        patient.build_upload(id, 2, &query, &page)
+    };
+
+    upload_second_page(&json!(Uuid::new_v4())).await.assert_problem(422, "pages_missing");
+    upload_second_page(&invoice["images"][0]["upload_id"]).await.assert_status_ok();
+}
+
+#[sqlx::test]
 async fn page_count_on_a_later_page_is_refused(pool: PgPool) {
     let (patient, id) = create_two_page_invoice(pool).await;
     let page = create_blank_page(3);
