@@ -52,3 +52,8 @@ CREATE TABLE advisor_requests (
     handled_at timestamptz
 );
 CREATE INDEX ON advisor_requests (profile_id);
+
+-- A contract with an end date is active through that day, whatever its status.
+CREATE FUNCTION is_contract_active(contract contracts, today date) RETURNS boolean
+LANGUAGE sql IMMUTABLE
+RETURN coalesce(contract.end_date >= today, contract.status = 'active');

@@ -5,10 +5,9 @@ use serde_json::{Value, json};
 
 use crate::{
     http::{ApiResult, ErrorCode, Json},
+    infrastructure::BUNDLE_ID,
     state::AppState,
 };
-
-const BUNDLE_ID: &str = "de.salbei.app";
 
 /// Without its value, a platform opens a link in the browser, whose page then opens the app.
 #[derive(Default, clap::Args)]

@@ -26,6 +26,17 @@ impl RateLimit {
         }
     }
 
+    /// Counts one event for `subject`, or fails when it has reached the limit.
+    pub async fn consume_quota(
+        &self,
+        transaction: &mut PgTransaction<'_>,
+        state: &Services,
+        subject: &str,
+    ) -> ApiResult<()> {
+        self.check_limit(transaction, state, subject).await?;
+        self.record_event(transaction, state, subject).await
+    }
+
     /// Fails when `subject` has reached the limit. Other requests for the same subject wait until
     /// `transaction` ends, so simultaneous requests cannot exceed it.
     pub async fn check_limit(

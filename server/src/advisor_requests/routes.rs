@@ -42,9 +42,7 @@ async fn create_advisor_request(
         return Ok((StatusCode::OK, Json(stored)));
     }
 
-    let subject = user.id.to_string();
-    REQUEST_LIMIT.check_limit(&mut transaction, &state, &subject).await?;
-    REQUEST_LIMIT.record_event(&mut transaction, &state, &subject).await?;
+    REQUEST_LIMIT.consume_quota(&mut transaction, &state, &user.id.to_string()).await?;
     repository::insert_advisor_request(&mut transaction, &state, user.id, &request).await?;
 
     let sender = profiles::get_profile(&mut transaction, &state, user.id).await?;

@@ -95,8 +95,7 @@ pub(super) async fn send_mail(state: &Services, request: SignInMailRequest) -> A
     let mail = build_sign_in_mail(&request, &secret, &state.settings.public_url);
 
     let mut transaction = state.pool.begin().await?;
-    MAIL_LIMIT.check_limit(&mut transaction, state, &request.email).await?;
-    MAIL_LIMIT.record_event(&mut transaction, state, &request.email).await?;
+    MAIL_LIMIT.consume_quota(&mut transaction, state, &request.email).await?;
     repository::insert_code(&mut transaction, state, &request, &secret).await?;
     outbox::enqueue_task(&mut transaction, state, &Task::SendMail(mail), CODE_LIFETIME).await?;
     Ok(transaction.commit().await?)

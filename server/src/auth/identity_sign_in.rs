@@ -64,8 +64,7 @@ pub(super) async fn sign_in(
     let subject = identity.subject;
 
     let mut transaction = state.pool.begin().await?;
-    NONCE_LIMIT.check_limit(&mut transaction, state, &request.nonce).await?;
-    NONCE_LIMIT.record_event(&mut transaction, state, &request.nonce).await?;
+    NONCE_LIMIT.consume_quota(&mut transaction, state, &request.nonce).await?;
     let known_id = repository::lock_identity_account(&mut transaction, provider, &subject).await?;
     let profile_id = match known_id {
         Some(id) => id,

@@ -73,7 +73,7 @@ pub async fn show_commissions(
             coalesce(payee_iban, midwives.iban) AS payee_iban, midwives.email AS midwife_email,
             patients.name AS patient_name, patients.email AS patient_email,
             (SELECT string_agg(DISTINCT insurer_name, ', ') FROM contracts
-                WHERE profile_id = patients.id AND status = 'active') AS insurer_names
+                WHERE profile_id = patients.id AND is_contract_active(contracts, $4)) AS insurer_names
         FROM commissions
         LEFT JOIN profiles AS midwives ON midwives.id = midwife_id
         LEFT JOIN referrals ON referrals.id = referral_id
@@ -83,6 +83,7 @@ pub async fn show_commissions(
         status,
         PageQuery::LIMIT,
         query.offset(),
+        state.clock.today(),
     )
     .fetch_all(&state.pool)
     .await?;

@@ -122,8 +122,7 @@ async fn open_session(state: &Services, form: &PasswordForm) -> ApiResult<String
         transaction.commit().await?;
         return Err(ErrorCode::InvalidCredentials.into());
     }
-    MAIL_LIMIT.check_limit(&mut transaction, state, &email).await?;
-    MAIL_LIMIT.record_event(&mut transaction, state, &email).await?;
+    MAIL_LIMIT.consume_quota(&mut transaction, state, &email).await?;
 
     let token = generate_token();
     let code = generate_six_digit_code();

@@ -9,14 +9,15 @@ use crate::{
     domain::{
         Money,
         input::{
-            FieldErrorCode, FieldResult, MAX_NAME_LENGTH, check_positive_amount, parse_email,
-            parse_text,
+            FieldErrorCode, FieldResult, MAX_NAME_LENGTH, MIN_YEAR, check_positive_amount,
+            parse_email, parse_text,
         },
     },
     http::{ApiResult, FieldErrors},
     insured_persons::InsuredPerson,
 };
 
+const MAX_YEAR: i32 = 2199;
 const MAX_POLICY_NO_LENGTH: usize = 40;
 const MAX_CAP: Money = Money::from_euros(1_000_000);
 const MAX_SUB_LIMIT_COUNT: usize = 12;
@@ -58,9 +59,9 @@ pub(super) fn validate_terms(
 
 fn check_year(date: NaiveDate) -> FieldResult<()> {
     match date.year() {
-        ..1900 => Err(FieldErrorCode::DateTooEarly),
-        1900..2200 => Ok(()),
-        2200.. => Err(FieldErrorCode::InvalidDate),
+        ..MIN_YEAR => Err(FieldErrorCode::DateTooEarly),
+        MIN_YEAR..=MAX_YEAR => Ok(()),
+        _ => Err(FieldErrorCode::InvalidDate),
     }
 }
 

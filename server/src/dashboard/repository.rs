@@ -9,7 +9,6 @@ pub(super) struct PatientCounts {
     pub active: i64,
 }
 
-/// A contract with an end date is active through that day, whatever its status.
 pub(super) async fn count_patients(
     connection: &mut PgConnection,
     referrer_id: Uuid,
@@ -20,7 +19,7 @@ pub(super) async fn count_patients(
         r#"SELECT count(*) AS "referred!", count(active_contract.profile_id) AS "active!"
         FROM referrals LEFT JOIN LATERAL (
             SELECT profile_id FROM contracts
-            WHERE profile_id = patient_id AND coalesce(end_date >= $2, contracts.status = 'active')
+            WHERE profile_id = patient_id AND is_contract_active(contracts, $2)
             LIMIT 1
         ) AS active_contract ON true
         WHERE referrer_id = $1"#,

@@ -11,7 +11,7 @@ use super::Money;
 
 pub const MAX_NAME_LENGTH: usize = 120;
 const MAX_EMAIL_LENGTH: usize = 254;
-const MIN_YEAR: i32 = 1900;
+pub const MIN_YEAR: i32 = 1900;
 
 /// Why the value of one field was refused.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]

@@ -10,9 +10,15 @@ pub mod push;
 pub mod signer;
 pub mod storage;
 
-use std::net::IpAddr;
+use std::{net::IpAddr, time::Duration};
 
 use url::Url;
+
+/// The app's identifier at Apple and Google.
+pub const BUNDLE_ID: &str = "de.salbei.app";
+
+/// For each request to an identity provider or a push service.
+const HTTP_TIMEOUT: Duration = Duration::from_secs(10);
 
 /// Whether `url` names this machine, the only peer that may be reached without TLS.
 pub fn is_loopback(url: &Url) -> bool {

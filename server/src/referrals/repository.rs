@@ -94,7 +94,7 @@ pub(super) async fn get_patient_state(
         r#"SELECT role, referred_by_code IS NOT NULL AS "is_referred!",
             EXISTS (
                 SELECT FROM contracts
-                WHERE profile_id = $1 AND coalesce(end_date >= $2, status = 'active')
+                WHERE profile_id = $1 AND is_contract_active(contracts, $2)
             ) AS "has_active_contract!"
         FROM profiles WHERE id = $1"#,
         patient_id,

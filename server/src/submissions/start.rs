@@ -67,8 +67,7 @@ pub async fn start_submission(
 
     profiles::require_consent(&mut transaction, profile_id).await?;
     let mail = build_claim_mail(&mut transaction, state, profile_id, &invoice, &history).await?;
-    DAILY_LIMIT.check_limit(&mut transaction, state, &profile_id.to_string()).await?;
-    DAILY_LIMIT.record_event(&mut transaction, state, &profile_id.to_string()).await?;
+    DAILY_LIMIT.consume_quota(&mut transaction, state, &profile_id.to_string()).await?;
 
     let key = SubmissionKey { id: Uuid::new_v4(), invoice_id, profile_id };
     let message_id = format_message_id(key.id, &state.settings.mail_from);

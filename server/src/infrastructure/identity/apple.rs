@@ -7,6 +7,7 @@ use serde_json::json;
 use url::Url;
 
 use super::{Identity, IdentityError, key_cache::KeyCache, token_verifier::TokenVerifier};
+use crate::infrastructure::BUNDLE_ID;
 
 const ISSUER: &str = "https://appleid.apple.com";
 const CLIENT_SECRET_LIFETIME: TimeDelta = TimeDelta::minutes(5);
@@ -22,7 +23,7 @@ pub struct AppleConfig {
     #[arg(long, env, required = false, hide_env_values = true)]
     apple_private_key: String,
     /// The app's bundle id
-    #[arg(long, env, default_value = "de.salbei.app")]
+    #[arg(long, env, default_value = BUNDLE_ID)]
     apple_client_id: String,
     #[arg(long, env, default_value = ISSUER)]
     apple_url: Url,

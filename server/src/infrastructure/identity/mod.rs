@@ -5,15 +5,13 @@ mod google;
 mod key_cache;
 mod token_verifier;
 
-use std::{sync::Arc, time::Duration};
+use std::sync::Arc;
 
 use anyhow::{Context, Result};
 use async_trait::async_trait;
 use reqwest::Client;
 
-use super::clock::Clock;
-
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
+use super::{HTTP_TIMEOUT, clock::Clock};
 
 #[derive(Clone, Copy, Debug, sqlx::Type)]
 #[sqlx(type_name = "identity_provider", rename_all = "snake_case")]
@@ -69,7 +67,7 @@ pub struct VendorIdentityGateway {
 
 impl VendorIdentityGateway {
     pub fn new(config: IdentityConfig, clock: Arc<dyn Clock>) -> Result<Self> {
-        let http_client = Client::builder().timeout(REQUEST_TIMEOUT).build()?;
+        let http_client = Client::builder().timeout(HTTP_TIMEOUT).build()?;
         let apple = config.apple.map(|config| apple::AppleClient::new(config, http_client.clone()));
         let google = config.google.map(|config| google::GoogleClient::new(config, http_client));
         Ok(Self { apple: apple.transpose()?, google, clock })
