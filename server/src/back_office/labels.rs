@@ -1,5 +1,6 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Europe::Berlin;
+use iban::Iban;
 
 use crate::{
     commissions::CommissionStatus,
@@ -111,4 +112,9 @@ impl ToLabel for Actor {
 /// Returns the API name of an enum value, for a form value or a CSS class.
 pub fn get_api_name(value: &impl serde::Serialize) -> String {
     serde_json::json!(value).as_str().unwrap_or_default().to_owned()
+}
+
+/// Groups `iban` in fours.
+pub fn format_iban(iban: Option<&str>) -> String {
+    iban.and_then(|text| text.parse::<Iban>().ok()).map(|iban| iban.to_string()).to_label()
 }

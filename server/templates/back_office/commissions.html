@@ -20,7 +20,7 @@
   <tbody>
     {% for row in page.rows %}
     <tr>
-      <td>{{ row.payee_name.to_label() }}<p class="caption">{{ row.payee_iban.to_label() }}<br>{{ row.midwife_email.to_label() }}</p></td>
+      <td>{{ row.payee_name.to_label() }}<p class="caption">{{ labels::format_iban(row.payee_iban.as_deref()) }}<br>{{ row.midwife_email.to_label() }}</p></td>
       <td>{{ row.patient_name.to_label() }}<p class="caption">{{ row.insurer_names.to_label() }}<br>{{ row.patient_email.to_label() }}</p></td>
       <td>{{ row.created_at.to_label() }}</td>
       <td class="amount">{{ row.amount_eur.to_label() }}</td>

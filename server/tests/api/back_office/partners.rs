@@ -17,7 +17,9 @@ async fn commission_list_shows_the_payout_iban(pool: PgPool) {
     let app = TestApp::new(pool);
     app.create_commission(&app.create_user(Role::Midwife).await).await;
 
-    sign_in_staff(&app).await.get("/back-office/commissions").await.assert_text_contains(IBAN);
+    let page = sign_in_staff(&app).await.get("/back-office/commissions").await;
+
+    page.assert_text_contains("DE89 3704 0044 0532 0130 00");
 }
 
 #[sqlx::test]
