@@ -15,8 +15,8 @@ pub struct Patient(pub CurrentUser);
 /// A signed-in practice or midwife.
 pub struct Partner(pub CurrentUser);
 
-/// A user and the connection that authenticated it, which saves a frequent read one acquire from
-/// the pool. Only for requests without a body, since a slow upload would hold the connection.
+/// A user and the connection that authenticated it, which saves a read one acquire from the pool.
+/// Only for requests without a body, since a slow upload would hold the connection.
 pub struct WithConnection<T>(pub T, pub PoolConnection<Postgres>);
 
 impl FromRequestParts<AppState> for WithConnection<CurrentUser> {
@@ -42,6 +42,19 @@ impl FromRequestParts<AppState> for WithConnection<Patient> {
     }
 }
 
+impl FromRequestParts<AppState> for WithConnection<Partner> {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let WithConnection(user, connection) =
+            WithConnection::<CurrentUser>::from_request_parts(parts, state).await?;
+        match user.role {
+            Role::Practice | Role::Midwife => Ok(Self(Partner(user), connection)),
+            Role::Patient => Err(ErrorCode::Forbidden.into()),
+        }
+    }
+}
+
 impl FromRequestParts<AppState> for CurrentUser {
     type Rejection = ApiError;
 
@@ -62,10 +75,6 @@ impl FromRequestParts<AppState> for Partner {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let user = CurrentUser::from_request_parts(parts, state).await?;
-        match user.role {
-            Role::Practice | Role::Midwife => Ok(Self(user)),
-            Role::Patient => Err(ErrorCode::Forbidden.into()),
-        }
+        Ok(WithConnection::<Self>::from_request_parts(parts, state).await?.0)
     }
 }
