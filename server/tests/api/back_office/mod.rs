@@ -9,7 +9,7 @@ use serde_json::json;
 
 use crate::support::TestApp;
 
-const STAFF_EMAIL: &str = "team@salbei.example";
+pub const STAFF_EMAIL: &str = "team@salbei.example";
 const STAFF_PASSWORD: &str = "correct horse";
 
 /// Returns a client with a cookie jar, for which a staff user exists.
@@ -45,4 +45,12 @@ async fn sign_in_staff(app: &TestApp) -> TestServer {
     post_password(&browser, STAFF_PASSWORD).await;
     post_code(&browser, &get_mailed_code(app).await).await.assert_status_see_other();
     browser
+}
+
+/// Returns the Cookie header of a signed-in staff user.
+pub async fn create_staff_cookie(app: &TestApp) -> String {
+    let browser = create_browser(app).await;
+    let cookie = post_password(&browser, STAFF_PASSWORD).await.cookie("staff_session");
+    post_code(&browser, &get_mailed_code(app).await).await.assert_status_see_other();
+    cookie.stripped().to_string()
 }

@@ -1,12 +1,27 @@
 //! Runs the production binary, configured only by environment variables.
 
 mod commands;
+mod logs;
+mod process;
 mod serve;
+// Only on Linux does SSL_CERT_FILE replace the trusted certificates.
+#[cfg(target_os = "linux")]
+mod smtp_tls;
 
 use std::path::Path;
 
 use salbei_dev::services::{ENCRYPTION_KEYS, SESSION_SECRET};
+use sqlx::PgPool;
 use tokio::process::Command;
+
+use crate::support::TestApp;
+
+/// The binary reads the system clock, by which the app's sessions must be valid.
+fn create_app(pool: PgPool) -> TestApp {
+    let app = TestApp::new(pool);
+    app.fakes.clock.pin_time(chrono::Utc::now());
+    app
+}
 
 fn build_command(subcommand: &str) -> Command {
     let mut command = Command::new(env!("CARGO_BIN_EXE_salbei-server"));

@@ -86,7 +86,9 @@ impl FakeSmtpServer {
         while let Some(command) = lines.next_line().await?.filter(|line| line != "DATA") {
             let is_refused =
                 behavior == SmtpBehavior::RefuseRecipient && command.starts_with("RCPT");
-            writer.write_all(if is_refused { b"550 no\r\n" } else { b"250 ok\r\n" }).await?;
+            // Like many relays, a refusal repeats the address.
+            let reply = if is_refused { &format!("550 {command}\r\n") } else { "250 ok\r\n" };
+            writer.write_all(reply.as_bytes()).await?;
         }
         if behavior == SmtpBehavior::StallBeforeBody {
             self.stall_session().await;
