@@ -9,7 +9,10 @@ test('the referral page opens the app with its code', async ({ page, server }) =
   await expect(page.locator(`a[href="salbei://r/${code}"]`)).toBeVisible();
 });
 
-test('the referral page leads to the Impressum and the privacy notice', async ({ page, server }) => {
+test('the referral page leads to the Impressum and the privacy notice', async ({
+  page,
+  server,
+}) => {
   const code = (await server.createAccount('practice')).profile.referral_code;
   await page.goto(`${server.url}/r/${code}`);
 
