@@ -12,7 +12,7 @@ use salbei_dev::{
 use salbei_server::{
     back_office::staff_users::save_staff_user, infrastructure::database, router, server,
 };
-use sqlx::{Postgres, migrate::MigrateDatabase};
+use sqlx::{PgPool, Postgres, migrate::MigrateDatabase};
 use tokio::net::TcpListener;
 use tower_http::cors::{AllowOrigin, CorsLayer};
 use tracing_subscriber::EnvFilter;
@@ -34,16 +34,16 @@ struct Options {
     /// For tests: listen on loopback, with a database and files that are deleted on exit
     #[arg(long)]
     temporary: bool,
-    /// Create the database if it is missing, then exit
+    /// Create the database if it is missing and apply the migrations, then exit
     #[arg(long)]
-    create_database: bool,
+    prepare_database: bool,
 }
 
 #[tokio::main]
 async fn main() -> Result<()> {
     let mut options = Options::parse();
-    if options.create_database {
-        return create_missing_database(options.database_url.as_str()).await;
+    if options.prepare_database {
+        return open_database(options.database_url.as_str()).await.map(drop);
     }
     if let Err(error) = salbei_extractor::check_prerequisites().await {
         eprintln!("warning: {error}");
@@ -60,9 +60,7 @@ async fn main() -> Result<()> {
 }
 
 async fn run_server(options: &Options, address: Ipv4Addr, storage_directory: &Path) -> Result<()> {
-    let database_url = options.database_url.as_str();
-    create_missing_database(database_url).await?;
-    let pool = database::open_pool(database_url).await?;
+    let pool = open_database(options.database_url.as_str()).await?;
 
     let listener = TcpListener::bind((address, options.port))
         .await
@@ -99,14 +97,15 @@ async fn run_server(options: &Options, address: Ipv4Addr, storage_directory: &Pa
     Ok(())
 }
 
-async fn create_missing_database(database_url: &str) -> Result<()> {
+/// Creates the database if it is missing, and applies the migrations.
+async fn open_database(database_url: &str) -> Result<PgPool> {
     let database_exists = Postgres::database_exists(database_url)
         .await
         .context("cannot connect to PostgreSQL; start it, or set DATABASE_URL")?;
     if !database_exists {
         Postgres::create_database(database_url).await?;
     }
-    Ok(())
+    database::open_pool(database_url).await
 }
 
 fn print_test_logins(origin: &str) {
