@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Action } from '../buttons/button';
 import { EmptyState } from './empty-state';
 
 interface ErrorStateProps {
@@ -10,10 +11,17 @@ interface ErrorStateProps {
   onRetry: () => void;
   /** Whether the retry is running. */
   busy?: boolean;
+  secondaryAction?: Action;
 }
 
 /** A card for content that failed to load, with its cause and a retry button. */
-export function ErrorState({ title, message, onRetry, busy }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  title,
+  message,
+  onRetry,
+  busy,
+  secondaryAction,
+}: ErrorStateProps): ReactElement {
   const { t } = useTranslation('common');
   return (
     <EmptyState
@@ -28,6 +36,7 @@ export function ErrorState({ title, message, onRetry, busy }: ErrorStateProps): 
         onPress: onRetry,
         busy,
       }}
+      secondaryAction={secondaryAction}
     />
   );
 }

@@ -76,8 +76,8 @@ test('a 401 leads to Sign-in and says why', async () => {
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });
 
-test('a session without a cached profile loads it after a retry', async () => {
-  const { server, user } = await renderScreen('/home', {
+function renderWithoutProfile() {
+  return renderScreen('/home', {
     async prepare(context) {
       const database = await openAccountDatabase(
         context.services,
@@ -87,12 +87,25 @@ test('a session without a cached profile loads it after a retry', async () => {
       context.server.mock.onGet('/me').networkError();
     },
   });
+}
+
+test('a session without a cached profile loads it after a retry', async () => {
+  const { server, user } = await renderWithoutProfile();
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
   server.mock.onGet('/me').reply(200, server.records.profile);
 
   await user.press(retryButton);
 
   expect(await findSelectedTab('Home')).toBeOnTheScreen();
+});
+
+test('a session whose profile does not load can be signed out', async () => {
+  await renderWithoutProfile();
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  expect(await screen.findByRole('button', { name: /Midwife/ })).toBeOnTheScreen();
 });
 
 test("a patient's screen above Settings does not start a second upload queue", async () => {

@@ -1,6 +1,8 @@
 import type { QueryObserverResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ErrorState, Screen, SkeletonCard, SkeletonRows } from '@/components';
+import { SignOutSheet } from '@/features/settings/sign-out-sheet';
 import { useErrorMessage } from '@/lib/api/error-messages';
 import { useHiddenSplashScreen } from '@/lib/use-hidden-splash-screen';
 
@@ -10,23 +12,26 @@ interface ProfileLoadingScreenProps {
 
 /** Stands in for the app while a restored session has no cached profile. */
 export function ProfileLoadingScreen({ profileQuery }: ProfileLoadingScreenProps): ReactElement {
+  const { t } = useTranslation('settings');
   const getErrorMessage = useErrorMessage();
+  const [isSigningOut, setIsSigningOut] = useState(false);
   useHiddenSplashScreen();
 
-  if (profileQuery.isError) {
-    return (
-      <Screen centered>
+  return (
+    <Screen centered>
+      {profileQuery.isError ? (
         <ErrorState
           message={getErrorMessage(profileQuery.error)}
           onRetry={() => void profileQuery.refetch()}
+          secondaryAction={{ label: t('signOut.action'), onPress: () => setIsSigningOut(true) }}
         />
-      </Screen>
-    );
-  }
-  return (
-    <Screen centered>
-      <SkeletonCard />
-      <SkeletonRows />
+      ) : (
+        <>
+          <SkeletonCard />
+          <SkeletonRows />
+        </>
+      )}
+      <SignOutSheet visible={isSigningOut} onClose={() => setIsSigningOut(false)} />
     </Screen>
   );
 }

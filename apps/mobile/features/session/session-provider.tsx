@@ -42,14 +42,14 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   if (!isRestored) {
     return null;
   }
-  if (session && !profileQuery.data) {
-    return <ProfileLoadingScreen profileQuery={profileQuery} />;
-  }
+  const isProfileMissing = session !== null && !profileQuery.data;
   return (
     <SessionContext value={contextValue}>
       <ApiClientContext value={apiClient}>
         <QueryClientProvider client={queryClient}>
-          <ProfileContext value={profileQuery.data ?? null}>{children}</ProfileContext>
+          <ProfileContext value={profileQuery.data ?? null}>
+            {isProfileMissing ? <ProfileLoadingScreen profileQuery={profileQuery} /> : children}
+          </ProfileContext>
         </QueryClientProvider>
       </ApiClientContext>
     </SessionContext>

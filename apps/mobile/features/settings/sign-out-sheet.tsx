@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ConfirmSheet } from '@/components';
 import { useAccountDatabase, useSession } from '@/features/session/session-context';
 import { countUnsentScans } from '@/features/upload-queue/scan-queries';
-import { useErrorToast } from '@/lib/api/use-error-toast';
+import { useErrorMessage } from '@/lib/api/error-messages';
 
 interface SignOutSheetProps {
   visible: boolean;
@@ -15,7 +15,8 @@ interface SignOutSheetProps {
 export function SignOutSheet({ visible, onClose }: SignOutSheetProps): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
   const database = useAccountDatabase();
-  const signOut = useMutation({ mutationFn: useSession().signOut, onError: useErrorToast() });
+  const getErrorMessage = useErrorMessage();
+  const signOut = useMutation({ mutationFn: useSession().signOut });
   const { data: unsentScanCount = 0, isFetching } = useQuery({
     queryKey: ['unsent_scan_count'],
     queryFn: () => countUnsentScans(database),
@@ -33,6 +34,7 @@ export function SignOutSheet({ visible, onClose }: SignOutSheetProps): ReactElem
       destructive={hasUnsentScans}
       // Until the count is known, a confirmation would skip the warning.
       busy={isFetching || signOut.isPending}
+      error={signOut.error ? getErrorMessage(signOut.error) : undefined}
       onConfirm={() => signOut.mutate()}
       onClose={onClose}
     >
