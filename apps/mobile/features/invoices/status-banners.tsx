@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
+import { preventHyphenBreaks } from '@/lib/format';
 import { getInvoiceState, hasUnknownSubmissionOutcome } from './invoice-state';
 import type { Invoice } from './queries';
 
@@ -40,7 +41,7 @@ export function StatusBanners({ invoice }: { invoice: Invoice }): ReactElement {
           tone="warning"
           icon="help-circle-outline"
           title={t('unknown.title')}
-          message={t('unknown.message', { reference })}
+          message={t('unknown.message', { reference: preventHyphenBreaks(reference) })}
           action={{
             label: t('unknown.action'),
             onPress: () => router.navigate(`/invoice/${id}/outcome`),

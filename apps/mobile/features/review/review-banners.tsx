@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components';
 import type { Invoice } from '@/features/invoices/queries';
 import { useIsOnline } from '@/features/offline/connectivity';
+import { preventHyphenBreaks } from '@/lib/format';
 
 interface ReviewBannersProps {
   invoice: Invoice;
@@ -39,7 +40,7 @@ export function ReviewBanners({ invoice, hasUnsavedFields }: ReviewBannersProps)
           tone="warning"
           icon="copy-outline"
           title={t('duplicate.title')}
-          message={t('duplicate.message', { reference: duplicate.reference })}
+          message={t('duplicate.message', { reference: preventHyphenBreaks(duplicate.reference) })}
           action={{
             label: t('duplicate.action'),
             onPress: () => router.push(`/invoice/${duplicate.id}`),

@@ -5,6 +5,7 @@ import { ConfirmSheet } from '@/components';
 import { usePersonOptions } from '@/features/insured-persons/insured-person-field';
 import type { Invoice } from '@/features/invoices/queries';
 import { IbanSheet } from '@/features/profile/iban-sheet';
+import { preventHyphenBreaks } from '@/lib/format';
 import { ChoiceSheet } from './choice-sheet';
 import { ContractPickerSheet } from './contract-picker-sheet';
 import { useSubLimitOptions } from './use-sub-limit-options';
@@ -21,6 +22,7 @@ export function SubmitPrompts({ invoice, flow }: SubmitPromptsProps): ReactEleme
   const personOptions = usePersonOptions();
   const subLimitOptions = useSubLimitOptions(invoice);
   const { prompt, answerPrompt, closePrompt } = flow;
+  const duplicateReference = preventHyphenBreaks(invoice.duplicate_of?.reference ?? '');
 
   return (
     <>
@@ -58,7 +60,7 @@ export function SubmitPrompts({ invoice, flow }: SubmitPromptsProps): ReactEleme
       <ConfirmSheet
         visible={prompt === 'duplicate'}
         title={t('duplicate.question')}
-        message={t('duplicate.message', { reference: invoice.duplicate_of?.reference })}
+        message={t('duplicate.message', { reference: duplicateReference })}
         confirmLabel={t('duplicate.confirm')}
         onConfirm={() => answerPrompt({ isDuplicateConfirmed: true })}
         onClose={closePrompt}

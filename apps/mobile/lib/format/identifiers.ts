@@ -18,3 +18,8 @@ export function maskIban(iban: string): string {
   const normalizedIban = normalizeIdentifier(iban);
   return `${normalizedIban.slice(0, 4)} •••• ${normalizedIban.slice(-4)}`;
 }
+
+/** Puts a word joiner after each hyphen, because the app's fonts lack the non-breaking hyphen. */
+export function preventHyphenBreaks(identifier: string): string {
+  return identifier.replaceAll('-', '-\u2060');
+}
