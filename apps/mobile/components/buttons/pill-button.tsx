@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.full,
   },
-  primary: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  primary: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.inset },
   label: { flexShrink: 1 },
 });

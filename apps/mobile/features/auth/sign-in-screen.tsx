@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 import {
   Button,
@@ -11,12 +11,17 @@ import {
   SegmentedControl,
   StackHeader,
   SubmitButton,
+  Text,
+  useIsLargeText,
 } from '@/components';
 import { spacing } from '@/constants';
 import { IdentityButtons } from './identity-buttons';
 import { NewPasswordField } from './new-password-field';
 import { TextLink } from './text-link';
 import { useSignInForm, type SignInMode } from './use-sign-in-form';
+
+// In a shorter window, the large title would push the password field below the footer.
+const MIN_WINDOW_HEIGHT_FOR_INTRO = 800;
 
 const modes: SignInMode[] = ['signIn', 'signUp'];
 const roleSchema = z.enum(['patient', 'practice', 'midwife']).catch('patient');
@@ -27,6 +32,8 @@ export function SignInScreen(): ReactElement {
   const [mode, setMode] = useState<SignInMode>('signIn');
   const { form, submit, mailRequest } = useSignInForm(mode, role);
   const isBusy = submit.isSubmitting || mailRequest.isPending;
+  const { height } = useWindowDimensions();
+  const isIntroInHeader = !useIsLargeText() && height < MIN_WINDOW_HEIGHT_FOR_INTRO;
   const passwordProps = {
     control: form.control,
     name: 'password',
@@ -34,9 +41,17 @@ export function SignInScreen(): ReactElement {
     onSubmitEditing: submit.submitForm,
   } as const;
 
+  const headerWithIntro = (
+    <StackHeader title={t('title')}>
+      <Text variant="caption" color="muted" align="center">
+        {t(`message.${role}`)}
+      </Text>
+    </StackHeader>
+  );
+
   return (
     <FormScreen
-      header={<StackHeader />}
+      header={isIntroInHeader ? headerWithIntro : <StackHeader />}
       footer={
         <>
           <SubmitButton {...submit} label={t(`modes.${mode}`)} disabled={isBusy} />
@@ -50,7 +65,7 @@ export function SignInScreen(): ReactElement {
         </>
       }
     >
-      <PageIntro title={t('title')} message={t(`message.${role}`)} />
+      {!isIntroInHeader && <PageIntro title={t('title')} message={t(`message.${role}`)} />}
       <IdentityButtons role={role} />
       <SegmentedControl
         label={t('modeLabel')}

@@ -7,6 +7,7 @@ import {
   Touchable,
   useBottomPadding,
   useIsLargeText,
+  useIsNarrowWindow,
   useTheme,
 } from '@/components';
 import { radii, spacing } from '@/constants';
@@ -15,6 +16,7 @@ import { ScanPageThumbnail } from '@/features/upload-queue/scan-page-image';
 import type { ScanEditor } from './use-scan-editor';
 
 const SHUTTER_SIZE = 76;
+const NARROW_SHUTTER_SIZE = 64;
 const THUMBNAIL_WIDTH = 48;
 
 interface CaptureControlsProps {
@@ -34,6 +36,7 @@ export function CaptureControls({
   const { t } = useTranslation('scan');
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const shutterSize = useIsNarrowWindow() ? NARROW_SHUTTER_SIZE : SHUTTER_SIZE;
   const paddingBottom = useBottomPadding();
   const { pages, replacedPage, isBusy } = editor;
   const lastPhoto = pages.filter((page) => !isPdf(page)).at(-1);
@@ -84,7 +87,7 @@ export function CaptureControls({
           disabled={!canCapture || isBusy}
           dimmed={!canCapture}
           onPress={onCapture}
-          style={[styles.shutter, { borderColor: colors.text }]}
+          style={[styles.shutter, { width: shutterSize, borderColor: colors.text }]}
         >
           <View style={[styles.shutterFill, { backgroundColor: colors.text }]}>
             {isBusy && <ActivityIndicator color={colors.background} />}
@@ -111,8 +114,7 @@ const styles = StyleSheet.create({
   leadingSlot: { flex: 1, alignItems: 'flex-start' },
   trailingSlot: { flex: 1, alignItems: 'flex-end' },
   shutter: {
-    width: SHUTTER_SIZE,
-    height: SHUTTER_SIZE,
+    aspectRatio: 1,
     padding: spacing.xs,
     borderWidth: 4,
     borderRadius: radii.full,
