@@ -45,7 +45,8 @@ export const errors = {
     pages_missing: 'Es sind noch nicht alle Seiten hochgeladen.',
     pdf_damaged: 'Dieses PDF ist beschädigt. Bitte wähle eine andere Datei.',
     pdf_locked: 'Dieses PDF hat ein Passwort. Speichere es ohne Passwort oder mache ein Foto.',
-    pdf_too_many_pages: 'Ein PDF darf höchstens 5 Seiten haben.',
+    pdf_too_many_pages:
+      'Dieses PDF hat mehr als 5 Seiten. Speichere nur die Rechnung oder fotografiere sie.',
     pdf_with_other_pages: 'Ein PDF lässt sich nicht mit weiteren Seiten kombinieren.',
     profile_incomplete: 'Bitte vervollständige zuerst dein Profil.',
     rate_limited: 'Zu viele Versuche. Bitte versuche es später noch einmal.',

@@ -39,7 +39,8 @@ export const errors = {
     pages_missing: 'Not all pages have been uploaded yet.',
     pdf_damaged: 'This PDF is damaged. Please choose another file.',
     pdf_locked: 'This PDF has a password. Save it without one, or take a photo.',
-    pdf_too_many_pages: 'A PDF can have up to 5 pages.',
+    pdf_too_many_pages:
+      'This PDF has more than 5 pages. Save only the invoice, or take photos of it.',
     pdf_with_other_pages: 'A PDF can’t be combined with other pages.',
     profile_incomplete: 'Please complete your profile first.',
     rate_limited: 'Too many attempts. Please try again later.',
