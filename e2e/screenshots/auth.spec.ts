@@ -40,13 +40,8 @@ test('failed sign-in with a provider', async ({ app, page, server, texts }) => {
   await app.capture('provider-failure');
 });
 
-test('expired link', async ({ app, page, texts }) => {
-  await app.open('/auth/magic?token=expired');
-  await page.getByText(texts.auth.link.expired.title).waitFor();
-  await app.capture('link-expired');
-});
-
-test('link in a browser', async ({ app, page, server }) => {
-  await page.goto(`${server.url}/auth/magic?token=abc`);
-  await app.capture('link-page');
+test('a referral link before sign-up', async ({ app, page }) => {
+  await app.open('/r/K7M4QX');
+  await page.getByText(/K7M4QX/).waitFor();
+  await app.capture('referral-link');
 });

@@ -63,6 +63,16 @@ test('a contract without a cap', async ({ app, page, server, texts }) => {
   await app.capture('delete');
 });
 
+test('a contract that has not begun', async ({ app, page, server }) => {
+  const account = await server.createAccount();
+  await addContract(account, { start_date: '2027-03-01' });
+  await app.open('/home', { account });
+  await app.capture('home-upcoming');
+
+  await page.getByRole('button', { name: /Nordlicht/ }).click();
+  await app.capture('detail-upcoming');
+});
+
 test('only an ended contract', async ({ app, page, server, texts }) => {
   const account = await server.createAccount();
   await addContract(account, { status: 'ended' });

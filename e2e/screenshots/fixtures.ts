@@ -18,6 +18,8 @@ interface OpenOptions {
   account?: TestAccount;
   /** The app then locks. Its prompt is a dialog, which Playwright dismisses by default. */
   hasPasscode?: boolean;
+  isCameraDenied?: boolean;
+  isCameraUnavailable?: boolean;
 }
 
 /** The app's browser preview, laid out as on a phone. */
@@ -30,11 +32,14 @@ class AppPreview {
   ) {}
 
   /** Launches the app at `location`. Without `account`, the device keeps its earlier session. */
-  async open(location: string, { account, hasPasscode }: OpenOptions = {}) {
+  async open(location: string, options: OpenOptions = {}) {
+    const { account, hasPasscode, isCameraDenied, isCameraUnavailable } = options;
     const settings = {
       [previewSettingKeys.apiUrl]: this.server.url,
       [previewSettingKeys.clockOffsetMs]: Date.parse(PINNED_TIME) - Date.now(),
       ...(hasPasscode && { [previewSettingKeys.hasPasscode]: true }),
+      ...(isCameraDenied && { [previewSettingKeys.isCameraDenied]: true }),
+      ...(isCameraUnavailable && { [previewSettingKeys.isCameraUnavailable]: true }),
       ...(account && {
         [previewSettingKeys.signInResult]: JSON.stringify({
           token: account.token,
@@ -86,10 +91,12 @@ class AppPreview {
   }
 }
 
+export type Texts = typeof en;
+
 interface Fixtures {
   app: AppPreview;
   /** The app's texts in the variant's language, for finding controls. */
-  texts: typeof en;
+  texts: Texts;
 }
 
 export const test = baseTest.extend<Fixtures & VariantOptions>({
@@ -102,6 +109,7 @@ export const test = baseTest.extend<Fixtures & VariantOptions>({
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await provide(page);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     baseTest.expect(uncaughtErrors).toEqual([]);
   },
   texts: ({ locale }, provide) => provide(locale?.startsWith('de') ? de : en),

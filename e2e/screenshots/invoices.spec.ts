@@ -1,5 +1,6 @@
 import { addContract, addInvoice, addSubmittedInvoice } from '@/tests/patient-data';
 import { test } from './fixtures';
+import { overrideInvoice } from './requests';
 
 test('list and details', async ({ app, context, page, server, texts }) => {
   const account = await server.createAccount();
@@ -29,7 +30,12 @@ test('list and details', async ({ app, context, page, server, texts }) => {
   await page.getByText('Physio am Markt').waitFor();
   await app.capture('list');
 
-  const providersByStatus = { paid: /Sommer/, rejected: /Optik/, draft: /Physio/ };
+  const providersByStatus = {
+    paid: /Sommer/,
+    approved: /Aydin/,
+    rejected: /Optik/,
+    draft: /Physio/,
+  };
   for (const [status, name] of Object.entries(providersByStatus)) {
     await page.getByRole('button', { name }).click();
     await page.getByText(texts.invoices.facts.contract, { exact: true }).waitFor();
@@ -44,10 +50,22 @@ test('list and details', async ({ app, context, page, server, texts }) => {
   await page.getByRole('button', { name: more }).click();
   await app.capture('menu');
   await page.getByRole('button', { name: recordOutcome }).last().click();
-  await app.capture('outcome');
+  await app.capture('outcome', { fullHeight: true });
+  await page.getByRole('radio', { name: texts.invoices.outcome.options.rejected.title }).click();
+  await app.capture('outcome-rejected', { fullHeight: true });
 
   await app.open('/invoices');
   await page.getByRole('searchbox').fill('Akupunktur');
   await context.setOffline(true);
   await app.capture('offline-no-results');
+});
+
+test('details after a send with an unknown outcome', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount();
+  await addContract(account);
+  const { id } = await addInvoice(account);
+  await overrideInvoice(page, id, { latest_submission: { id, outcome: 'unknown' } });
+  await app.open(`/invoice/${id}`, { account });
+  await page.getByText(texts.invoices.banners.unknown.title).waitFor();
+  await app.capture('detail-unknown', { fullHeight: true });
 });

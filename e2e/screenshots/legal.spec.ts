@@ -13,3 +13,8 @@ test('legal notice while the server is unreachable', async ({ app, page, server 
   await app.open('/legal/imprint');
   await app.capture('imprint-error');
 });
+
+test('legal notice in a browser', async ({ app, page, server }) => {
+  await page.goto(`${server.url}/legal-notice`);
+  await app.capture('public-page');
+});

@@ -1,18 +1,7 @@
-import type { Page } from '@playwright/test';
-import type { Schemas } from '@/lib/api/schemas';
 import { addContract, addInvoice, addSubmittedInvoice, uploadInvoice } from '@/tests/patient-data';
 import { addChild } from './contract-data';
 import { test } from './fixtures';
-
-/** Changes the server's answer, for states that depend on timing or on the extraction's result. */
-function overrideInvoice(page: Page, id: string, fields: Partial<Schemas['Invoice']>) {
-  return page.route(`**/invoices/${id}`, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
-  });
-}
-
-test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+import { failRequests, overrideInvoice } from './requests';
 
 test('from review to confirmation', async ({ app, page, server, texts }) => {
   const account = await server.createAccount();
@@ -31,6 +20,15 @@ test('from review to confirmation', async ({ app, page, server, texts }) => {
   await page.getByRole('button', { name: /Nordlicht/ }).click();
   await page.getByRole('heading', { name: texts.review.submitted.title }).waitFor();
   await app.capture('submitted');
+});
+
+test('running extraction', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount();
+  const id = await uploadInvoice(account);
+  await overrideInvoice(page, id, { status: 'extracting' });
+  await app.open(`/invoice/${id}/review`, { account });
+  await page.getByText(texts.review.extracting).waitFor();
+  await app.capture('extracting');
 });
 
 test('failed extraction', async ({ app, page, server, texts }) => {
@@ -64,6 +62,8 @@ test('duplicate with sub-limits', async ({ app, context, page, server, texts }) 
   await page.getByText(texts.review.subLimit.hint).waitFor();
   await app.capture('duplicate', { fullHeight: true });
   await page.getByRole('button', { name: texts.review.submit }).click();
+  await page.getByText(texts.review.duplicate.question).waitFor();
+  await app.capture('duplicate-confirmation');
   await page.getByRole('button', { name: texts.review.duplicate.confirm }).click();
   await page.getByRole('radio', { name: /Naturheilkunde/ }).click();
   await app.capture('sub-limit');
@@ -90,6 +90,20 @@ test('a family without an IBAN', async ({ app, page, server, texts }) => {
   await app.capture('family', { fullHeight: true });
   await page.getByRole('button', { name: texts.review.delete }).click();
   await app.capture('delete');
+});
+
+test('a rejected invoice whose resubmission fails', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount();
+  await addContract(account);
+  const rejection = { status: 'rejected', reject_reason: 'Die Verordnung fehlt.' } as const;
+  const id = await addSubmittedInvoice(account, {}, rejection);
+  await app.open(`/invoice/${id}/review`, { account });
+  await app.capture('rejected', { fullHeight: true });
+
+  await failRequests(page, /\/submit$/, 429, 'submission_limit_reached');
+  await page.getByRole('button', { name: texts.review.submit }).click();
+  await page.getByText(texts.errors.codes.submission_limit_reached).waitFor();
+  await app.capture('submit-failure');
 });
 
 for (const outcome of ['sending', 'refused', 'unknown'] as const) {

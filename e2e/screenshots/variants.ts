@@ -25,6 +25,7 @@ export const germanVariants: Variant[] = [
 export const englishVariants: Variant[] = [
   { name: 'dark-en', colorScheme: 'dark', viewport: phoneViewport },
   { name: 'light-en', colorScheme: 'light', viewport: phoneViewport },
+  { name: 'narrow-en', colorScheme: 'light', viewport: narrowViewport },
 ];
 
 export const desktopVariants: Variant[] = [

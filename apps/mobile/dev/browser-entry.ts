@@ -25,6 +25,7 @@ async function startPreview(): Promise<void> {
   const clockOffsetMs = Number(localStorage.getItem(previewSettingKeys.clockOffsetMs));
   const camera = new FakeCamera(() => SAMPLE_INVOICE_URI);
   camera.isPermitted = localStorage.getItem(previewSettingKeys.isCameraDenied) === null;
+  camera.isAvailable = localStorage.getItem(previewSettingKeys.isCameraUnavailable) === null;
 
   const services: Services = {
     ...createFakeServices(apiUrl, localStorage),

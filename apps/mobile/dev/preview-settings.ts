@@ -10,4 +10,6 @@ export const previewSettingKeys = {
   hasPasscode: 'preview.has-passcode',
   /** With any value, the user has denied the camera permission. */
   isCameraDenied: 'preview.is-camera-denied',
+  /** With any value, the camera fails to start. */
+  isCameraUnavailable: 'preview.is-camera-unavailable',
 };
