@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { getMaxFontScale, typography, type TextColor, type TextVariant } from '@/constants';
 
@@ -23,8 +23,13 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Yoga's default. Without it, a browser does not shrink text in a row below its longest word.
+  text: { minWidth: 0 },
+});

@@ -62,12 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 9,
   },
-  texts: {
-    width: '100%',
-    maxWidth: 270,
-    alignSelf: 'center',
-    gap: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
+  texts: { gap: spacing.sm, paddingBottom: spacing.xs },
   actions: { gap: spacing.sm },
 });

@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   outerCircle: { width: 116, height: 116 },
   innerCircle: { width: 88, height: 88 },
-  texts: { maxWidth: 280, gap: spacing.sm },
+  texts: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.sm },
 });

@@ -65,11 +65,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Covers a header completely, so that no part of its title shows beside the toast.
   toast: {
-    maxWidth: '100%',
+    minHeight: sizes.row,
     padding: spacing.xs,
     borderRadius: radii.card,
     borderWidth: sizes.border,
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  message: { flexShrink: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

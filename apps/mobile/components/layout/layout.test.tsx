@@ -1,9 +1,10 @@
 import { Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { RefreshControl } from 'react-native';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { Dimensions, RefreshControl, ScrollView } from 'react-native';
 
 import { Text } from '../base/text';
+import { FormScreen } from './form-screen';
 import { Screen } from './screen';
 import { StackHeader } from './stack-header';
 import { createTabIcon, TabBar } from './tab-bar';
@@ -48,3 +49,18 @@ test('the refresh indicator stops when the refresh fails', async () => {
 
   expect(getRefreshProps().refreshing).toBe(false);
 });
+
+test.each([
+  { fontScale: 1, isScrolling: false },
+  { fontScale: 2, isScrolling: true },
+])(
+  "at font scale $fontScale, a form's footer scrolls: $isScrolling",
+  ({ fontScale, isScrolling }) => {
+    Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+
+    renderRouter({ index: () => <FormScreen footer={<Text>Save</Text>} /> });
+
+    const scrollingTexts = within(screen.UNSAFE_getByType(ScrollView)).queryAllByText('Save');
+    expect(scrollingTexts.includes(screen.getByText('Save'))).toBe(isScrolling);
+  },
+);

@@ -6,6 +6,9 @@ import { spacing } from '@/constants';
 import { Text } from '../base/text';
 import { IconButton, type IconButtonProps } from '../buttons/icon-button';
 
+// The header does not scroll, so each further line takes room from the content.
+const MAX_SUBTITLE_FONT_SCALE = 1.4;
+
 interface TabHeaderProps {
   title: string;
   subtitle?: string;
@@ -21,7 +24,12 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactEle
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

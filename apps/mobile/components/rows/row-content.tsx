@@ -8,6 +8,7 @@ import { IconContainer } from '../base/icon-container';
 import { Subtitle } from '../base/subtitle';
 import { Text } from '../base/text';
 import { useIsLargeText } from '../base/use-is-large-text';
+import { useIsNarrowWindow } from '../base/use-is-narrow-window';
 
 export interface RowContentProps {
   title: string;
@@ -37,30 +38,36 @@ export function RowContent({
   trailing,
 }: RowContentProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const hasValueColumn = Boolean(value || status);
+  // Three columns leave a title too little room in a narrow window. An icon is then dropped, and
+  // `leading`, which carries information, stays while the value moves below the title.
+  const lacksWidth = useIsNarrowWindow() && hasValueColumn;
+  const isStacked = isLargeText || (lacksWidth && leading !== undefined);
+
   return (
     <View style={styles.row}>
-      {!isLargeText && (icon ? <IconContainer icon={icon} /> : leading)}
-      <View style={[styles.texts, !isLargeText && styles.textColumns]}>
-        <View style={!isLargeText && styles.titleColumn}>
+      {!isLargeText && (icon && !lacksWidth ? <IconContainer icon={icon} /> : leading)}
+      <View style={[styles.texts, !isStacked && styles.textColumns]}>
+        <View style={!isStacked && styles.titleColumn}>
           <Text variant={titleVariant} color={titleColor}>
             {title}
           </Text>
           <Subtitle text={subtitle} />
         </View>
-        {value || status ? (
-          <View style={!isLargeText && styles.valueColumn}>
+        {hasValueColumn && (
+          <View style={isStacked ? styles.valueLine : styles.valueColumn}>
             {value ? <Text variant="amount">{value}</Text> : null}
             {status && (
               <Text
                 variant="captionStrong"
                 color={status.tone}
-                align={isLargeText ? 'left' : 'right'}
+                align={isStacked ? 'left' : 'right'}
               >
                 {status.label}
               </Text>
             )}
           </View>
-        ) : null}
+        )}
       </View>
       {trailing}
     </View>
@@ -80,4 +87,10 @@ const styles = StyleSheet.create({
   textColumns: { flexDirection: 'row', alignItems: 'center' },
   titleColumn: { flex: 1 },
   valueColumn: { maxWidth: '50%', alignItems: 'flex-end' },
+  valueLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

@@ -15,7 +15,7 @@ import { IconButton } from '../buttons/icon-button';
 
 const CLOSE_DISTANCE = 100;
 const CLOSE_VELOCITY = 800;
-const MAX_TITLE_FONT_SCALE = 1.3;
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface SheetPanelProps {
   title: string;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Icon, ListRow, useTheme, type IconName } from '@/components';
+import { Icon, ListRow, useIsNarrowWindow, useTheme, type IconName } from '@/components';
 import { isPdf, type Scan } from './scan';
 import { useScanPhase, type ScanPhase } from './scan-phase';
 
@@ -18,6 +18,7 @@ const phaseIcons: Record<ScanPhase, IconName> = {
 export function QueuedScanRow({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation('uploads');
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const phase = useScanPhase(scan);
   const contents = scan.pages.some(isPdf) ? t('pdf') : t('pageCount', { count: scan.pages.length });
   const spinner = <ActivityIndicator color={colors.muted} />;
@@ -37,7 +38,8 @@ export function QueuedScanRow({ scan }: { scan: Scan }): ReactElement {
 
   return (
     <ListRow
-      icon={phaseIcons[phase]}
+      // The invoice rows beside it have no icon in a narrow window.
+      icon={isNarrowWindow ? undefined : phaseIcons[phase]}
       title={scan.isReplacement ? t('newPages') : t('newScan')}
       subtitle={`${contents} · ${t(`rowStatus.${phase}`)}`}
       trailing={trailingByPhase[phase]}
