@@ -123,21 +123,18 @@ interface PasswordFormProps extends LinkProps {
 }
 
 function PasswordForm({ purpose, signInWithLink }: PasswordFormProps): ReactElement {
-  const { t } = useTranslation('auth');
-  const introKey = purpose === 'signUp' ? 'link.signUp' : 'reset';
+  const keyPrefix = purpose === 'signUp' ? 'link.signUp' : 'reset';
+  const { t } = useTranslation('auth', { keyPrefix });
   const form = useForm({ resolver: zodResolver(passwordSchema), defaultValues: { password: '' } });
   const submit = useFormSubmit(form, ({ password }) => signInWithLink(password));
 
   return (
-    <FormScreen
-      header={<StackHeader />}
-      footer={<SubmitButton {...submit} label={t('reset.submit')} />}
-    >
-      <PageIntro title={t(`${introKey}.title`)} message={t(`${introKey}.message`)} />
+    <FormScreen header={<StackHeader />} footer={<SubmitButton {...submit} label={t('submit')} />}>
+      <PageIntro title={t('title')} message={t('message')} />
       <NewPasswordField
         control={form.control}
         name="password"
-        label={t('reset.password')}
+        label={t('password')}
         onSubmitEditing={submit.submitForm}
       />
     </FormScreen>

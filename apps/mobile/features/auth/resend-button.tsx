@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, useToast } from '@/components';
+import { StyleSheet } from 'react-native';
+import { Button, Text, useToast } from '@/components';
 import { useErrorToast } from '@/lib/api/use-error-toast';
 import { useServices } from '@/services/context';
 import type { PendingSignIn } from './pending-sign-in';
@@ -34,13 +35,18 @@ export function ResendButton({ pendingSignIn }: { pendingSignIn: PendingSignIn }
     onError: showErrorToast,
   });
 
-  return (
-    <Button
-      variant="plain"
-      label={remainingSeconds > 0 ? t('resendIn', { seconds: remainingSeconds }) : t('resend')}
-      busy={isPending}
-      disabled={remainingSeconds > 0}
-      onPress={mutate}
-    />
-  );
+  // A disabled button is dimmed below the contrast that the countdown needs.
+  if (remainingSeconds > 0) {
+    return (
+      <Text color="muted" align="center" style={styles.countdown}>
+        {t('resendIn', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
+  return <Button variant="plain" label={t('resend')} busy={isPending} onPress={mutate} />;
 }
+
+const styles = StyleSheet.create({
+  // As high as the plain button that replaces it.
+  countdown: { paddingVertical: 7 },
+});

@@ -2,7 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconContainer, ListRow, Logo, RowGroup, Screen, Section, Text } from '@/components';
+import {
+  Icon,
+  IconContainer,
+  ListRow,
+  Logo,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+  useIsNarrowWindow,
+} from '@/components';
 import { spacing } from '@/constants';
 import { TextLink } from './text-link';
 
@@ -14,6 +24,7 @@ const roleCards = [
 
 export function StartScreen(): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'start' });
+  const headlineVariant = useIsNarrowWindow() ? 'stepTitle' : 'display';
 
   return (
     <Screen backdrop>
@@ -21,10 +32,10 @@ export function StartScreen(): ReactElement {
         <Logo showName />
       </View>
       <View style={styles.headline}>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={headlineVariant}>
           {t('headline')}
           {'\n'}
-          <Text variant="display" color="success">
+          <Text variant={headlineVariant} color="success">
             {t('headlineAccent')}
           </Text>
         </Text>

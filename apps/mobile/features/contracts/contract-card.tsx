@@ -13,7 +13,7 @@ import {
 } from '@/components';
 import { spacing } from '@/constants';
 import { useFamilyMemberName } from '@/features/insured-persons/queries';
-import { useFormat } from '@/lib/format';
+import { preventHyphenBreaks, useFormat } from '@/lib/format';
 import { categoryIcons, useCategoryLabel } from './categories';
 import type { Contract } from './queries';
 
@@ -28,7 +28,8 @@ export function ContractCard({ contract }: { contract: Contract }): ReactElement
   const isLargeText = useIsLargeText();
   const isNarrowWindow = useIsNarrowWindow();
   const { budget_cap_eur: cap, coverage_state: coverageState } = contract;
-  const subtitleParts = [personName, getCategoryLabel(contract.type), contract.policy_no];
+  const policyNumber = preventHyphenBreaks(contract.policy_no);
+  const subtitleParts = [personName, getCategoryLabel(contract.type), policyNumber];
 
   return (
     <Card onPress={() => router.navigate(`/contract/${contract.id}`)}>

@@ -6,7 +6,7 @@ test('a contract shows its insurer, type, status, policy number, start date and 
   await renderScreen('/contracts', { records: { contracts: [buildContract()] } });
 
   expect(await screen.findByRole('button', { name: /Nordlicht Kranken/ })).toHaveTextContent(
-    /Outpatient.*AZ-4471902.*Active.*1 Mar 2025.*€3,000/,
+    /Outpatient.*AZ-\u20604471902.*Active.*1 Mar 2025.*€3,000/,
   );
 });
 

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, SkeletonRows, StackHeader } from '@/components';
@@ -27,6 +27,7 @@ export function EditPersonScreen(): ReactElement {
           tone="neutral"
           title={t('missing.title')}
           message={t('missing.message')}
+          action={{ label: t('missing.action'), onPress: () => router.dismissTo('/family') }}
         />
       ) : (
         <QueryFallback query={query} skeleton={<SkeletonRows count={2} />} />

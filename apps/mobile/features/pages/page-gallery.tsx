@@ -64,9 +64,7 @@ export function PageGallery({ sources, index, onIndexChange }: PageGalleryProps)
             onPress={() => showPage(index - 1)}
           />
         )}
-        <Text variant="caption" color="muted" align="center" style={styles.hint}>
-          {t('zoomHint')}
-        </Text>
+        {visibleSource && <ZoomHint source={visibleSource} />}
         {hasSeveralPages && (
           <IconButton
             icon="chevron-forward"
@@ -106,6 +104,16 @@ function GalleryPage({ source, pageNumber, viewportSize }: GalleryPageProps): Re
       onLoad={(event) => setAspectRatio(event.source.width / event.source.height)}
       style={size}
     />
+  );
+}
+
+function ZoomHint({ source }: { source: PageImageSource }): ReactElement {
+  const { t } = useTranslation('pages');
+  const { isError } = usePageImage(source);
+  return (
+    <Text variant="caption" color="muted" align="center" style={styles.hint}>
+      {!isError && t('zoomHint')}
+    </Text>
   );
 }
 

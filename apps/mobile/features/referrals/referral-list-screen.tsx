@@ -16,11 +16,7 @@ export function ReferralListScreen(): ReactElement {
             icon="people-outline"
             title={t('emptyTitle')}
             message={t('practiceEmptyMessage')}
-            action={{
-              label: t('openFlyer'),
-              icon: 'newspaper-outline',
-              onPress: () => router.dismissTo('/flyers'),
-            }}
+            action={{ label: t('openFlyer'), onPress: () => router.dismissTo('/flyers') }}
           />
         }
       />

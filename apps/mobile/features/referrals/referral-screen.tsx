@@ -15,7 +15,9 @@ export function ReferralScreen(): ReactElement {
   const { formatShortMoney } = useFormat();
   const codeQuery = useReferralCode(useProfile().referral_code);
   const commission = codeQuery.data?.commission_eur;
-  const subtitle = commission && t('subtitle', { amount: formatShortMoney(commission) });
+  const subtitle = commission
+    ? t('subtitle', { amount: formatShortMoney(commission) })
+    : t('subtitleWithoutAmount');
   const header = <TabHeader title={t('title')} subtitle={subtitle} />;
 
   if (!codeQuery.data) {

@@ -12,7 +12,7 @@ interface ProfileLoadingScreenProps {
 
 /** Stands in for the app while a restored session has no cached profile. */
 export function ProfileLoadingScreen({ profileQuery }: ProfileLoadingScreenProps): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['profile', 'settings']);
   const getErrorMessage = useErrorMessage();
   const [isSigningOut, setIsSigningOut] = useState(false);
   useHiddenSplashScreen();
@@ -21,9 +21,13 @@ export function ProfileLoadingScreen({ profileQuery }: ProfileLoadingScreenProps
     <Screen centered>
       {profileQuery.isError ? (
         <ErrorState
+          title={t('loadFailed')}
           message={getErrorMessage(profileQuery.error)}
           onRetry={() => void profileQuery.refetch()}
-          secondaryAction={{ label: t('signOut.action'), onPress: () => setIsSigningOut(true) }}
+          secondaryAction={{
+            label: t('settings:signOut.action'),
+            onPress: () => setIsSigningOut(true),
+          }}
         />
       ) : (
         <>

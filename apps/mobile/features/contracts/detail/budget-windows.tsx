@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     margin: -spacing.md,
   },
-  dates: { flexShrink: 1 },
+  dates: { flexShrink: 1, paddingVertical: spacing.md },
 });

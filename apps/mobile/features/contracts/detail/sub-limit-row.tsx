@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SplitBar, Text } from '@/components';
+import { SplitBar, Text, useIsNarrowWindow } from '@/components';
 import { spacing } from '@/constants';
 import type { Schemas } from '@/lib/api/schemas';
 import { useFormat } from '@/lib/format';
@@ -10,11 +10,12 @@ import { useBudgetSummary } from '../use-budget-summary';
 export function SubLimitRow({ subLimit }: { subLimit: Schemas['SubLimitBudget'] }): ReactElement {
   const { t } = useTranslation('contracts');
   const { formatShortMoney } = useFormat();
+  const isNarrowWindow = useIsNarrowWindow();
   const summary = useBudgetSummary(subLimit, subLimit.cap_eur);
 
   return (
     <View accessible aria-label={`${subLimit.name}, ${summary}`} style={styles.row}>
-      <View style={styles.texts}>
+      <View style={!isNarrowWindow && styles.textColumns}>
         <Text variant="rowTitle" style={styles.text}>
           {subLimit.name}
         </Text>
@@ -39,7 +40,7 @@ export function SubLimitRow({ subLimit }: { subLimit: Schemas['SubLimitBudget'] 
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, padding: spacing.inset },
-  texts: {
+  textColumns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

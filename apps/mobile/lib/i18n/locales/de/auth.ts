@@ -65,6 +65,8 @@ export const auth = {
     signUp: {
       title: 'Fast geschafft',
       message: 'Gib dein Passwort noch einmal ein, um dein Konto zu erstellen.',
+      password: 'Passwort',
+      submit: 'Konto erstellen',
     },
     expired: {
       title: 'Dieser Link gilt nicht mehr',

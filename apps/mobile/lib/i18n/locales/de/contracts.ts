@@ -13,7 +13,7 @@ export const contracts = {
   empty: {
     title: 'Füge deinen ersten Vertrag hinzu',
     message: 'Dann siehst du, wie viel Budget dir noch bleibt.',
-    advisor: 'Noch keinen? Beratung anfragen',
+    advisor: 'Beratung anfragen',
   },
   advisor: { title: 'Beratung anfragen', subtitle: 'Bei Fragen zu Schutz und Tarifen' },
   fields: {
@@ -62,7 +62,7 @@ export const contracts = {
     missing: {
       title: 'Vertrag nicht gefunden',
       message: 'Vielleicht wurde er auf einem anderen Gerät gelöscht.',
-      action: 'Verträge anzeigen',
+      action: 'Zu deinen Verträgen',
     },
   },
   end: {

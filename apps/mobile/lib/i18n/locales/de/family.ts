@@ -12,6 +12,7 @@ export const family = {
   missing: {
     title: 'Person nicht gefunden',
     message: 'Vielleicht wurde sie auf einem anderen Gerät entfernt.',
+    action: 'Zu deiner Familie',
   },
   form: {
     title: 'Familienmitglied',
@@ -22,7 +23,7 @@ export const family = {
       'Diese Person hat eingewilligt, dass Salbei ihre Gesundheitsdaten verarbeitet und an ihre Versicherung sendet, oder ich willige als gesetzliche Vertretung ein.',
     consentRequired: 'Ohne diese Einwilligung können wir die Person nicht hinzufügen.',
     consentRecorded: 'Einwilligung bestätigt am {{date}}.',
-    privacy: 'Datenschutzhinweise lesen',
+    privacy: 'Hinweise zum Datenschutz',
     saved: 'Familienmitglied gespeichert',
   },
   remove: {

@@ -12,7 +12,7 @@ export const onboarding = {
     statement:
       'Ich willige ein, dass Salbei meine Gesundheitsdaten verarbeitet, um meine Rechnungen auszulesen, zu speichern und an meine Versicherung zu senden. Das kann ich jederzeit widerrufen, indem ich meine Daten in den Einstellungen lösche.',
     required: 'Ohne deine Einwilligung können wir keine Rechnungen verarbeiten.',
-    privacyNotice: 'Datenschutzhinweise lesen',
+    privacyNotice: 'Hinweise zum Datenschutz',
   },
   partner: {
     overline: 'Fast geschafft',

@@ -1,5 +1,6 @@
 export const profile = {
   title: 'Profil',
+  loadFailed: 'Dein Profil ließ sich nicht laden',
   saved: 'Profil gespeichert',
   name: 'Vor- und Nachname',
   nameHint: 'So wie im Versicherungsschein.',

@@ -1,6 +1,7 @@
 export const referrals = {
   title: 'Empfehlen',
   subtitle: '{{amount}} für jede Empfehlung mit Vertrag',
+  subtitleWithoutAmount: 'Dein Code und deine Provisionen',
   card: {
     qrCode: 'QR-Code deines Empfehlungslinks',
     label: 'Dein Code',

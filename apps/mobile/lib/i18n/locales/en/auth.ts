@@ -62,6 +62,8 @@ export const auth = {
     signUp: {
       title: 'Almost there',
       message: 'Enter your password once more to create your account.',
+      password: 'Password',
+      submit: 'Create account',
     },
     expired: {
       title: 'This link no longer works',

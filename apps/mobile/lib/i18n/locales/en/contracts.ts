@@ -62,7 +62,7 @@ export const contracts = {
     missing: {
       title: 'Contract not found',
       message: 'It may have been deleted on another device.',
-      action: 'Show contracts',
+      action: 'Go to your contracts',
     },
   },
   end: {

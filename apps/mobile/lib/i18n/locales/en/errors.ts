@@ -30,7 +30,7 @@ export const errors = {
     invalid_identity_token: 'We couldn’t confirm this sign-in. Please try again.',
     invoice_not_editable: 'This invoice has been sent and can no longer be changed.',
     mail_refused:
-      'The email could not be sent. Check the claims address in your contract and try again.',
+      'The email could not be sent. Check the email address in your contract and try again.',
     mail_timeout: 'Sending is taking longer than usual. We’ll let you know when it is done.',
     malformed_request: outdatedApp,
     method_not_allowed: outdatedApp,

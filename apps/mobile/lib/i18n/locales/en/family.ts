@@ -11,11 +11,12 @@ export const family = {
   missing: {
     title: 'Person not found',
     message: 'They may have been removed on another device.',
+    action: 'Go to your family',
   },
   form: {
     title: 'Family member',
     name: 'First and last name',
-    nameHint: 'As on the policy. We name this person to the insurer.',
+    nameHint: 'As on the policy. We give this name to the insurer.',
     birthDate: 'Date of birth',
     consent:
       'This person has agreed that Salbei processes their health data and sends it to their insurer, or I agree as their legal guardian.',

@@ -64,7 +64,7 @@ export const invoices = {
   },
   facts: {
     title: 'Details',
-    serviceDate: 'Treatment',
+    serviceDate: 'Service date',
     person: 'Treated person',
     contract: 'Contract',
     subLimit: 'Sub-limit',
@@ -86,7 +86,7 @@ export const invoices = {
     },
     refused: {
       title: 'The last attempt failed',
-      message: 'That email was not sent. Check the contract’s claims address and try again.',
+      message: 'That email was not sent. Check the address in your contract and try again.',
       action: 'Check contract',
     },
     unknown: {

@@ -1,5 +1,6 @@
 export const profile = {
   title: 'Profile',
+  loadFailed: 'Your profile didn’t load',
   saved: 'Profile saved',
   name: 'First and last name',
   nameHint: 'As it appears on your policy.',

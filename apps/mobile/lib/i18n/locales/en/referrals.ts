@@ -1,6 +1,7 @@
 export const referrals = {
   title: 'Referral',
   subtitle: '{{amount}} for each referral with a contract',
+  subtitleWithoutAmount: 'Your code and your commissions',
   card: {
     qrCode: 'QR code of your referral link',
     label: 'Your code',

@@ -43,7 +43,7 @@ export const settings = {
       title: 'Invoices that you have sent',
       subtitle: 'Your insurer keeps them, and your insurance continues',
     },
-    commissions: { title: 'Paid commissions', subtitle: 'Tax law makes us keep them for 8 years' },
+    commissions: { title: 'Paid commissions', subtitle: 'Kept for 8 years, as tax law requires' },
     exportSection: 'Before you go',
     confirmTitle: 'Delete for good?',
     confirmMessage: 'We can’t restore your data afterwards.',
