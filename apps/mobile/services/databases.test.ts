@@ -1,9 +1,16 @@
 import { File } from 'expo-file-system';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import { deviceDatabases } from './databases';
 
+const mockNativeModules: Record<string, { excludeDirectory: jest.Mock }> = {
+  BackupExclusion: { excludeDirectory: jest.fn() },
+};
+
+jest.mock('expo', () => ({ requireNativeModule: (name: string) => mockNativeModules[name] }));
 jest.mock('expo-sqlite', () => ({
   defaultDatabaseDirectory: '/documents/SQLite',
+  deleteDatabaseAsync: jest.fn(),
   openDatabaseAsync: jest.fn(),
 }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ exists: true })) }));
@@ -14,6 +21,7 @@ function mockNativeDatabase(cipherVersionRow: object | null) {
   const database = {
     execAsync: jest.fn(),
     getFirstAsync: jest.fn().mockResolvedValue(cipherVersionRow),
+    getAllAsync: jest.fn().mockResolvedValue([{ id: 'a' }]),
     closeAsync: jest.fn(),
   };
   jest.mocked(openDatabaseAsync).mockResolvedValue(database as unknown as SQLiteDatabase);
@@ -32,6 +40,29 @@ test('a build without SQLCipher is refused', async () => {
   mockNativeDatabase(null);
 
   await expect(deviceDatabases.openDatabase('account.db', hexKey)).rejects.toThrow('useSQLCipher');
+});
+
+test('only iOS has to exclude the directory from backups', async () => {
+  const excludeDirectory = mockNativeModules.BackupExclusion!.excludeDirectory.mockClear();
+  mockNativeDatabase({ cipher_version: '4.7.0' });
+
+  await deviceDatabases.openDatabase('account.db', hexKey);
+
+  expect(excludeDirectory.mock.calls).toEqual(Platform.OS === 'ios' ? [['/documents/SQLite']] : []);
+});
+
+test('a statement is run with its parameters and returns its rows', async () => {
+  const database = mockNativeDatabase({ cipher_version: '4.7.0' });
+  const connection = await deviceDatabases.openDatabase('account.db', hexKey);
+
+  expect(await connection.executeStatement('SELECT ? AS id', ['a'])).toEqual([{ id: 'a' }]);
+  expect(database.getAllAsync).toHaveBeenCalledWith('SELECT ? AS id', ['a']);
+});
+
+test('a database is deleted by its name', async () => {
+  await deviceDatabases.deleteDatabase('account.db');
+
+  expect(deleteDatabaseAsync).toHaveBeenCalledWith('account.db');
 });
 
 test("hasDatabase looks in expo-sqlite's directory", () => {

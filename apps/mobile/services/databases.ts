@@ -1,5 +1,7 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+import { excludeDirectoryFromBackup } from '@/modules/backup-exclusion';
 
 export type SqlValue = string | number | Uint8Array | null;
 
@@ -24,6 +26,10 @@ export const deviceDatabases: Databases = {
   hasDatabase: (name) => new File(`file://${defaultDatabaseDirectory}`, name).exists,
 
   async openDatabase(name, hexKey) {
+    // On Android, app.json turns backups off for the whole app.
+    if (Platform.OS === 'ios') {
+      await excludeDirectoryFromBackup(defaultDatabaseDirectory);
+    }
     const database = await openDatabaseAsync(name, { useNewConnection: true });
     // The x'…' form makes SQLCipher use the bytes as they are, without key derivation.
     await database.execAsync(`PRAGMA key = "x'${hexKey}'"`);

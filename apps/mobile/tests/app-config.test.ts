@@ -29,6 +29,21 @@ test('an API URL without https is refused', () => {
 });
 
 describe('iOS', () => {
+  test.each([
+    ['release', '..'],
+    ['dev', '../dev'],
+  ])('the %s build links the module that excludes databases from backups', (_name, directory) => {
+    const output = execFileSync(
+      'npx',
+      ['expo-modules-autolinking', 'resolve', '--platform', 'apple', '--json'],
+      { cwd: path.resolve(__dirname, directory), encoding: 'utf8' },
+    );
+
+    expect(JSON.parse(output).modules).toContainEqual(
+      expect.objectContaining({ swiftModuleNames: ['BackupExclusion'] }),
+    );
+  });
+
   test('every permission text is the English localization', () => {
     // expo-dev-client removes its local network text from release builds.
     const permissionTexts = Object.entries(ios.infoPlist).filter(

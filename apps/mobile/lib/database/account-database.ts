@@ -78,7 +78,7 @@ async function getOrCreateKey(services: StorageServices, accountId: string): Pro
     return storedKey;
   }
 
-  // A file restored from another device's backup has no key here and can never be opened.
+  // A file whose key is lost can never be opened.
   await deleteAccountDatabase(services, accountId);
 
   const hexKey = encodeHex(getRandomValues(new Uint8Array(KEY_SIZE_BYTES)));
