@@ -3,17 +3,40 @@ import { deviceNotifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
+  AndroidImportance: { DEFAULT: 'default importance' },
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 const nativeModule = jest.requireMock('expo-notifications');
 const tapResponse = { notification: { request: { content: { data: { invoice_id: 'abc' } } } } };
 
-afterEach(() => Object.values<jest.Mock>(nativeModule).forEach((mock) => mock.mockReset()));
+afterEach(() =>
+  Object.values(nativeModule)
+    .filter(jest.isMockFunction)
+    .forEach((mock) => mock.mockReset()),
+);
+
+test('a message that arrives while the app is open shows a banner', async () => {
+  await deviceNotifications.configurePresentation('Updates');
+
+  const [handler] = nativeModule.setNotificationHandler.mock.lastCall;
+  expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+});
+
+test('only Android gets a channel', async () => {
+  await deviceNotifications.configurePresentation('Updates');
+
+  const channel = ['default', { name: 'Updates', importance: 'default importance' }];
+  expect(nativeModule.setNotificationChannelAsync.mock.calls).toEqual(
+    Platform.OS === 'android' ? [channel] : [],
+  );
+});
 
 test.each([
   { canAskAgain: true, expectedCount: 1 },

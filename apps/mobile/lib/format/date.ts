@@ -56,10 +56,9 @@ export function toCalendarDate(date: Date): string {
 
 /** The calendar date in Europe/Berlin at `time`, in milliseconds since the epoch. */
 export function getBerlinDate(time: number): string {
-  const parts = Object.fromEntries(
-    berlinDateFormat.formatToParts(time).map(({ type, value }) => [type, value]),
-  );
-  return [parts.year, parts.month, parts.day].join('-');
+  // Hermes has known defects in formatToParts on iOS.
+  const [month, day, year] = berlinDateFormat.format(time).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 export function clampCalendarDate(
