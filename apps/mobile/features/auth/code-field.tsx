@@ -2,8 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { Field, Text, TextInput, useTheme } from '@/components';
 import { radii, sizes, spacing } from '@/constants';
-
-export const CODE_LENGTH = 6;
+import { CODE_LENGTH, extractCode } from './sign-in-code';
 
 interface CodeFieldProps {
   ref: Ref<NativeTextInput>;
@@ -52,7 +51,7 @@ export function CodeField({ ref, value, onChange, ...fieldProps }: CodeFieldProp
           autoFocus
           caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={(text) => onChange(extractCode(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />

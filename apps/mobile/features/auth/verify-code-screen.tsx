@@ -8,11 +8,12 @@ import { FormScreen, PageIntro, StackHeader, SubmitButton, useFormField } from '
 import { useErrorMessage } from '@/lib/api/error-messages';
 import { getProblem } from '@/lib/api/problem';
 import { useFormSubmit } from '@/lib/forms';
-import { CODE_LENGTH, CodeField } from './code-field';
+import { CodeField } from './code-field';
 import { NewPasswordField, newPasswordSchema } from './new-password-field';
 import { getPendingSignIn, setPendingSignIn, type PendingSignIn } from './pending-sign-in';
 import { useSignIn } from './requests';
 import { ResendButton } from './resend-button';
+import { CODE_LENGTH } from './sign-in-code';
 
 export function VerifyCodeScreen(): ReactElement {
   const [pendingSignIn] = useState(getPendingSignIn);

@@ -34,6 +34,11 @@ test.each([
   [',5', '0.50'],
   ['007', '7.00'],
   ['0', '0.00'],
+  ['12, 50', '12.50'],
+  ['EUR 120', '120.00'],
+  ['1’234.50', '1234.50'],
+  ['\u202d120,00\u202c', '120.00'],
+  ['١٢٠٫٥٠', '120.50'],
   ['\t1\u202f234,56\u00a0€ ', '1234.56'],
 ])('%j is parsed as %s', (text, expected) => {
   expect(parseAmount(text)).toBe(expected);
@@ -53,6 +58,7 @@ test.each([
   '1,234,56',
   '1.234,567',
   '12€50',
+  '12 50',
 ])('%j is not an amount', (text) => {
   expect(parseAmount(text)).toBeNull();
 });

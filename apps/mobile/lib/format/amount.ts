@@ -1,4 +1,5 @@
 import type { Language } from '@/lib/i18n';
+import { normalizeDigits, normalizeText } from './typed-text';
 
 const numberLocales: Record<Language, string> = { de: 'de-DE', en: 'en-GB' };
 
@@ -8,13 +9,18 @@ const AMOUNT_PATTERNS = [
   /^(\d*)(?:[.,](\d{0,2}))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/,
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:[\s'’]\d{3})+)(?:[.,](\d{0,2}))?$/,
 ];
+
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 
 /** Parses typed euros into the API's decimal string ("1234.56"), or null if `text` is no amount. */
 export function parseAmount(text: string): string | null {
-  const number = text
-    .replace(/\s/g, '')
-    .replace(/^(€|euro?)|(€|euro?)$/i, '')
+  const number = normalizeDigits(normalizeText(text))
+    .replace(ARABIC_DECIMAL_SEPARATOR, ',')
+    .replace(/^\s*(€|euro?)|(€|euro?)\s*$/i, '')
+    .replace(/\s*([.,])\s*/g, '$1')
+    .trim()
     .replace(/[.,][-–—]{1,2}$/, '');
   const match = AMOUNT_PATTERNS.map((pattern) => pattern.exec(number)).find(Boolean);
   if (!match || !/\d/.test(number)) return null;

@@ -1,21 +1,23 @@
-/** Removes whitespace of any kind, including the invisible characters that pasted text carries. */
-export function removeWhitespace(text: string): string {
-  return text.replace(/[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060]/g, '');
-}
+import { normalizeDigits, removeWhitespace } from './typed-text';
 
 /** The canonical form of an IBAN, a member number or a code: capitals without whitespace. */
 export function normalizeIdentifier(text: string): string {
-  return removeWhitespace(text).toUpperCase();
+  return normalizeDigits(removeWhitespace(text)).toUpperCase();
+}
+
+/** Also removes separators, and the label that is often copied along with an IBAN. */
+export function normalizeIban(text: string): string {
+  return normalizeIdentifier(text).replace(/^IBAN:?|[.-]/g, '');
 }
 
 /** Groups an IBAN in fours. */
 export function formatIban(iban: string): string {
-  return normalizeIdentifier(iban).replace(/(.{4})(?=.)/g, '$1 ');
+  return normalizeIban(iban).replace(/(.{4})(?=.)/g, '$1 ');
 }
 
 /** Shows only the first and the last four characters of an IBAN. */
 export function maskIban(iban: string): string {
-  const normalizedIban = normalizeIdentifier(iban);
+  const normalizedIban = normalizeIban(iban);
   return `${normalizedIban.slice(0, 4)} •••• ${normalizedIban.slice(-4)}`;
 }
 

@@ -3,10 +3,11 @@ export { clampCalendarDate, isCalendarDate, toCalendarDate, toLocalDate } from '
 export {
   formatIban,
   maskIban,
+  normalizeIban,
   normalizeIdentifier,
   preventHyphenBreaks,
-  removeWhitespace,
 } from './identifiers';
 export { createSearchMatcher } from './search';
+export { normalizeDigits, normalizeText, removeWhitespace } from './typed-text';
 export { useFormat } from './use-format';
 export { useToday } from './use-today';

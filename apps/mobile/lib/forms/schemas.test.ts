@@ -26,8 +26,13 @@ test.each([
   ['date', '2025-03-01', '2025-03-01'],
   ['email', '\u00a0Lena.Hoffmann @Example.ORG ', 'lena.hoffmann@example.org'],
   ['email', 'info@praxis-müller.de', 'info@praxis-müller.de'],
+  ['email', 'mailto:leistung@example.org', 'leistung@example.org'],
+  ['email', 'lena. hoffmann@example. org', 'lena.hoffmann@example.org'],
+  ['iban', 'IBAN: DE89-3704-0044-0532-0130-00', 'DE89370400440532013000'],
+  ['iban', 'DE۸۹ ３７０４ 0044 0532 0130 00', 'DE89370400440532013000'],
   ['iban', 'de89 3704\u00a00044 0532 0130 00', 'DE89370400440532013000'],
   ['text', '  Çağla ', 'Çağla'],
+  ['text', '\u202aJo\u0308rg\u202c', 'Jörg'],
   ['text', '𠮷𠮷𠮷𠮷𠮷', '𠮷𠮷𠮷𠮷𠮷'],
 ] as const)('the %s schema turns %j into %j', (name, text, expected) => {
   expect(schemas[name].parse(text)).toBe(expected);
@@ -38,6 +43,7 @@ test.each([
   ['date', '2025-02-30', 'invalid_date'],
   ['email', 'lena@example', 'invalid_email'],
   ['email', 'lena@example.org, tom@example.org', 'invalid_email'],
+  ['email', 'an leistung@example.org', 'invalid_email'],
   ['iban', 'DE89370400440532013001', 'invalid_iban'],
   ['text', 'abcdef', 'too_long'],
 ] as const)('the %s schema refuses %j as %s', (name, text, code) => {

@@ -1,7 +1,13 @@
 import { isValidIBAN } from 'ibantools';
 import { z } from 'zod';
 
-import { isCalendarDate, normalizeIdentifier, parseAmount, removeWhitespace } from '@/lib/format';
+import {
+  isCalendarDate,
+  normalizeIban,
+  normalizeText,
+  parseAmount,
+  removeWhitespace,
+} from '@/lib/format';
 
 // Each schema takes a field's text and outputs the value for the API. They check only the format;
 // the server owns the business rules. Messages are keys of the `validation` namespace.
@@ -9,9 +15,13 @@ import { isCalendarDate, normalizeIdentifier, parseAmount, removeWhitespace } fr
 type TextSchema<Output = string> = z.ZodType<Output, string>;
 
 const MAX_EMAIL_LENGTH = 254;
-const EMAIL_PATTERN = /^[^@,;<>]+@([^@.,;<>]+\.)+[^@.,;<>]{2,}$/;
+const EMAIL_PATTERN = /^[^\s@,:;<>]+@([^\s@.,;<>]+\.)+[^\s@.,;<>]{2,}$/;
 
-const nonEmptyText = z.string('required').trim().min(1, { error: 'required', abort: true });
+const nonEmptyText = z
+  .string('required')
+  .overwrite(normalizeText)
+  .trim()
+  .min(1, { error: 'required', abort: true });
 
 /** Trimmed text of 1 to `maxLength` characters. */
 export function createTextSchema(maxLength: number): TextSchema {
@@ -32,11 +42,20 @@ export const amountSchema: TextSchema = nonEmptyText
   .pipe(z.string('invalid_amount'));
 
 export const ibanSchema: TextSchema = nonEmptyText
-  .transform(normalizeIdentifier)
+  .transform(normalizeIban)
   .refine((iban) => isValidIBAN(iban), 'invalid_iban');
 
+// Keyboards add a space after a dot. Any other space stays an error, because joining the words
+// would give somebody else's address.
+function normalizeEmail(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/^mailto:/, '')
+    .replace(/\s*([@.])\s*/g, '$1');
+}
+
 export const emailSchema: TextSchema = nonEmptyText
-  .transform((text) => removeWhitespace(text).toLowerCase())
+  .transform(normalizeEmail)
   .refine(
     (email) => email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email),
     'invalid_email',
