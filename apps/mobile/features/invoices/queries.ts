@@ -27,6 +27,8 @@ export const invoiceKeys = {
   all: ['invoices'] as const,
   list: (limit?: number) => ['invoices', 'list', limit ?? 'all'] as const,
   detail: (id: string) => ['invoices', 'detail', id] as const,
+  /** Input from Review that the server does not have yet. */
+  unsavedEdits: (id: string) => ['unsaved_invoice_edits', id] as const,
 };
 
 function createListOptions(
@@ -89,7 +91,10 @@ export function useDeleteInvoice(
   return useMutation({
     scope: { id },
     mutationFn: () => apiClient.delete(`/invoices/${id}`),
-    onSuccess: onDeleted,
+    onSuccess() {
+      queryClient.removeQueries({ queryKey: invoiceKeys.unsavedEdits(id) });
+      onDeleted();
+    },
     onSettled: () => invalidateInvoices(queryClient),
   });
 }

@@ -96,16 +96,55 @@ test('no contract is suggested while a change of the category is unsaved', async
   expect(screen.queryByText('Nordlicht Kranken')).toBeNull();
 });
 
-test('an edit made offline is marked as unsaved until the reconnect saves it', async () => {
-  const { invoice, services } = await renderInvoice('/review');
-  await screen.findByText('Nordlicht Kranken');
-  services.network.setConnected(false);
-  await fillField('Provider', 'Praxis Sommer');
-  await screen.findByText(/Your changes aren’t saved yet/);
+describe('an edit made offline', () => {
+  async function editOffline() {
+    const app = await renderInvoice('', { status: 'draft' });
+    await pressButton('Review and submit');
+    await screen.findByDisplayValue('Osteopathie Lindner');
+    app.services.network.setConnected(false);
+    await fillField('Provider', 'Praxis Sommer');
+    await screen.findByText(/Your changes are kept on this phone/);
+    return app;
+  }
 
-  services.network.setConnected(true);
+  test('is saved on reconnect', async () => {
+    const { invoice, services } = await editOffline();
 
-  await waitFor(() => expect(invoice.provider_name).toBe('Praxis Sommer'));
+    services.network.setConnected(true);
+
+    await waitFor(() => expect(invoice.provider_name).toBe('Praxis Sommer'));
+  });
+
+  test('survives leaving the screen', async () => {
+    await editOffline();
+
+    await pressButton('Back');
+    await pressButton('Review and submit');
+
+    expect(await screen.findByDisplayValue('Praxis Sommer')).toBeOnTheScreen();
+  });
+
+  test('survives a restart, and is saved when Review opens online', async () => {
+    const { invoice, services, restartApp } = await editOffline();
+    await restartApp();
+    services.network.setConnected(true);
+
+    await restartApp(`/invoice/${invoice.id}/review`);
+
+    await waitFor(() => expect(invoice.provider_name).toBe('Praxis Sommer'));
+  });
+
+  test('does not undo a later change from another device once it was saved', async () => {
+    const { invoice, services } = await editOffline();
+    services.network.setConnected(true);
+    await pressButton('Save draft');
+    await screen.findByText('Draft saved');
+    invoice.provider_name = 'Praxis Winter';
+
+    await pressButton('Review and submit');
+
+    expect(await screen.findByDisplayValue('Praxis Winter')).toBeOnTheScreen();
+  });
 });
 
 test('new values from the server fill only the fields that the user has not edited', async () => {
@@ -127,6 +166,18 @@ test('leaving with unsaved input asks first', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('discarded input does not return', async () => {
+  const { user } = await renderInvoice('', { status: 'draft' });
+  await pressButton('Review and submit');
+  await user.type(await screen.findByLabelText('Provider'), 'x', { skipBlur: true });
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await pressButton('Review and submit');
+
+  expect(await screen.findByDisplayValue('Osteopathie Lindner')).toBeOnTheScreen();
 });
 
 test('person and sub-limit are not asked for where none exist', async () => {

@@ -15,6 +15,7 @@ import {
 import { DeleteInvoiceSheet } from '@/features/invoices/delete-invoice-sheet';
 import { useUpdateInvoice, type Invoice } from '@/features/invoices/queries';
 import { StatusBanners } from '@/features/invoices/status-banners';
+import { useIsOnline } from '@/features/offline/connectivity';
 import { QueuedScanRow } from '@/features/upload-queue/queued-scan-row';
 import { useQueuedScan } from '@/features/upload-queue/upload-queue-context';
 import { useDiscardGuard, useFormSubmit } from '@/lib/forms';
@@ -28,12 +29,14 @@ import { useSubmitFlow } from './use-submit-flow';
 export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation('review');
   const showToast = useToast();
+  const isOnline = useIsOnline();
   const queuedScan = useQueuedScan(invoice.id);
   const updateMutation = useUpdateInvoice(invoice.id);
   const review = useReviewForm(invoice);
   const submitFlow = useSubmitFlow(invoice, review);
   const hasUnsavedFields = review.unsavedFields.length > 0;
-  const { discardPrompt, allowLeave } = useDiscardGuard(hasUnsavedFields);
+  // Offline the user cannot save, so leaving keeps the edits instead of asking to discard them.
+  const { discardPrompt, allowLeave } = useDiscardGuard(hasUnsavedFields && isOnline);
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
   const [lastAction, setLastAction] = useState<'submit' | 'save'>('submit');
 
@@ -42,6 +45,7 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
     const status = invoice.status === 'review' ? 'draft' : undefined;
     await updateMutation.mutateAsync({ ...fields, status });
     showToast({ message: t(isRejected ? 'changesSaved' : 'draftSaved'), tone: 'success' });
+    review.clearStoredEdits();
     allowLeave();
     navigateBack();
   });
@@ -118,7 +122,7 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
         onDeleted={allowLeave}
         onClose={() => setIsDeleteVisible(false)}
       />
-      <DiscardSheet {...discardPrompt} />
+      <DiscardSheet {...discardPrompt} onConfirm={() => { review.clearStoredEdits(); discardPrompt.onConfirm(); }} />
     </FormScreen>
   );
 }

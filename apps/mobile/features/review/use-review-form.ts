@@ -15,6 +15,7 @@ import {
   type ReviewFields,
   type ReviewValues,
 } from './review-schema';
+import { useUnsavedEdits } from './use-unsaved-edits';
 
 export interface ReviewForm {
   form: UseFormReturn<ReviewValues, unknown, ReviewFields>;
@@ -22,6 +23,8 @@ export interface ReviewForm {
   isSaving: boolean;
   /** A text field calls this on blur. The other fields are saved when they change. */
   saveField: (name: ReviewFieldName) => Promise<void>;
+  /** Removes the device's copy of the unsaved edits. Call it before leaving without them. */
+  clearStoredEdits: () => void;
   choosePerson: (personId: string) => void;
   /** False while the field shows the account holder only because that is its default. */
   isPersonChosen: () => boolean;
@@ -33,18 +36,29 @@ export interface ReviewForm {
 /**
  * Saves each edit by itself, so that the server's contract suggestion and estimate stay current.
  * A field follows the server's value until the user edits it, and is never overwritten afterwards.
+ * An unsaved edit stays on the device, and is restored and saved when the form opens again.
  */
 export function useReviewForm(invoice: Invoice): ReviewForm {
   const { formatAmountInput } = useFormat();
   const isOnline = useIsOnline();
   const updateMutation = useUpdateInvoice(invoice.id);
-  const editedFields = useRef(new Set<ReviewFieldName>());
+  const { getEdits, setEdits, flushEdits } = useUnsavedEdits(invoice.id);
+  const [restoredEdits] = useState(getEdits);
+  const editedFields = useRef(new Set(fieldNames.filter((name) => name in restoredEdits)));
   const [declinedContractId, setDeclinedContractId] = useState<string | null>(null);
   const form = useForm({
     resolver: zodResolver(reviewSchema),
-    defaultValues: toReviewValues(invoice, formatAmountInput),
+    defaultValues: { ...toReviewValues(invoice, formatAmountInput), ...restoredEdits },
   });
-  const unsavedFields = listUnsavedFields(useWatch({ control: form.control }), invoice);
+  const values = useWatch({ control: form.control });
+  const unsavedFields = listUnsavedFields(values, invoice);
+
+  useEffect(() => {
+    const names = listUnsavedFields(values, invoice).filter((name) =>
+      editedFields.current.has(name),
+    );
+    setEdits(Object.fromEntries(names.map((name) => [name, values[name]])));
+  }, [invoice, setEdits, values]);
 
   async function saveField(name: ReviewFieldName): Promise<void> {
     if (!editedFields.current.has(name)) return;
@@ -59,6 +73,7 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
       // After any other failure the field stays unsaved, and Submit or Save draft reports it.
       const fieldError = getProblem(error)?.errors.find(({ field }) => field === name);
       if (fieldError) form.setError(name, { message: fieldError.code });
+      await flushEdits();
     }
   }
 
@@ -96,6 +111,7 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
     unsavedFields,
     isSaving: updateMutation.isPending,
     saveField,
+    clearStoredEdits: () => setEdits({}),
     choosePerson(personId) {
       editedFields.current.add('insured_person_id');
       form.setValue('insured_person_id', personId);

@@ -1,7 +1,6 @@
 import { createContext } from 'react';
-import type { AccountDatabase } from '@/lib/database/account-database';
 import { useRequiredContext } from '@/lib/use-required-context';
-import type { SessionState, SessionStore } from './session-store';
+import type { Session, SessionState, SessionStore } from './session-store';
 
 type SessionContextValue = SessionState & Pick<SessionStore, 'signIn' | 'signOut'>;
 
@@ -11,11 +10,11 @@ export function useSession(): SessionContextValue {
   return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
-/** Returns the signed-in account's encrypted database. Only for screens behind a guard. */
-export function useAccountDatabase(): AccountDatabase {
+/** Returns the signed-in account's session. Only for screens behind a guard. */
+export function useActiveSession(): Session {
   const { session } = useSession();
   if (!session) {
-    throw new Error('useAccountDatabase was called while signed out');
+    throw new Error('useActiveSession was called while signed out');
   }
-  return session.database;
+  return session;
 }

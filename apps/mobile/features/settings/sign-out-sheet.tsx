@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, ConfirmSheet } from '@/components';
-import { useAccountDatabase, useSession } from '@/features/session/session-context';
+import { useActiveSession, useSession } from '@/features/session/session-context';
 import { countUnsentScans } from '@/features/upload-queue/scan-queries';
 import { useErrorMessage } from '@/lib/api/error-messages';
 
@@ -14,7 +14,7 @@ interface SignOutSheetProps {
 /** Confirms a sign-out, and warns about the unsent scans that it would delete. */
 export function SignOutSheet({ visible, onClose }: SignOutSheetProps): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
-  const database = useAccountDatabase();
+  const { database } = useActiveSession();
   const getErrorMessage = useErrorMessage();
   const signOut = useMutation({ mutationFn: useSession().signOut });
   const { data: unsentScanCount = 0, isFetching } = useQuery({

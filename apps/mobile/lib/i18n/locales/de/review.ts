@@ -12,7 +12,7 @@ export const review = {
   noPages: 'Keine Seiten. Bitte scanne sie neu.',
   offline: 'Zum Senden brauchst du eine Verbindung. Dein Entwurf bleibt erhalten.',
   offlineUnsaved:
-    'Deine Änderungen sind noch nicht gespeichert. Lass diese Seite geöffnet, bis du wieder online bist.',
+    'Deine Änderungen bleiben auf diesem Handy. Reiche die Rechnung ein, sobald du wieder online bist.',
   replyLost:
     'Die Verbindung ist abgebrochen. Sobald du wieder online bist, siehst du, ob die Rechnung gesendet wurde.',
   extracting: 'Wir lesen die Rechnung noch. Die Felder füllen sich gleich von selbst.',

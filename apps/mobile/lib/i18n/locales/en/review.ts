@@ -11,7 +11,7 @@ export const review = {
   pageCount_other: '{{count}} pages · tap to enlarge',
   noPages: 'No pages. Please scan them again.',
   offline: 'Submitting needs a connection. Your draft is kept.',
-  offlineUnsaved: 'Your changes aren’t saved yet. Keep this screen open until you are online.',
+  offlineUnsaved: 'Your changes are kept on this phone. Submit the invoice once you are online.',
   replyLost: 'The connection was lost. You’ll see whether it was sent once you’re back online.',
   extracting: 'We are still reading this invoice. The fields fill in by themselves.',
   unreadable: {
