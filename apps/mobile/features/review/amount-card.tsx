@@ -39,7 +39,7 @@ export function AmountCard({
 }: AmountCardProps): ReactElement {
   const { t } = useTranslation('review');
   const { colors } = useTheme();
-  const { formatAmountInput } = useFormat();
+  const { formatAmountInput, formatMoney } = useFormat();
   const isLargeText = useIsLargeText();
   const { width } = useWindowDimensions();
   const { ref, value, onChange, ...field } = useAmountField(control, 'amount_eur');
@@ -48,6 +48,12 @@ export function AmountCard({
   const variant = width < MIN_WINDOW_WIDTH_FOR_HERO ? 'amountLarge' : 'amountHero';
   const { letterSpacing, fontVariant } = typography[variant];
   const placeholder = formatAmountInput('0.00');
+  const isEuroSignFirst = formatMoney('0.00').startsWith('€');
+  const euroSign = (
+    <Text aria-hidden variant={variant} color={value && !disabled ? 'text' : 'muted'}>
+      €
+    </Text>
+  );
   const previewCount = countPreviews(invoice);
   const warningStyle = {
     borderColor: colors.graphic.warning,
@@ -64,33 +70,34 @@ export function AmountCard({
             {t('fields.amount')}
           </Text>
           <View style={styles.amountRow}>
-            {/* An invisible copy of the typed text puts the euro sign right after it. */}
-            <View aria-hidden style={styles.unit}>
-              <Text variant={variant} numberOfLines={1} style={styles.invisibleCopy}>
-                {value || placeholder}
-              </Text>
-              <Text variant={variant} color={value && !disabled ? 'text' : 'muted'}>
-                €
-              </Text>
+            {isEuroSignFirst && euroSign}
+            <View style={styles.inputArea}>
+              {/* An invisible copy of the typed text sets the height and a trailing sign's position. */}
+              <View aria-hidden style={styles.unit}>
+                <Text variant={variant} numberOfLines={1} style={styles.invisibleCopy}>
+                  {value || placeholder}
+                </Text>
+                {!isEuroSignFirst && euroSign}
+              </View>
+              {!disabled && <Icon name="create-outline" size={18} color="muted" />}
+              <TextInput
+                ref={ref}
+                aria-label={t('fields.amount')}
+                accessibilityHint={error ?? warning}
+                variant={variant}
+                inputMode="decimal"
+                autoCorrect={false}
+                placeholder={placeholder}
+                editable={!disabled}
+                value={value}
+                onChangeText={onChange}
+                onBlur={() => {
+                  field.onBlur();
+                  onBlur();
+                }}
+                style={[StyleSheet.absoluteFill, styles.input, { letterSpacing, fontVariant }]}
+              />
             </View>
-            {!disabled && <Icon name="create-outline" size={18} color="muted" />}
-            <TextInput
-              ref={ref}
-              aria-label={t('fields.amount')}
-              accessibilityHint={error ?? warning}
-              variant={variant}
-              inputMode="decimal"
-              autoCorrect={false}
-              placeholder={placeholder}
-              editable={!disabled}
-              value={value}
-              onChangeText={onChange}
-              onBlur={() => {
-                field.onBlur();
-                onBlur();
-              }}
-              style={[StyleSheet.absoluteFill, styles.input, { letterSpacing, fontVariant }]}
-            />
           </View>
           <Text variant="caption" color="muted">
             {previewCount > 0 ? t('pageCount', { count: previewCount }) : t('noPages')}
@@ -107,7 +114,8 @@ const styles = StyleSheet.create({
   card: { padding: spacing.inset, gap: spacing.lg },
   columns: { flexDirection: 'row', alignItems: 'center' },
   details: { flex: 1 },
-  amountRow: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  amountRow: { flexDirection: 'row', alignItems: 'center' },
+  inputArea: { flex: 1, minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   unit: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   invisibleCopy: { flexShrink: 1, opacity: 0 },
   input: { padding: 0 },

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildContract, buildInsuredPerson } from '@/dev/fake-server/contracts';
 import { buildProblemReply } from '@/dev/fake-server/replies';
+import { i18n } from '@/lib/i18n';
 import { pickDate } from '@/tests/pick-date';
 import { renderInvoice } from '@/tests/render-invoice';
 import { fillField, pressButton } from '@/tests/user-actions';
@@ -16,6 +17,18 @@ test('the fields, the suggested contract and the estimate are shown', async () =
   expect(screen.getByLabelText('Provider')).toHaveDisplayValue('Osteopathie Lindner');
   expect(screen.getByText('4 Jan 2027')).toBeOnTheScreen();
   expect(screen.getByText('about €108.00')).toBeOnTheScreen();
+});
+
+test.each([
+  ['en', '€120.00'],
+  ['de', '120,00€'],
+])('in the language %s the amount reads %s', async (language, expected) => {
+  await renderInvoice('/review');
+  await screen.findByText('Nordlicht Kranken');
+
+  await i18n.changeLanguage(language);
+
+  await waitFor(() => expect(screen.root).toHaveTextContent(expected, { exact: false }));
 });
 
 test('only a field with a confidence below 0.7 is highlighted', async () => {
