@@ -1,15 +1,8 @@
-import { Redirect, type Href } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useOptionalProfile } from '@/features/session/profile';
 import { useSession } from '@/features/session/session-context';
-import { getArea, type Area } from './areas';
-
-const homeByArea: Record<Area, Href> = {
-  signedOut: '/start',
-  onboarding: '/onboarding',
-  patient: '/home',
-  partner: '/dashboard',
-};
+import { getArea, homeByArea } from './areas';
 
 /** The root route, on which the router also falls back when a guard refuses a screen. */
 export function HomeRedirect(): ReactElement {

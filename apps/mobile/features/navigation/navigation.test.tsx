@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { Linking } from 'react-native';
 import { buildProfile } from '@/dev/fake-server/profile';
 import { buildProblemReply } from '@/dev/fake-server/replies';
 import { UploadQueue } from '@/features/upload-queue/upload-queue';
@@ -43,13 +43,36 @@ test.each([
   },
 );
 
-test("a running app ignores a link into another role's screen", async () => {
-  await renderAs('patient', '/home');
-  await findSelectedTab('Home');
+describe('in a running app', () => {
+  const addEventListener = jest.mocked(Linking.addEventListener);
 
-  await act(async () => router.navigate('/dashboard'));
+  async function openLinkFromSettings(role: Role, url: string) {
+    addEventListener.mockClear();
+    await renderAs(role, '/');
+    await pressButton('Settings');
+    await screen.findByRole('heading', { name: 'Settings' });
+    await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+  }
 
-  expect(await findSelectedTab('Home')).toBeOnTheScreen();
+  test.each([
+    { role: 'patient', url: 'salbei://dashboard', expectedTab: 'Home' },
+    { role: 'midwife', url: 'salbei:///contract/new', expectedTab: 'Dashboard' },
+    { role: 'practice', url: 'salbei://referral?from=mail', expectedTab: 'Dashboard' },
+  ] as const)(
+    '$url leads a $role to $expectedTab and says why',
+    async ({ role, url, expectedTab }) => {
+      await openLinkFromSettings(role, url);
+
+      expect(screen.getByText(/for another kind of account/)).toBeOnTheScreen();
+      expect(await findSelectedTab(expectedTab)).toBeOnTheScreen();
+    },
+  );
+
+  test("a link into the role's own screen is not refused", async () => {
+    await openLinkFromSettings('patient', 'salbei://invoices');
+
+    expect(screen.queryByText(/for another kind of account/)).toBeNull();
+  });
 });
 
 test('a link into an account leads to the start screen while signed out', async () => {

@@ -8,6 +8,7 @@ import type { Session } from '@/features/session/session-store';
 import { useExpiryToast } from '@/features/session/use-expiry-toast';
 import { useLanguageSync } from '@/features/settings/use-language-sync';
 import { getArea } from './areas';
+import { useRefusedLinkRedirect } from './use-refused-link-redirect';
 
 /** Keeps each role on its own screens. Routes that are not listed here are public. */
 export function RootNavigator(): ReactElement {
@@ -44,5 +45,6 @@ function SessionEffects({ session }: { session: Session }): null {
   useLiveUpdates(session);
   usePushNotifications();
   useLanguageSync();
+  useRefusedLinkRedirect();
   return null;
 }

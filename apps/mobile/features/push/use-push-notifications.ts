@@ -1,6 +1,7 @@
 import { router, usePathname, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { navigateToTab } from '@/features/navigation/navigate-to-tab';
 import { useIsOnline } from '@/features/offline/connectivity';
 import { useProfile } from '@/features/session/profile';
 import { useApiClient } from '@/lib/api/api-client';
@@ -52,11 +53,10 @@ export function usePushNotifications(): void {
     }
     return notifications.subscribeToTaps((data) => {
       const href = role === 'patient' ? getPatientHref(data) : getPartnerHref(data);
-      // A partner's screens are tabs, which navigate would stack a second time.
-      if (href && role !== 'patient' && router.canDismiss()) {
-        router.dismissTo(href);
-      } else if (href) {
+      if (href && role === 'patient') {
         router.navigate(href);
+      } else if (href) {
+        navigateToTab(href);
       }
     });
   }, [isAtRootRoute, notifications, role]);

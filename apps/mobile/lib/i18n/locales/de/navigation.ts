@@ -8,6 +8,7 @@ export const navigation = {
     referral: 'Empfehlen',
     flyers: 'Flyer',
   },
+  otherRoleLink: 'Dieser Link ist für eine andere Kontoart gedacht.',
   notFound: {
     title: 'Diese Seite gibt es nicht',
     message: 'Vielleicht ist der Link unvollständig oder veraltet.',

@@ -8,6 +8,7 @@ export const navigation = {
     referral: 'Referral',
     flyers: 'Flyers',
   },
+  otherRoleLink: 'That link is for another kind of account.',
   notFound: {
     title: 'This page doesn’t exist',
     message: 'The link may be incomplete or out of date.',
