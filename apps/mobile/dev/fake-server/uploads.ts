@@ -30,7 +30,10 @@ export function addUploadRoutes({ mock, records }: FakeServer): void {
 
     const page = getPageNumber(request);
     const uploadId: string = request.params.upload_id;
-    if (!records.uploads.some((upload) => upload.uploadId === uploadId && upload.page === page)) {
+    if (!records.uploads.some((upload) => upload.uploadId === uploadId)) {
+      if (request.params.page_count) {
+        Object.assign(invoice, { page_count: request.params.page_count, images: [] });
+      }
       records.uploads.push({ invoiceId: invoice.id, page, uploadId, bytes });
       invoice.images[page - 1] = {
         page,

@@ -55,6 +55,13 @@ test('Submit names every blank field and sends nothing', async () => {
   expect(listPostedBodies('submit')).toEqual([]);
 });
 
+test('an invoice with missing pages must be scanned again before Submit', async () => {
+  await renderInvoice('/review', { page_count: 2 });
+
+  expect(await screen.findByText('Pages are missing')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Submit to insurer' })).toBeDisabled();
+});
+
 test('an incomplete invoice can be saved as a draft', async () => {
   const { invoice } = await renderInvoice('/review', blankFields);
 

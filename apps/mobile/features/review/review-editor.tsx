@@ -40,6 +40,7 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
   const [lastAction, setLastAction] = useState<'submit' | 'save'>('submit');
 
+  const hasMissingPages = invoice.images.length < invoice.page_count;
   const isRejected = invoice.status === 'rejected';
   const draftSubmit = useFormSubmit(review.form, async (fields) => {
     const status = invoice.status === 'review' ? 'draft' : undefined;
@@ -55,6 +56,10 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
   // Most sends end within a second or two, so the notice about a slow one waits for the timeout.
   const isAwaitingReply = submitFlow.isSubmitting && !invoice.editable;
   const { errorMessage } = lastAction === 'submit' ? submitFlow : draftSubmit;
+
+  function openScanner(): void {
+    router.push({ pathname: '/scan', params: { invoiceId: invoice.id } });
+  }
 
   return (
     <FormScreen
@@ -76,7 +81,12 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
             icon="paper-plane-outline"
             label={t('submit')}
             busy={isSending}
-            disabled={isBusy || queuedScan !== undefined || invoice.status === 'extracting'}
+            disabled={
+              isBusy ||
+              queuedScan !== undefined ||
+              hasMissingPages ||
+              invoice.status === 'extracting'
+            }
             onPress={() => {
               setLastAction('submit');
               submitFlow.startSubmit();
@@ -97,6 +107,14 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
     >
       {!isAwaitingReply && <StatusBanners invoice={invoice} />}
       <ReviewBanners invoice={invoice} hasUnsavedFields={hasUnsavedFields} />
+      {hasMissingPages && !queuedScan && (
+        <Banner
+          tone="warning"
+          title={t('missingPages.title')}
+          message={t('missingPages.message')}
+          action={{ label: t('newPages.title'), onPress: openScanner }}
+        />
+      )}
       {queuedScan && (
         <RowGroup>
           <QueuedScanRow scan={queuedScan} />
@@ -104,14 +122,14 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
       )}
       <ReviewFields invoice={invoice} review={review} disabled={isBusy} />
       <ContractSection invoice={invoice} review={review} disabled={isBusy} />
-      {!queuedScan && (
+      {!queuedScan && !hasMissingPages && (
         <RowGroup>
           <ListRow
             icon="scan-outline"
             title={t('newPages.title')}
             subtitle={t('newPages.description')}
             disabled={isBusy}
-            onPress={() => router.push({ pathname: '/scan', params: { invoiceId: invoice.id } })}
+            onPress={openScanner}
           />
         </RowGroup>
       )}
@@ -122,7 +140,13 @@ export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
         onDeleted={allowLeave}
         onClose={() => setIsDeleteVisible(false)}
       />
-      <DiscardSheet {...discardPrompt} onConfirm={() => { review.clearStoredEdits(); discardPrompt.onConfirm(); }} />
+      <DiscardSheet
+        {...discardPrompt}
+        onConfirm={() => {
+          review.clearStoredEdits();
+          discardPrompt.onConfirm();
+        }}
+      />
     </FormScreen>
   );
 }

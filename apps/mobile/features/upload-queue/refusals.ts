@@ -19,7 +19,7 @@ const invoiceRefusalCodes: readonly Refusal['code'][] = [
 /** Returns null for an error after which a retry can succeed. */
 export function getRefusal(error: unknown): Refusal | null {
   const code = getProblem(error)?.code;
-  // The next attempt finds the missing pages and uploads them again.
+  // The next attempt uploads all pages again.
   if (!isAxiosError(error) || !error.response || code === 'pages_missing') {
     return null;
   }

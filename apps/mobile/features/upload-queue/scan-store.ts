@@ -67,8 +67,17 @@ export class ScanStore {
     });
   }
 
+  /** Starts with page 1 again, because pages may have moved since an earlier attempt. */
   enqueueScan(id: string): Promise<void> {
-    return this.commitChange((transaction) => setStatus(transaction, id, 'queued'));
+    return this.commitChange(async (transaction) => {
+      await renewUploadIds(transaction, id);
+      await setStatus(transaction, id, 'queued');
+    });
+  }
+
+  /** Makes the next attempt send every page as a new upload. */
+  restartUpload(id: string): Promise<void> {
+    return this.commitChange((transaction) => renewUploadIds(transaction, id));
   }
 
   markPageUploaded(uploadId: string): Promise<void> {
@@ -131,6 +140,16 @@ function insertScan(transaction: SqlExecutor, { id, isReplacement }: ScanTarget)
 async function beginCapture(transaction: SqlExecutor, target: ScanTarget): Promise<void> {
   await insertScan(transaction, target);
   await setStatus(transaction, target.id, 'capturing');
+}
+
+async function renewUploadIds(transaction: SqlExecutor, scanId: string): Promise<void> {
+  const sql = 'SELECT position FROM scan_pages WHERE scan_id = ?';
+  for (const { position } of await transaction.getAll<{ position: number }>(sql, [scanId])) {
+    await transaction.run(
+      'UPDATE scan_pages SET upload_id = ?, is_uploaded = 0 WHERE position = ?',
+      [randomUUID(), position],
+    );
+  }
 }
 
 function setStatus(transaction: SqlExecutor, id: string, status: ScanStatus): Promise<void> {

@@ -1,10 +1,12 @@
 import type { AxiosInstance } from 'axios';
+import type { operations } from '@/lib/api/generated';
 import { getProblem } from '@/lib/api/problem';
 import type { Schemas } from '@/lib/api/schemas';
 import type { Scan, ScanPage } from './scan';
 import type { ScanStore } from './scan-store';
 
 type Invoice = Schemas['Invoice'];
+type UploadParameters = operations['upload_page']['parameters']['query'];
 
 export type UploadProgress =
   | { step: 'connecting' }
@@ -25,26 +27,18 @@ const MIN_UPLOAD_BYTES_PER_MS = 8;
 
 /** Returns the invoice once it has all pages. Every request may be repeated after a lost reply. */
 export async function uploadScan(context: UploadContext): Promise<Invoice> {
-  const pageCount = context.scan.pages.length;
   context.onProgress({ step: 'connecting' });
-  let invoice = await createInvoice(context);
-  if (invoice.page_count < pageCount) {
-    invoice = await setPageCount(context);
-  }
-
-  // A lower page count deletes earlier pages, so it waits until the new ones have proved valid.
+  const invoice = await createInvoice(context);
   try {
     await uploadMissingPages(context, invoice);
+    return await extractFields(context);
   } catch (error) {
-    // The server gives this answer only for a PDF that is otherwise acceptable.
-    rethrowUnless(error, ['pdf_with_other_pages']);
-    invoice = await setPageCount(context);
-    await uploadMissingPages(context, invoice);
+    // Another device has replaced page 1, and the server ignores upload ids that it has seen.
+    if (getProblem(error)?.code === 'pages_missing') {
+      await context.store.restartUpload(context.scan.id);
+    }
+    throw error;
   }
-  if (invoice.page_count > pageCount) {
-    await setPageCount(context);
-  }
-  return extractFields(context);
 }
 
 /** Deletes the draft that an upload may have created. An invoice that existed before stays. */
@@ -60,11 +54,6 @@ export async function deleteDraft({ apiClient, scan, signal }: UploadContext): P
 async function createInvoice({ apiClient, scan, signal }: UploadContext): Promise<Invoice> {
   const request = { id: scan.id, page_count: scan.pages.length };
   return (await apiClient.post<Invoice>('/invoices', request, { signal })).data;
-}
-
-async function setPageCount({ apiClient, scan, signal }: UploadContext): Promise<Invoice> {
-  const request = { page_count: scan.pages.length };
-  return (await apiClient.patch<Invoice>(`/invoices/${scan.id}`, request, { signal })).data;
 }
 
 async function uploadMissingPages(context: UploadContext, invoice: Invoice): Promise<void> {
@@ -92,7 +81,7 @@ async function uploadPage(
     `/invoices/${scan.id}/images/${pageNumber}`,
     body,
     {
-      params: { upload_id: page.uploadId, size_bytes: page.sizeBytes, sha256: page.sha256 },
+      params: buildUploadParameters(scan, page),
       headers: { 'Content-Type': page.contentType },
       timeout: BASE_UPLOAD_TIMEOUT_MS + Math.ceil(page.sizeBytes / MIN_UPLOAD_BYTES_PER_MS),
       onUploadProgress: (event) => reportFraction(event.progress),
@@ -103,6 +92,22 @@ async function uploadPage(
     throw new Error(`The receipt of upload ${page.uploadId} has another size_bytes or sha256`);
   }
   await store.markPageUploaded(page.uploadId);
+}
+
+/**
+ * Page 1 carries `page_count`, which makes the server delete all earlier pages with it. The other
+ * pages are stored only beside that page 1, so an invoice never holds pages of two scans.
+ */
+function buildUploadParameters({ pages }: Scan, page: ScanPage): UploadParameters {
+  const [firstPage] = pages;
+  return {
+    upload_id: page.uploadId,
+    size_bytes: page.sizeBytes,
+    sha256: page.sha256,
+    ...(page === firstPage
+      ? { page_count: pages.length }
+      : { first_upload_id: firstPage?.uploadId }),
+  };
 }
 
 async function extractFields(context: UploadContext): Promise<Invoice> {

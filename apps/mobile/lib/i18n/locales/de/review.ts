@@ -9,7 +9,7 @@ export const review = {
   delete: 'Rechnung löschen',
   pageCount_one: '{{count}} Seite · zum Vergrößern tippen',
   pageCount_other: '{{count}} Seiten · zum Vergrößern tippen',
-  noPages: 'Keine Seiten. Bitte scanne sie neu.',
+  noPages: 'Keine Seiten',
   offline: 'Zum Senden brauchst du eine Verbindung. Dein Entwurf bleibt erhalten.',
   offlineUnsaved:
     'Deine Änderungen bleiben auf diesem Handy. Reiche die Rechnung ein, sobald du wieder online bist.',
@@ -63,6 +63,10 @@ export const review = {
     cap: 'Bis {{amount}}',
     question: 'Welches Teilbudget?',
     none: 'Keins davon',
+  },
+  missingPages: {
+    title: 'Es fehlen Seiten',
+    message: 'Scanne die ganze Rechnung neu, bevor du sie einreichst.',
   },
   newPages: { title: 'Neu scannen', description: 'Ersetzt die bisherigen Seiten' },
   duplicate: {

@@ -48,7 +48,7 @@ export const uploads = {
     message:
       'Seine Seiten werden von diesem Handy gelöscht. Das lässt sich nicht rückgängig machen.',
     replacementWarning:
-      'Bisherige Seiten dieser Rechnung wurden vielleicht schon ersetzt. Prüfe ihre Seiten, bevor du sie einreichst.',
+      'Die bisherigen Seiten dieser Rechnung wurden vielleicht schon ersetzt. Fehlen danach Seiten, scanne sie neu.',
     confirm: 'Verwerfen',
   },
   completed: { message: 'Dein Scan ist bereit zum Prüfen.', action: 'Prüfen' },

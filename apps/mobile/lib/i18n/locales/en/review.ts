@@ -9,7 +9,7 @@ export const review = {
   delete: 'Delete invoice',
   pageCount_one: '{{count}} page · tap to enlarge',
   pageCount_other: '{{count}} pages · tap to enlarge',
-  noPages: 'No pages. Please scan them again.',
+  noPages: 'No pages',
   offline: 'Submitting needs a connection. Your draft is kept.',
   offlineUnsaved: 'Your changes are kept on this phone. Submit the invoice once you are online.',
   replyLost: 'The connection was lost. You’ll see whether it was sent once you’re back online.',
@@ -61,6 +61,10 @@ export const review = {
     cap: 'Up to {{amount}}',
     question: 'Which sub-limit?',
     none: 'None of these',
+  },
+  missingPages: {
+    title: 'Pages are missing',
+    message: 'Scan the whole invoice again before you submit it.',
   },
   newPages: { title: 'Scan again', description: 'Replaces the current pages' },
   duplicate: {

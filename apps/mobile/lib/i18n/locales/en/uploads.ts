@@ -46,7 +46,7 @@ export const uploads = {
     title: 'Discard this scan?',
     message: 'Its pages are deleted from this phone. This can’t be undone.',
     replacementWarning:
-      'Earlier pages of this invoice may already have been replaced. Check its pages before you submit it.',
+      'This invoice’s earlier pages may already have been replaced. If any are missing afterwards, scan it again.',
     confirm: 'Discard',
   },
   completed: { message: 'Your scan is ready to review.', action: 'Review' },
