@@ -10,12 +10,13 @@ const nodeWebSockets = createWebSockets(jest.requireActual('ws').WebSocket);
 
 const runningServers: DevServer[] = [];
 
-afterEach(async () => {
+/** Ends the app and then its servers. */
+export async function stopServers() {
   await cleanupAsync();
   await Promise.all(runningServers.splice(0).map((server) => server.stop()));
-});
+}
 
-/** Starts a server with an empty database, which stops after the current test. */
+/** Starts a server with an empty database, which runs until `stopServers`. */
 export async function startServer() {
   const server = await DevServer.start();
   runningServers.push(server);
