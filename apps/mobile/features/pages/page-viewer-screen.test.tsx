@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { FakeServer } from '@/dev/fake-server';
 import { buildInvoice } from '@/dev/fake-server/invoices';
 import { addUploadRoutes, PREVIEW_URL_PATTERN } from '@/dev/fake-server/uploads';
@@ -48,6 +48,18 @@ test('a thumbnail opens the viewer', async () => {
   await pressButton('Enlarge page 1');
 
   expect(await findPageContent(1)).toBe('preview 1');
+});
+
+test.each([
+  ['review', 'thumbnail'],
+  ['pages', 'full'],
+])('the %s screen downloads pages in the size %s', async (path, size) => {
+  const { server } = await renderInvoiceScreen(path);
+
+  const findDownload = () =>
+    server.mock.history.get.find(({ url }) => url?.endsWith('/previews/1'));
+
+  await waitFor(() => expect(findDownload()?.params).toEqual({ size }));
 });
 
 test("a page bypasses expo-image's disk cache", async () => {

@@ -12,14 +12,19 @@ export function countPreviews(invoice: InvoiceWithImages): number {
 export function listPreviewSources(
   apiClient: AxiosInstance,
   invoice: InvoiceWithImages,
+  size: 'full' | 'thumbnail' = 'full',
 ): PageImageSource[] {
   return invoice.images.flatMap((image) =>
     Array.from({ length: image.preview_count }, (_, index): PageImageSource => {
       const url = `/invoices/${invoice.id}/previews/${image.page + index}`;
       return {
-        id: `${image.upload_id}/${index}`,
+        id: `${image.upload_id}/${index}/${size}`,
         async loadImage(signal) {
-          const response = await apiClient.get(url, { responseType: 'arraybuffer', signal });
+          const response = await apiClient.get(url, {
+            params: { size },
+            responseType: 'arraybuffer',
+            signal,
+          });
           const contentType = String(response.headers['content-type']);
           return { contentType, bytes: new Uint8Array(response.data) };
         },
