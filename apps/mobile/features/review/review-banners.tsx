@@ -41,10 +41,14 @@ export function ReviewBanners({ invoice, hasUnsavedFields }: ReviewBannersProps)
           icon="copy-outline"
           title={t('duplicate.title')}
           message={t('duplicate.message', { reference: preventHyphenBreaks(duplicate.reference) })}
-          action={{
-            label: t('duplicate.action'),
-            onPress: () => router.push(`/invoice/${duplicate.id}`),
-          }}
+          action={
+            duplicate.id === null
+              ? undefined
+              : {
+                  label: t('duplicate.action'),
+                  onPress: () => router.push(`/invoice/${duplicate.id}`),
+                }
+          }
         />
       )}
     </>

@@ -199,6 +199,13 @@ test('a duplicate is sent once the user confirms it', async () => {
   expect(await screen.findByText(CONFIRMATION)).toBeOnTheScreen();
 });
 
+test('the warning about a deleted duplicate does not offer to open it', async () => {
+  await renderInvoice('/review', { duplicate_of: { id: null, reference: 'S-ACDEFGHJ' } });
+
+  expect(await screen.findByText('You may have sent this already')).toBeOnTheScreen();
+  expect(screen.queryByText('View that invoice')).toBeNull();
+});
+
 test('a missing IBAN is asked for, and then the invoice is sent', async () => {
   const profile = buildProfile({ iban: null });
   await renderInvoice('/review', {}, { profile });

@@ -102,7 +102,7 @@ export const invoices = {
     title: 'Rechnung löschen?',
     message: 'Ihre Seiten und Angaben werden endgültig entfernt.',
     unknownMessage:
-      'Ihre Seiten und Angaben werden endgültig entfernt. Vielleicht hat deine Versicherung sie schon erhalten. Durch das Löschen ziehst du sie nicht zurück.',
+      'Vielleicht hat deine Versicherung sie schon erhalten. Durch das Löschen ziehst du sie nicht zurück. Ihre Seiten werden endgültig entfernt. Praxis, Datum und Betrag behält Salbei, um dich vor einem zweiten Senden zu warnen.',
     done: 'Rechnung gelöscht',
   },
   outcome: {

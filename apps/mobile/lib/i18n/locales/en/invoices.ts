@@ -101,7 +101,7 @@ export const invoices = {
     title: 'Delete this invoice?',
     message: 'Its pages and details are removed for good.',
     unknownMessage:
-      'Its pages and details are removed for good. Your insurer may have received it already, and deleting it here doesn’t withdraw it.',
+      'Your insurer may have received it already, and deleting it here doesn’t withdraw it. Its pages are removed for good. Salbei keeps provider, date and amount to warn you before a second send.',
     done: 'Invoice deleted',
   },
   outcome: {
