@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { i18n } from '@/lib/i18n';
 
@@ -39,6 +39,14 @@ configure({ asyncUtilTimeout: 30_000 });
 Error.stackTraceLimit = 10;
 // React calls this for each component that it renders, and the preset's jest.fn() stores each call.
 performance.now = Date.now;
+
+// The cache's throttled write leaves a timer of up to 1 s, longer than Jest waits for a worker.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // React reports act() violations and invalid props through console.error, so each call fails the test.
 const consoleErrorSpy = jest.spyOn(console, 'error');
