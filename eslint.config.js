@@ -41,6 +41,10 @@ module.exports = defineConfig([
         { fixStyle: 'inline-type-imports', disallowTypeAnnotations: false },
       ],
       '@typescript-eslint/no-explicit-any': 'error',
+      // tsc checks the same, and these rules parse every imported package again.
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
     },
   },
   {
