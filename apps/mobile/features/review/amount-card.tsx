@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Card,
   FieldMessage,
@@ -10,6 +10,7 @@ import {
   TextInput,
   useAmountField,
   useIsLargeText,
+  useIsNarrowWindow,
   useTheme,
 } from '@/components';
 import { sizes, spacing, typography } from '@/constants';
@@ -18,8 +19,6 @@ import { PageThumbnail } from '@/features/pages/page-thumbnail';
 import { countPreviews } from '@/features/pages/previews';
 import { useFormat } from '@/lib/format';
 import type { ReviewForm } from './use-review-form';
-
-const MIN_WINDOW_WIDTH_FOR_HERO = 360;
 
 interface AmountCardProps {
   invoice: Invoice;
@@ -41,11 +40,11 @@ export function AmountCard({
   const { colors } = useTheme();
   const { formatAmountInput, formatMoney } = useFormat();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const { ref, value, onChange, ...field } = useAmountField(control, 'amount_eur');
   const errorCode = useFormState({ control }).errors.amount_eur?.message;
   const error = errorCode === 'amount_out_of_range' ? t('fields.amountRange') : field.error;
-  const variant = width < MIN_WINDOW_WIDTH_FOR_HERO ? 'amountLarge' : 'amountHero';
+  const variant = isNarrowWindow ? 'amountLarge' : 'amountHero';
   const { letterSpacing, fontVariant } = typography[variant];
   const placeholder = formatAmountInput('0.00');
   const isEuroSignFirst = formatMoney('0.00').startsWith('€');
@@ -79,7 +78,9 @@ export function AmountCard({
                 </Text>
                 {!isEuroSignFirst && euroSign}
               </View>
-              {!disabled && <Icon name="create-outline" size={18} color="muted" />}
+              {!disabled && !isNarrowWindow && (
+                <Icon name="create-outline" size={18} color="muted" />
+              )}
               <TextInput
                 ref={ref}
                 aria-label={t('fields.amount')}
