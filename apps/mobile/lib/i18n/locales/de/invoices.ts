@@ -100,9 +100,9 @@ export const invoices = {
   },
   delete: {
     title: 'Rechnung löschen?',
-    message: 'Ihre Seiten und Angaben werden endgültig entfernt.',
+    message: 'Alle Seiten und Angaben werden endgültig entfernt.',
     unknownMessage:
-      'Vielleicht hat deine Versicherung sie schon erhalten. Durch das Löschen ziehst du sie nicht zurück. Ihre Seiten werden endgültig entfernt. Praxis, Datum und Betrag behält Salbei, um dich vor einem zweiten Senden zu warnen.',
+      'Vielleicht hat deine Versicherung sie schon erhalten. Durch das Löschen ziehst du sie nicht zurück. Alle Seiten werden endgültig entfernt. Praxis, Datum und Betrag behält Salbei, um dich vor einem zweiten Senden zu warnen.',
     done: 'Rechnung gelöscht',
   },
   outcome: {

@@ -72,7 +72,7 @@ export const review = {
   duplicate: {
     title: 'Rechnung schon eingereicht?',
     question: 'Ein zweites Mal senden?',
-    message: 'Sie gleicht dem Vorgang {{reference}}.',
+    message: 'Diese Rechnung gleicht dem Vorgang {{reference}}.',
     action: 'Vorgang ansehen',
     confirm: 'Trotzdem senden',
   },

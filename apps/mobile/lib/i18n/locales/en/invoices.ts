@@ -101,7 +101,7 @@ export const invoices = {
     title: 'Delete this invoice?',
     message: 'Its pages and details are removed for good.',
     unknownMessage:
-      'Your insurer may have received it already, and deleting it here doesn’t withdraw it. Its pages are removed for good. Salbei keeps provider, date and amount to warn you before a second send.',
+      'Your insurer may have received it already, and deleting it here doesn’t withdraw it. Its pages are removed for good. Salbei keeps the provider, date and amount to warn you before you send it twice.',
     done: 'Invoice deleted',
   },
   outcome: {

@@ -13,7 +13,7 @@ export const review = {
   offline: 'Submitting needs a connection. Your draft is kept.',
   offlineUnsaved: 'Your changes are kept on this phone. Submit the invoice once you are online.',
   replyLost: 'The connection was lost. You’ll see whether it was sent once you’re back online.',
-  extracting: 'We are still reading this invoice. The fields fill in by themselves.',
+  extracting: 'We are still reading this invoice. The details will appear in a moment.',
   unreadable: {
     title: 'We couldn’t read this invoice',
     message: 'Your scan is saved. Please enter the details yourself.',
@@ -70,7 +70,7 @@ export const review = {
   duplicate: {
     title: 'You may have sent this already',
     question: 'Send it a second time?',
-    message: 'It matches the invoice with reference {{reference}}.',
+    message: 'This invoice matches the one with reference {{reference}}.',
     action: 'View that invoice',
     confirm: 'Send anyway',
   },
