@@ -68,4 +68,9 @@ test('details after a send with an unknown outcome', async ({ app, page, server,
   await app.open(`/invoice/${id}`, { account });
   await page.getByText(texts.invoices.banners.unknown.title).waitFor();
   await app.capture('detail-unknown', { fullHeight: true });
+
+  await page.getByRole('button', { name: texts.invoices.detail.actions.more }).click();
+  await page.getByRole('button', { name: texts.invoices.detail.actions.delete }).click();
+  await page.getByText(texts.invoices.delete.unknownMessage).waitFor();
+  await app.capture('delete-unknown');
 });

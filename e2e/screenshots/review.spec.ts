@@ -42,12 +42,22 @@ test('failed extraction', async ({ app, page, server, texts }) => {
   await app.capture('field-errors', { fullHeight: true });
 });
 
+test('missing pages', async ({ app, page, server, texts }) => {
+  const account = await server.createAccount();
+  await addContract(account);
+  const { id } = await addInvoice(account);
+  await overrideInvoice(page, id, { page_count: 2 });
+  await app.open(`/invoice/${id}/review`, { account });
+  await page.getByText(texts.review.missingPages.title).waitFor();
+  await app.capture('missing-pages', { fullHeight: true });
+});
+
 test('no matching contract', async ({ app, page, server, texts }) => {
   const account = await server.createAccount();
   const { id } = await addInvoice(account, { amount_eur: '10000.00' });
   await app.open(`/invoice/${id}/review`, { account });
   await page.getByText(texts.review.noContract.message).waitFor();
-  await app.capture('no-contract');
+  await app.capture('no-contract', { fullHeight: true });
   await page.getByRole('button', { name: texts.review.submit }).click();
   await page.getByText(texts.review.noContract.blocked).waitFor();
   await app.capture('blocked');
