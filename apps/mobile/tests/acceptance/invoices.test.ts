@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getAdapter } from 'axios';
 import type { FakeServices } from '@/dev/fake-services';
+import { getProblem } from '@/lib/api/problem';
 import { addContract, addInvoice, addSubmittedInvoice } from '../patient-data';
 import { pickDate } from '../pick-date';
 import { findReviewScreen, scanPages, setSampleInvoicePhoto } from '../scan-actions';
@@ -137,5 +138,39 @@ describe('check 7: payment and image deletion', () => {
 
     expect(await screen.findByText(/deleted after reimbursement/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /page 1/ })).toBeNull();
+  });
+});
+
+describe('scanning an invoice again with two pages', () => {
+  async function scanAgain(prepare: (services: FakeServices) => void) {
+    const server = await startServer();
+    const account = await server.createAccount();
+    await addContract(account);
+    const { id } = await addInvoice(account);
+    await launchApp(server, { account, location: `/scan?invoiceId=${id}`, prepare });
+    await scanPages(2);
+    return { submitInvoice: () => account.apiClient.post(`/invoices/${id}/submit`, {}) };
+  }
+
+  test('Review shows the new pages', async () => {
+    await scanAgain(setSampleInvoicePhoto);
+
+    await findReviewScreen();
+    expect(await screen.findByText(/^2 pages/)).toBeOnTheScreen();
+  });
+
+  test('the invoice cannot be submitted after a discard between the pages', async () => {
+    const dropSecondPage = jest.fn(dropRequest);
+    const { submitInvoice } = await scanAgain((services) => {
+      setSampleInvoicePhoto(services);
+      services.httpClient.defaults.adapter = (request) =>
+        request.url?.endsWith('/images/2') ? dropSecondPage(request) : getAdapter('http')(request);
+    });
+    await waitFor(() => expect(dropSecondPage).toHaveBeenCalled());
+
+    await pressButton('Discard scan');
+    await pressButton('Discard');
+
+    expect(await submitInvoice().catch(getProblem)).toMatchObject({ code: 'pages_missing' });
   });
 });
