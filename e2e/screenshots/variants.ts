@@ -18,7 +18,6 @@ const narrowViewport = { width: 320, height: 693 };
 export const germanVariants: Variant[] = [
   { name: 'dark-de', colorScheme: 'dark', viewport: phoneViewport },
   { name: 'light-de', colorScheme: 'light', viewport: phoneViewport },
-  // Last, because a resize resets the page viewer's zoom.
   { name: 'narrow-de', colorScheme: 'dark', viewport: narrowViewport },
 ];
 

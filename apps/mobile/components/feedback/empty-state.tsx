@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, type Tone } from '@/constants';
 
@@ -8,6 +8,8 @@ import { Text } from '../base/text';
 import { useTheme } from '../base/theme-provider';
 import { Button, type Action } from '../buttons/button';
 import { Card } from '../layout/card';
+
+const MAX_TEXT_WIDTH = 270;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -28,12 +30,13 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Card style={styles.card}>
       <View style={[styles.ring, { borderColor: colors.surfaceElevated }]}>
         <Icon name={icon} size={34} color={tone} />
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text role="heading" variant="sheetTitle" align="center">
           {title}
         </Text>
@@ -62,6 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 9,
   },
-  texts: { gap: spacing.sm, paddingBottom: spacing.xs },
+  texts: { width: '100%', alignSelf: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   actions: { gap: spacing.sm },
 });

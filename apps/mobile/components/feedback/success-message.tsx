@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { applyOpacity, radii, spacing } from '@/constants';
 
 import { Icon } from '../base/icon';
 import { Text } from '../base/text';
 import { useTheme } from '../base/theme-provider';
+
+const MAX_TEXT_WIDTH = 280;
 
 interface SuccessMessageProps {
   title: string;
@@ -15,6 +17,7 @@ interface SuccessMessageProps {
 /** The check mark and headline of a confirmation screen. */
 export function SuccessMessage({ title, message }: SuccessMessageProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const circleColor = { backgroundColor: applyOpacity(colors.graphic.success, 0.09) };
 
   return (
@@ -24,7 +27,7 @@ export function SuccessMessage({ title, message }: SuccessMessageProps): ReactEl
           <Icon name="checkmark" size={44} color="success" />
         </View>
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text role="heading" variant="pageTitle" align="center">
           {title}
         </Text>
@@ -41,5 +44,5 @@ const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   outerCircle: { width: 116, height: 116 },
   innerCircle: { width: 88, height: 88 },
-  texts: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  texts: { width: '100%', gap: spacing.sm },
 });

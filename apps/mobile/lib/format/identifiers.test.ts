@@ -15,3 +15,7 @@ test('a masked IBAN shows only its first and last four characters', () => {
 test('each hyphen of an identifier is joined to the next character', () => {
   expect(preventHyphenBreaks('KV-20-AB')).toBe('KV-\u206020-\u2060AB');
 });
+
+test('an identifier that may exceed a line keeps its breaks', () => {
+  expect(preventHyphenBreaks('KV-2019-000-4471-9020')).toBe('KV-2019-000-4471-9020');
+});

@@ -21,7 +21,11 @@ export function maskIban(iban: string): string {
   return `${normalizedIban.slice(0, 4)} •••• ${normalizedIban.slice(-4)}`;
 }
 
+// A longer identifier may exceed a line, and then breaks better at a hyphen than within a group.
+const MAX_UNBROKEN_LENGTH = 16;
+
 /** Puts a word joiner after each hyphen, because the app's fonts lack the non-breaking hyphen. */
 export function preventHyphenBreaks(identifier: string): string {
+  if (identifier.length > MAX_UNBROKEN_LENGTH) return identifier;
   return identifier.replaceAll('-', '-\u2060');
 }

@@ -102,7 +102,7 @@ export const invoices = {
     title: 'Rechnung löschen?',
     message: 'Alle Seiten und Angaben werden endgültig entfernt.',
     unknownMessage:
-      'Vielleicht hat deine Versicherung sie schon erhalten. Durch das Löschen ziehst du sie nicht zurück. Alle Seiten werden endgültig entfernt. Praxis, Datum und Betrag behält Salbei, um dich vor einem zweiten Senden zu warnen.',
+      'Vielleicht hat deine Versicherung die Rechnung schon. Durch das Löschen ziehst du sie nicht zurück. Alle Seiten werden endgültig entfernt. Praxis, Datum und Betrag behält Salbei, um dich vor einem zweiten Senden zu warnen.',
     done: 'Rechnung gelöscht',
   },
   outcome: {
