@@ -2,6 +2,7 @@ use std::{fs, path::PathBuf, process::ExitCode, sync::Arc};
 
 use anyhow::{Context, Result};
 use clap::Parser;
+use mimalloc::MiMalloc;
 use salbei_extractor::ExtractionContext;
 use salbei_server::{
     back_office::staff_users,
@@ -16,6 +17,9 @@ use salbei_server::{
 use tokio::net::TcpListener;
 use tracing::level_filters::LevelFilter;
 use tracing_subscriber::EnvFilter;
+
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 const STAFF_PASSWORD_LENGTH: usize = 24;
 

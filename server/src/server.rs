@@ -1,7 +1,7 @@
 use std::time::Duration;
 
 use anyhow::Result;
-use axum::Router;
+use axum::{Router, serve::ListenerExt};
 use tokio::{
     net::TcpListener,
     signal::unix::{SignalKind, signal},
@@ -21,6 +21,12 @@ pub async fn serve(listener: TcpListener, router: Router, state: AppState) -> Re
     live_updates::start_listener(&state).await?;
 
     tracing::info!(address = %listener.local_addr()?, "listening");
+    // Nagle's algorithm would delay the last chunk of a streamed response.
+    let listener = listener.tap_io(|stream| {
+        if let Err(error) = stream.set_nodelay(true) {
+            tracing::warn!(%error, "cannot set TCP_NODELAY");
+        }
+    });
     let instance = &state.instance;
     let http_server = axum::serve(listener, router)
         .with_graceful_shutdown(instance.shutdown.clone().cancelled_owned());

@@ -6,7 +6,8 @@ use sqlx::{
     postgres::{PgConnectOptions, PgPoolOptions},
 };
 
-const POOL_SIZE: u32 = 10;
+/// Ten for requests and jobs, and one that the listener for live updates keeps.
+const POOL_SIZE: u32 = 11;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 /// A connection used more recently than this is handed out without a round trip to test it.
 const MAX_IDLE_WITHOUT_PING: Duration = Duration::from_millis(100);
