@@ -33,7 +33,7 @@ test('pages', async ({ app, page, server }) => {
     'audit-log': 'audit-log',
   })) {
     await page.goto(`${server.url}/back-office/${path}`);
-    await app.capture(name);
+    await app.capture(name, { fullHeight: true });
   }
 });
 

@@ -1,4 +1,4 @@
-import type { Page, TestInfo } from '@playwright/test';
+import { expect, type Page, type Request, type TestInfo } from '@playwright/test';
 import path from 'node:path';
 import { previewSettingKeys } from '@/dev/preview-settings';
 import { de } from '@/lib/i18n/locales/de';
@@ -24,12 +24,20 @@ interface OpenOptions {
 
 /** The app's browser preview, laid out as on a phone. */
 class AppPreview {
+  private readonly pendingImageRequests = new Set<Request>();
+
   constructor(
     private readonly page: Page,
     private readonly server: DevServer,
     private readonly variants: Variant[],
     private readonly testInfo: TestInfo,
-  ) {}
+  ) {
+    page.on('request', (request) => {
+      if (request.url().includes('/previews/')) this.pendingImageRequests.add(request);
+    });
+    page.on('requestfinished', (request) => this.pendingImageRequests.delete(request));
+    page.on('requestfailed', (request) => this.pendingImageRequests.delete(request));
+  }
 
   /** Launches the app at `location`. Without `account`, the device keeps its earlier session. */
   async open(location: string, options: OpenOptions = {}) {
@@ -59,6 +67,7 @@ class AppPreview {
   async capture(name: string, { fullHeight = false } = {}) {
     const fileName = `${path.basename(this.testInfo.file, '.spec.ts')}-${name}.png`;
     await this.page.evaluate(() => document.fonts.ready);
+    await expect.poll(() => this.pendingImageRequests.size).toBe(0);
     await this.page.waitForTimeout(TRANSITION_DURATION_MS);
 
     for (const variant of this.variants) {
@@ -82,10 +91,12 @@ class AppPreview {
 
   private measureScrollOverflow() {
     return this.page.evaluate(() => {
-      const overflows = [...document.querySelectorAll('div')]
+      const scrollViews = [...document.querySelectorAll('div')]
         .filter((element) => getComputedStyle(element).overflowY === 'auto')
-        .filter((element) => !element.closest('[aria-hidden="true"]'))
-        .map((element) => element.scrollHeight - element.clientHeight);
+        .filter((element) => !element.closest('[aria-hidden="true"]'));
+      const overflows = [document.documentElement, ...scrollViews].map(
+        (element) => element.scrollHeight - element.clientHeight,
+      );
       return Math.max(0, ...overflows);
     });
   }
@@ -110,7 +121,7 @@ export const test = baseTest.extend<Fixtures & VariantOptions>({
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await provide(page);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
-    baseTest.expect(uncaughtErrors).toEqual([]);
+    expect(uncaughtErrors).toEqual([]);
   },
   texts: ({ locale }, provide) => provide(locale?.startsWith('de') ? de : en),
 });

@@ -16,5 +16,5 @@ test('legal notice while the server is unreachable', async ({ app, page, server 
 
 test('legal notice in a browser', async ({ app, page, server }) => {
   await page.goto(`${server.url}/legal-notice`);
-  await app.capture('public-page');
+  await app.capture('public-page', { fullHeight: true });
 });

@@ -97,7 +97,7 @@ test('flyer order', async ({ app, page, server, texts: { flyers } }) => {
 test('public referral page', async ({ app, page, server }) => {
   const { profile } = await server.createAccount('midwife');
   await page.goto(`${server.url}/r/${profile.referral_code}`);
-  await app.capture('public-page');
+  await app.capture('public-page', { fullHeight: true });
   await page.goto(`${server.url}/r/000000`);
   await app.capture('public-page-unknown');
 });
