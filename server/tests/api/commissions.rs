@@ -105,9 +105,9 @@ async fn activating_an_ended_contract_earns_the_commission(pool: PgPool) {
 #[sqlx::test]
 async fn simultaneous_contracts_earn_one_commission(pool: PgPool) {
     let fixture = Fixture::new(pool).await;
-    fixture.app.open_all_connections().await;
+    let requests = join_all((0..4).map(|_| fixture.patient.create_contract(json!({}))));
 
-    join_all((0..4).map(|_| fixture.patient.create_contract(json!({})))).await;
+    fixture.app.force_race("commissions", requests).await;
 
     assert_eq!(fixture.list_commissions().await.len(), 1);
 }
@@ -193,10 +193,9 @@ async fn payment_requires_an_iban(pool: PgPool) {
 #[sqlx::test]
 async fn one_of_simultaneous_decisions_succeeds(pool: PgPool) {
     let fixture = Fixture::with_commission(pool, &[Approved]).await;
-    fixture.app.open_all_connections().await;
+    let decisions = join_all([Paid, Paid, Cancelled].map(|status| fixture.change_status(status)));
 
-    let results =
-        join_all([Paid, Paid, Cancelled].map(|status| fixture.change_status(status))).await;
+    let results = fixture.app.force_race("commissions", decisions).await;
 
     assert_eq!(results.iter().filter(|result| result.is_ok()).count(), 1);
 }

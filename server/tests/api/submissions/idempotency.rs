@@ -27,10 +27,11 @@ async fn twenty_simultaneous_submits_over_two_instances_send_one_mail(pool: PgPo
     let invoice = patient.create_submittable_invoice(json!({})).await;
     let clients =
         [TestUser { server: app.start_instance(|_| {}).server, ..patient.clone() }, patient];
-    app.open_all_connections().await;
+    let submits = clients.iter().cycle().take(20).map(|client| client.submit_invoice(&invoice));
 
-    join_all(clients.iter().cycle().take(20).map(|client| client.submit_invoice(&invoice))).await;
+    let responses = app.force_race("submissions", join_all(submits)).await;
 
+    assert!(responses.iter().all(|response| matches!(response.status_code().as_u16(), 200 | 409)));
     assert_eq!(app.get_mails(CLAIMS_EMAIL).await.len(), 1);
 }
 

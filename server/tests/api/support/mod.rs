@@ -9,6 +9,7 @@ mod keys;
 mod operations;
 mod partners;
 mod push;
+mod races;
 pub mod smtp;
 mod submissions;
 mod waiting;
