@@ -56,7 +56,7 @@ pub fn render_failure(code: ErrorCode, page: &impl Template) -> Response {
 pub fn describe_error(code: ErrorCode) -> &'static str {
     use ErrorCode::*;
     match code {
-        InvalidCredentials => "E-Mail-Adresse oder Passwort stimmen nicht.",
+        InvalidCredentials => "E-Mail-Adresse oder Passwort stimmt nicht.",
         InvalidCode => "Der Code stimmt nicht.",
         RateLimited => "Zu viele Versuche. Bitte warte zehn Minuten.",
         NotFound | AccountDeleted => "Diesen Eintrag gibt es nicht mehr.",
