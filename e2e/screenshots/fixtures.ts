@@ -67,8 +67,8 @@ class AppPreview {
   async capture(name: string, { fullHeight = false } = {}) {
     const fileName = `${path.basename(this.testInfo.file, '.spec.ts')}-${name}.png`;
     await this.page.evaluate(() => document.fonts.ready);
-    await expect.poll(() => this.pendingImageRequests.size).toBe(0);
     await this.page.waitForTimeout(TRANSITION_DURATION_MS);
+    await expect.poll(() => this.pendingImageRequests.size).toBe(0);
 
     for (const variant of this.variants) {
       await this.applyVariant(variant);
