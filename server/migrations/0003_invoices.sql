@@ -104,9 +104,10 @@ CREATE INDEX ON submissions (invoice_id, sequence_number);
 CREATE UNIQUE INDEX ON submissions (invoice_id) WHERE outcome = 'sending';
 
 -- The invoices that an insurer has, or may have, received, without those of deleted accounts.
+-- The aggregate keeps an index lookup per invoice, where EXISTS could scan all submissions.
 CREATE VIEW sent_invoices AS
 SELECT * FROM invoices
-WHERE EXISTS (SELECT FROM submissions WHERE invoice_id = invoices.id AND outcome <> 'refused')
+WHERE (SELECT bool_or(outcome <> 'refused') FROM submissions WHERE invoice_id = invoices.id)
     AND NOT EXISTS (
         SELECT FROM profiles WHERE id = invoices.profile_id AND deletion_requested_at IS NOT NULL
     );
