@@ -60,7 +60,7 @@ async fn simultaneous_repeats_store_one_file(pool: PgPool) {
     let query = build_upload_query(INVOICE_PHOTO);
 
     let uploads = (0..8).map(|_| patient.build_upload(id, 1, &query, INVOICE_PHOTO).into_future());
-    for response in join_all(uploads).await {
+    for response in app.force_race("invoice_images", join_all(uploads)).await {
         response.assert_status_ok();
     }
 
