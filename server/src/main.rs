@@ -1,4 +1,4 @@
-use std::{fs, path::PathBuf, process::ExitCode, sync::Arc};
+use std::{fs, path::PathBuf, process::ExitCode, sync::Arc, thread::available_parallelism};
 
 use anyhow::{Context, Result};
 use clap::Parser;
@@ -14,7 +14,10 @@ use salbei_server::{
     },
     router, server,
 };
-use tokio::net::TcpListener;
+use tokio::{
+    net::TcpListener,
+    runtime::{self, Runtime},
+};
 use tracing::level_filters::LevelFilter;
 use tracing_subscriber::EnvFilter;
 
@@ -49,21 +52,30 @@ struct StaffArguments {
     database_url: String,
 }
 
-#[tokio::main]
-async fn main() -> ExitCode {
-    let result = match Command::parse() {
-        Command::Serve(config) => run_server(*config).await,
-        Command::ExtractInvoice { paths } => print_extracted_fields(&paths).await,
-        Command::PrintOpenapi => print_openapi(),
-        Command::CreateStaff(arguments) => create_staff_user(&arguments).await,
-        Command::DeleteStaff(arguments) => delete_staff_user(&arguments).await,
-    };
-    match result {
+fn main() -> ExitCode {
+    match build_runtime().and_then(|runtime| runtime.block_on(run_command(Command::parse()))) {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("error: {error:#}");
             ExitCode::FAILURE
         }
+    }
+}
+
+/// Uses one worker for every two cores, and at least two. Heavy work runs outside the workers, and
+/// further ones mostly wake each other.
+fn build_runtime() -> Result<Runtime> {
+    let worker_count = available_parallelism()?.get().div_ceil(2).max(2);
+    Ok(runtime::Builder::new_multi_thread().worker_threads(worker_count).enable_all().build()?)
+}
+
+async fn run_command(command: Command) -> Result<()> {
+    match command {
+        Command::Serve(config) => run_server(*config).await,
+        Command::ExtractInvoice { paths } => print_extracted_fields(&paths).await,
+        Command::PrintOpenapi => print_openapi(),
+        Command::CreateStaff(arguments) => create_staff_user(&arguments).await,
+        Command::DeleteStaff(arguments) => delete_staff_user(&arguments).await,
     }
 }
 
