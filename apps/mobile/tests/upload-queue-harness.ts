@@ -48,6 +48,15 @@ export function listStoredPages({ uploads }: FakeRecords, invoiceId?: string) {
     .map(({ page, bytes }) => `${page}: ${Buffer.from(bytes)}`);
 }
 
+/** Returns the content of each page that the invoice has now, or "other scan" for an unknown one. */
+export function listCurrentPages({ invoices, uploads }: FakeRecords, invoiceId: string) {
+  const { images } = invoices.find(({ id }) => id === invoiceId)!;
+  return images.map((image) => {
+    const upload = uploads.find(({ uploadId }) => uploadId === image.upload_id);
+    return upload ? Buffer.from(upload.bytes).toString() : 'other scan';
+  });
+}
+
 /** Moves the fake timers and lets the queue do everything that is due. */
 export function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);

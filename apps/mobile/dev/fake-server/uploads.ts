@@ -31,6 +31,9 @@ export function addUploadRoutes({ mock, records }: FakeServer): void {
     const page = getPageNumber(request);
     const uploadId: string = request.params.upload_id;
     if (!records.uploads.some((upload) => upload.uploadId === uploadId)) {
+      if (page > 1 && request.params.first_upload_id !== invoice.images[0]?.upload_id) {
+        return buildProblemReply(422, 'pages_missing');
+      }
       if (request.params.page_count) {
         Object.assign(invoice, { page_count: request.params.page_count, images: [] });
       }

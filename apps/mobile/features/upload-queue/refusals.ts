@@ -14,15 +14,22 @@ const invoiceRefusalCodes: readonly Refusal['code'][] = [
   'forbidden',
   'invoice_not_editable',
   'malformed_request',
+  // Another scan has replaced this one's pages. Only the user may decide to overwrite it.
+  'pages_missing',
 ];
+
+/** Every page was confirmed, but the invoice holds other pages by now. */
+export class PagesReplacedError extends Error {}
 
 /** Returns null for an error after which a retry can succeed. */
 export function getRefusal(error: unknown): Refusal | null {
-  const code = getProblem(error)?.code;
-  // The next attempt uploads all pages again.
-  if (!isAxiosError(error) || !error.response || code === 'pages_missing') {
+  if (error instanceof PagesReplacedError) {
+    return { code: 'pages_missing', uploadId: null };
+  }
+  if (!isAxiosError(error) || !error.response) {
     return null;
   }
+  const code = getProblem(error)?.code;
   if (code && invoiceRefusalCodes.includes(code)) {
     return { code, uploadId: null };
   }

@@ -3,6 +3,7 @@ import {
   answerWithError,
   deliverRequest,
   dropRequest,
+  listCurrentPages,
   listStoredPages,
   loseReply,
   startUploadQueue,
@@ -76,6 +77,7 @@ test('every page is stored exactly once under any schedule of faults and restart
     expect(ids.map((id) => listStoredPages(harness.records, id))).toEqual(
       scans.map((contents) => contents.map((content, index) => `${index + 1}: ${content}`)),
     );
+    expect(ids.map((id) => listCurrentPages(harness.records, id))).toEqual(scans);
     expect(harness.records.invoices.map(({ status }) => status)).toEqual(ids.map(() => 'review'));
     expect(harness.store.getScans()).toEqual([]);
   });

@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { operations } from '@/lib/api/generated';
 import { getProblem } from '@/lib/api/problem';
 import type { Schemas } from '@/lib/api/schemas';
+import { PagesReplacedError } from './refusals';
 import type { Scan, ScanPage } from './scan';
 import type { ScanStore } from './scan-store';
 
@@ -28,17 +29,13 @@ const MIN_UPLOAD_BYTES_PER_MS = 8;
 /** Returns the invoice once it has all pages. Every request may be repeated after a lost reply. */
 export async function uploadScan(context: UploadContext): Promise<Invoice> {
   context.onProgress({ step: 'connecting' });
-  const invoice = await createInvoice(context);
-  try {
-    await uploadMissingPages(context, invoice);
-    return await extractFields(context);
-  } catch (error) {
-    // Another device has replaced page 1, and the server ignores upload ids that it has seen.
-    if (getProblem(error)?.code === 'pages_missing') {
-      await context.store.restartUpload(context.scan.id);
-    }
-    throw error;
+  await uploadMissingPages(context, await createInvoice(context));
+  const invoice = await extractFields(context);
+  // The server also confirms a repeated upload id whose page has been replaced since.
+  if (!hasScanPages(invoice, context.scan)) {
+    throw new PagesReplacedError(`Invoice ${invoice.id} does not list the upload ids of its scan`);
   }
+  return invoice;
 }
 
 /** Deletes the draft that an upload may have created. An invoice that existed before stays. */
@@ -120,6 +117,13 @@ async function extractFields(context: UploadContext): Promise<Invoice> {
     rethrowUnless(error, ['illegal_transition', 'invoice_not_editable']);
     return (await apiClient.get(`/invoices/${scan.id}`, { signal })).data;
   }
+}
+
+function hasScanPages({ images }: Invoice, { pages }: Scan): boolean {
+  return (
+    images.length === pages.length &&
+    pages.every((page, index) => page.uploadId === images[index]?.upload_id)
+  );
 }
 
 function rethrowUnless(error: unknown, expectedCodes: Schemas['ErrorCode'][]): void {

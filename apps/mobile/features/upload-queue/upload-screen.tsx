@@ -84,7 +84,11 @@ function ScanProgress({ scan, onDiscard }: ScanProgressProps): ReactElement {
       {scan.refusal ? (
         <Banner
           tone="danger"
-          message={t([`errors:codes.${scan.refusal.code}`, 'errors:unexpected'])}
+          message={
+            scan.refusal.code === 'pages_missing'
+              ? t('pagesReplaced')
+              : t([`errors:codes.${scan.refusal.code}`, 'errors:unexpected'])
+          }
         />
       ) : (
         <OfflineBanner />

@@ -38,6 +38,8 @@ export const uploads = {
       message: 'Er bleibt auf diesem Handy, bis du ihn korrigierst oder verwirfst.',
     },
   },
+  pagesReplaced:
+    'Diese Rechnung hat inzwischen andere Seiten, vermutlich von einem anderen Handy. Versuchst du es erneut, ersetzt dieser Scan sie. Willst du sie behalten, verwirf ihn.',
   retryNow: 'Jetzt versuchen',
   reviewLater: 'Später prüfen',
   replacePage: 'Seite {{pageNumber}} ersetzen',

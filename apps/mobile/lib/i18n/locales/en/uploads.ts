@@ -37,6 +37,8 @@ export const uploads = {
       message: 'It stays on this phone until you correct or discard it.',
     },
   },
+  pagesReplaced:
+    'This invoice has been given other pages in the meantime, probably from another phone. If you try again, this scan replaces them. To keep them, discard this scan.',
   retryNow: 'Try now',
   reviewLater: 'Review later',
   replacePage: 'Replace page {{pageNumber}}',
