@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '@/components';
+import { Banner, Button, Sheet } from '@/components';
 import { PageGallery } from '@/features/pages/page-gallery';
 import { createScanPageSource } from '@/features/upload-queue/scan-page-image';
 import { useUploadQueue } from '@/features/upload-queue/upload-queue-context';
@@ -13,7 +13,7 @@ interface CapturedPagesSheetProps {
 
 /** Shows the pages so far, starting at the last one, to retake or remove one. */
 export function CapturedPagesSheet({ editor, onClose }: CapturedPagesSheetProps): ReactElement {
-  const { t } = useTranslation(['scan', 'pages']);
+  const { t } = useTranslation(['scan', 'pages', 'uploads']);
   const { store } = useUploadQueue();
   const { pages } = editor;
   const [index, setIndex] = useState(pages.length - 1);
@@ -35,6 +35,10 @@ export function CapturedPagesSheet({ editor, onClose }: CapturedPagesSheetProps)
       onClose={onClose}
       footer={
         <>
+          {/* Removing the only page discards the scan. */}
+          {editor.needsDiscardWarning && pages.length === 1 && (
+            <Banner tone="warning" message={t('uploads:discard.replacementWarning')} />
+          )}
           <Button
             variant="secondary"
             icon="camera-outline"

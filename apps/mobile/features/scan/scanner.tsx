@@ -24,7 +24,7 @@ import { useScanEditor } from './use-scan-editor';
 
 /** Captures the pages of one scan. Leaving it in any way other than "Discard" keeps them. */
 export function Scanner({ target }: { target: ScanTarget }): ReactElement {
-  const { t } = useTranslation('scan');
+  const { t } = useTranslation(['scan', 'uploads']);
   const { camera } = useServices();
   const editor = useScanEditor(target);
   const isLocked = Boolean(use(SheetCoverContext));
@@ -128,6 +128,9 @@ export function Scanner({ target }: { target: ScanTarget }): ReactElement {
           {
             icon: 'trash-outline',
             label: t('leave.discard'),
+            description: editor.needsDiscardWarning
+              ? t('uploads:discard.replacementWarning')
+              : undefined,
             destructive: true,
             onPress: editor.discardScan,
           },

@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { navigateAfterDiscard } from '@/features/upload-queue/discard-navigation';
+import {
+  mayHaveReplacedPages,
+  navigateAfterDiscard,
+} from '@/features/upload-queue/discard-navigation';
 import {
   countAcceptedFiles,
   importPdf,
@@ -18,6 +21,8 @@ export interface ScanEditor {
   pages: ScanPage[];
   /** The page that the next photo or file replaces. */
   replacedPage: ScanPage | undefined;
+  /** Discarding the scan may leave its invoice without the earlier pages. */
+  needsDiscardWarning: boolean;
   isBusy: boolean;
   failure: ScanFailure | null;
   capturePhoto(camera: CameraHandle): void;
@@ -74,6 +79,7 @@ export function useScanEditor(target: ScanTarget): ScanEditor {
   return {
     pages,
     replacedPage,
+    needsDiscardWarning: scan !== undefined && mayHaveReplacedPages(scan),
     isBusy,
     failure,
     setReplacedUploadId,

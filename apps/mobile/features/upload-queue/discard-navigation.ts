@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { navigateBack } from '@/components';
 import type { Scan } from './scan';
 
-/** Whether the invoice may hold old and new pages at once. A queued scan may have lost a reply. */
-export function mayHaveReplacedPages({ isReplacement, status, pages }: Scan): boolean {
-  return isReplacement && (status === 'queued' || pages.some((page) => page.isUploaded));
+/** Whether page 1 may have reached the server, which then deleted the invoice's earlier pages. */
+export function mayHaveReplacedPages({ isReplacement, wasQueued }: Scan): boolean {
+  return isReplacement && wasQueued;
 }
 
 /** Shows the invoice's pages if `scan` may have changed them, and otherwise goes back. */

@@ -5,6 +5,7 @@ interface ScanRow {
   id: string;
   status: ScanStatus;
   is_replacement: number;
+  was_queued: number;
   is_picker_target: number;
   picker_replaced_upload_id: string | null;
   refusal_code: Refusal['code'] | null;
@@ -31,6 +32,7 @@ export async function listScans(executor: SqlExecutor): Promise<Scan[]> {
     id: row.id,
     status: row.status,
     isReplacement: row.is_replacement === 1,
+    wasQueued: row.was_queued === 1,
     isPickerTarget: row.is_picker_target === 1,
     pickerReplacedUploadId: row.picker_replaced_upload_id ?? undefined,
     refusal: row.refusal_code && { code: row.refusal_code, uploadId: row.refused_upload_id },

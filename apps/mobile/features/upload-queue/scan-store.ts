@@ -72,12 +72,8 @@ export class ScanStore {
     return this.commitChange(async (transaction) => {
       await renewUploadIds(transaction, id);
       await setStatus(transaction, id, 'queued');
+      await transaction.run('UPDATE scans SET was_queued = 1 WHERE id = ?', [id]);
     });
-  }
-
-  /** Makes the next attempt send every page as a new upload. */
-  restartUpload(id: string): Promise<void> {
-    return this.commitChange((transaction) => renewUploadIds(transaction, id));
   }
 
   markPageUploaded(uploadId: string): Promise<void> {

@@ -39,6 +39,8 @@ export interface Scan extends ScanTarget {
   status: ScanStatus;
   pages: ScanPage[];
   refusal: Refusal | null;
+  /** It was queued at least once, so a page may have reached the server, even without a reply. */
+  wasQueued: boolean;
   /** This scan opened the gallery last, so a pending picker result belongs to it. */
   isPickerTarget: boolean;
   /** The page that such a result replaces. */

@@ -6,7 +6,7 @@ import { buildProblemReply } from '@/dev/fake-server/replies';
 import { addUploadRoutes, UPLOAD_URL_PATTERN } from '@/dev/fake-server/uploads';
 import { storeSession } from '@/dev/store-session';
 import { renderScreen } from '@/tests/render-screen';
-import { findReviewScreen, scanPages } from '@/tests/scan-actions';
+import { capturePages, findReviewScreen, scanPages } from '@/tests/scan-actions';
 import { listStoredPages } from '@/tests/upload-queue-harness';
 import { pressButton } from '@/tests/user-actions';
 
@@ -179,6 +179,13 @@ test('a scan that was refused as a whole can be tried again', async () => {
   expect(await findReviewScreen()).toBeOnTheScreen();
 });
 
+test('a scan whose pages were replaced says what trying again does', async () => {
+  await scanWithFailingUploads(422, 'pages_missing');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/this scan replaces them/);
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
 describe('discarding new pages whose upload has begun', () => {
   async function openDiscardSheet() {
     const invoice = buildInvoice();
@@ -203,4 +210,45 @@ describe('discarding new pages whose upload has begun', () => {
 
     expect(await screen.findByLabelText('Picture of page 1')).toBeOnTheScreen();
   });
+});
+
+describe('new pages whose page 1 was retaken after a refusal', () => {
+  async function retakeRefusedPage() {
+    const invoice = buildInvoice();
+    await renderScreen(`/scan?invoiceId=${invoice.id}`, {
+      records: { invoices: [invoice] },
+      prepare: ({ server }) => failUploads(server, 422, 'image_undecodable'),
+    });
+    await scanPages(1);
+    await pressButton('Replace page 1');
+    await pressButton('Take photo');
+    await screen.findByRole('heading', { name: 'Page 2 of up to 5' });
+  }
+
+  test("the scanner's discard action warns about the earlier pages", async () => {
+    await retakeRefusedPage();
+
+    await pressButton('Close');
+
+    expect(await screen.findByText(/may already have been replaced/)).toBeOnTheScreen();
+  });
+
+  test('the sheet that removes the only page warns about the earlier pages', async () => {
+    await retakeRefusedPage();
+
+    await pressButton(/^Check /);
+
+    expect(await screen.findByText(/may already have been replaced/)).toBeOnTheScreen();
+  });
+});
+
+test('new pages that were never queued are discarded without a warning', async () => {
+  const invoice = buildInvoice();
+  await renderScreen(`/scan?invoiceId=${invoice.id}`, { records: { invoices: [invoice] } });
+  await capturePages(1);
+
+  await pressButton('Close');
+
+  await screen.findByText('Discard scan');
+  expect(screen.queryByText(/may already have been replaced/)).not.toBeOnTheScreen();
 });

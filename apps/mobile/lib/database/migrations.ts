@@ -12,6 +12,7 @@ export const migrations: readonly string[] = [
      id TEXT NOT NULL UNIQUE,
      status TEXT NOT NULL,
      is_replacement INTEGER NOT NULL,
+     was_queued INTEGER NOT NULL DEFAULT 0,
      is_picker_target INTEGER NOT NULL DEFAULT 0,
      picker_replaced_upload_id TEXT,
      refusal_code TEXT,
