@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { useInvoice, type Invoice } from './queries';
 
 interface InvoiceLoaderProps {
   title: string;
-  children: (invoice: Invoice, refetch: () => Promise<unknown>) => ReactElement;
+  children: (invoice: Invoice, query: UseQueryResult<Invoice>) => ReactElement;
 }
 
 const skeleton = (
@@ -27,7 +28,7 @@ export function InvoiceLoader({ title, children }: InvoiceLoaderProps): ReactEle
 
   if (query.data && !isMissing) {
     // The router can reuse a screen for another id, and no form state may carry over.
-    return <Fragment key={id}>{children(query.data, query.refetch)}</Fragment>;
+    return <Fragment key={id}>{children(query.data, query)}</Fragment>;
   }
   return (
     <Screen header={<StackHeader title={title} />}>

@@ -13,6 +13,7 @@ import { useEffect } from 'react';
 import { contractKeys } from '@/features/contracts/queries';
 import { useApiClient } from '@/lib/api/api-client';
 import type { Schemas } from '@/lib/api/schemas';
+import { isSubmitted } from './invoice-state';
 
 export type Invoice = Schemas['Invoice'];
 export type InvoiceSummary = Schemas['InvoiceSummary'];
@@ -27,6 +28,7 @@ export const invoiceKeys = {
   all: ['invoices'] as const,
   list: (limit?: number) => ['invoices', 'list', limit ?? 'all'] as const,
   detail: (id: string) => ['invoices', 'detail', id] as const,
+  allUnsavedEdits: ['unsaved_invoice_edits'] as const,
   /** Input from Review that the server does not have yet. */
   unsavedEdits: (id: string) => ['unsaved_invoice_edits', id] as const,
 };
@@ -37,7 +39,22 @@ function createListOptions(
 ): UseQueryOptions<InvoiceSummary[]> {
   return queryOptions<InvoiceSummary[]>({
     queryKey: invoiceKeys.list(limit),
-    queryFn: async () => (await apiClient.get('/invoices', { params: { limit } })).data,
+    async queryFn({ client }) {
+      const { data } = await apiClient.get<InvoiceSummary[]>('/invoices', { params: { limit } });
+      if (limit === undefined) removeObsoleteEdits(client, data);
+      return data;
+    },
+  });
+}
+
+/** Removes the unsaved edits of each invoice that was deleted or submitted, on any device. */
+function removeObsoleteEdits(queryClient: QueryClient, allInvoices: InvoiceSummary[]): void {
+  queryClient.removeQueries({
+    queryKey: invoiceKeys.allUnsavedEdits,
+    predicate: ({ queryKey: [, id] }) => {
+      const invoice = allInvoices.find((candidate) => candidate.id === id);
+      return !invoice || isSubmitted(invoice);
+    },
   });
 }
 

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildContract, buildInsuredPerson } from '@/dev/fake-server/contracts';
+import { buildInvoice, submittedFields } from '@/dev/fake-server/invoices';
 import { buildProblemReply } from '@/dev/fake-server/replies';
 import { i18n } from '@/lib/i18n';
 import { pickDate } from '@/tests/pick-date';
@@ -152,6 +153,58 @@ describe('an edit made offline', () => {
     await restartApp(`/invoice/${invoice.id}/review`);
 
     await waitFor(() => expect(invoice.provider_name).toBe('Praxis Sommer'));
+  });
+
+  test('gives way to a newer value on the server when Review opens online', async () => {
+    const { invoice, services, restartApp } = await editOffline();
+    await restartApp();
+    invoice.provider_name = 'Praxis Winter';
+    services.network.setConnected(true);
+
+    await restartApp(`/invoice/${invoice.id}/review`);
+
+    expect(await screen.findByDisplayValue('Praxis Winter')).toBeOnTheScreen();
+    expect(invoice.provider_name).toBe('Praxis Winter');
+  });
+
+  test('gives way to a newer value on the server when a reopened Review reconnects', async () => {
+    const { invoice, services, restartApp } = await editOffline();
+    await restartApp(`/invoice/${invoice.id}/review`);
+    await screen.findByDisplayValue('Praxis Sommer');
+    invoice.provider_name = 'Praxis Winter';
+
+    services.network.setConnected(true);
+
+    expect(await screen.findByDisplayValue('Praxis Winter')).toBeOnTheScreen();
+    expect(invoice.provider_name).toBe('Praxis Winter');
+  });
+
+  test('is saved although another field has changed on the server', async () => {
+    const { invoice, services, restartApp } = await editOffline();
+    await restartApp(`/invoice/${invoice.id}/review`);
+    await screen.findByDisplayValue('Praxis Sommer');
+    invoice.amount_eur = '80.00';
+
+    services.network.setConnected(true);
+
+    await waitFor(() => expect(invoice.provider_name).toBe('Praxis Sommer'));
+  });
+
+  test.each([
+    ['deleted', [], 'No invoices yet'],
+    ['submitted', [buildInvoice({ ...submittedFields, provider_name: 'Winter' })], 'Winter'],
+  ])('is removed once another device has %s the invoice', async (_name, invoices, listText) => {
+    const { invoice, server, services, restartApp } = await editOffline();
+    await restartApp('/invoices');
+    server.records.invoices = invoices;
+    services.network.setConnected(true);
+    await screen.findByText(listText);
+
+    // The unchanged invoice would show an edit that is still stored.
+    server.records.invoices = [invoice];
+    await restartApp(`/invoice/${invoice.id}/review`);
+
+    expect(await screen.findByLabelText('Provider')).toHaveDisplayValue('Osteopathie Lindner');
   });
 
   test('does not undo a later change from another device once it was saved', async () => {

@@ -26,13 +26,19 @@ import { SubmitPrompts } from './submit-prompts';
 import { useReviewForm } from './use-review-form';
 import { useSubmitFlow } from './use-submit-flow';
 
-export function ReviewEditor({ invoice }: { invoice: Invoice }): ReactElement {
+export interface ReviewEditorProps {
+  invoice: Invoice;
+  /** `invoice` has not been fetched since the screen opened, or its latest fetch failed. */
+  isCached: boolean;
+}
+
+export function ReviewEditor({ invoice, isCached }: ReviewEditorProps): ReactElement {
   const { t } = useTranslation('review');
   const showToast = useToast();
   const isOnline = useIsOnline();
   const queuedScan = useQueuedScan(invoice.id);
   const updateMutation = useUpdateInvoice(invoice.id);
-  const review = useReviewForm(invoice);
+  const review = useReviewForm(invoice, isCached);
   const submitFlow = useSubmitFlow(invoice, review);
   const hasUnsavedFields = review.unsavedFields.length > 0;
   // Offline the user cannot save, so leaving keeps the edits instead of asking to discard them.

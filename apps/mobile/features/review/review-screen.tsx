@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFrame } from '@/components';
 import { InvoiceLoader } from '@/features/invoices/invoice-loader';
 import { isSubmissionEvent, isSubmitted } from '@/features/invoices/invoice-state';
-import type { Invoice } from '@/features/invoices/queries';
-import { ReviewEditor } from './review-editor';
+import { ReviewEditor, type ReviewEditorProps } from './review-editor';
 
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation('review');
   return (
     <InvoiceLoader title={t('title')}>
-      {(invoice) => <ReviewUntilSent invoice={invoice} />}
+      {(invoice, { isFetchedAfterMount, isError }) => (
+        <ReviewUntilSent invoice={invoice} isCached={!isFetchedAfterMount || isError} />
+      )}
     </InvoiceLoader>
   );
 }
@@ -20,7 +21,7 @@ export function ReviewScreen(): ReactElement {
  * The invoice's status ends the review, not the reply to Submit. That way a late acceptance and a
  * lost reply lead to the confirmation too.
  */
-function ReviewUntilSent({ invoice }: { invoice: Invoice }): ReactElement {
+function ReviewUntilSent({ invoice, isCached }: ReviewEditorProps): ReactElement {
   const { id } = invoice;
   const isSent = isSubmitted(invoice);
   const lastEvent = invoice.timeline.at(-1);
@@ -35,5 +36,5 @@ function ReviewUntilSent({ invoice }: { invoice: Invoice }): ReactElement {
     }, [id, isNewlyAccepted, isSent]),
   );
 
-  return isSent ? <ScreenFrame /> : <ReviewEditor invoice={invoice} />;
+  return isSent ? <ScreenFrame /> : <ReviewEditor invoice={invoice} isCached={isCached} />;
 }

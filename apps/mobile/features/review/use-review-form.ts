@@ -36,29 +36,54 @@ export interface ReviewForm {
 /**
  * Saves each edit by itself, so that the server's contract suggestion and estimate stay current.
  * A field follows the server's value until the user edits it, and is never overwritten afterwards.
- * An unsaved edit stays on the device, and is restored and saved when the form opens again.
+ * An unsaved edit stays on the device. When the form opens again, it is restored and saved unless
+ * the server's value has changed meanwhile.
  */
-export function useReviewForm(invoice: Invoice): ReviewForm {
+export function useReviewForm(invoice: Invoice, isCached: boolean): ReviewForm {
   const { formatAmountInput } = useFormat();
   const isOnline = useIsOnline();
   const updateMutation = useUpdateInvoice(invoice.id);
   const { getEdits, setEdits, flushEdits } = useUnsavedEdits(invoice.id);
   const [restoredEdits] = useState(getEdits);
-  const editedFields = useRef(new Set(fieldNames.filter((name) => name in restoredEdits)));
+  const editedFields = useRef(new Set(restoredEdits.map(({ name }) => name)));
+  // The server value behind each restored edit, until the user edits that field again.
+  const expectedValues = useRef(
+    new Map(restoredEdits.map((edit) => [edit.name, edit.serverValue])),
+  );
   const [declinedContractId, setDeclinedContractId] = useState<string | null>(null);
   const form = useForm({
     resolver: zodResolver(reviewSchema),
-    defaultValues: { ...toReviewValues(invoice, formatAmountInput), ...restoredEdits },
+    defaultValues: {
+      ...toReviewValues(invoice, formatAmountInput),
+      ...Object.fromEntries(restoredEdits.map(({ name, value }) => [name, value])),
+    },
   });
   const values = useWatch({ control: form.control });
   const unsavedFields = listUnsavedFields(values, invoice);
 
   useEffect(() => {
+    expectedValues.current.forEach((expectedValue, name) => {
+      if (invoice[name] !== expectedValue) editedFields.current.delete(name);
+    });
+    const serverValues = toReviewValues(invoice, formatAmountInput);
+    for (const name of fieldNames) {
+      if (!editedFields.current.has(name)) form.setValue(name, serverValues[name]);
+    }
+  }, [form, formatAmountInput, invoice]);
+
+  useEffect(() => {
     const names = listUnsavedFields(values, invoice).filter((name) =>
       editedFields.current.has(name),
     );
-    setEdits(Object.fromEntries(names.map((name) => [name, values[name]])));
-  }, [invoice, setEdits, values]);
+    setEdits(
+      names.map((name) => ({ name, value: form.getValues(name), serverValue: invoice[name] })),
+    );
+  }, [form, invoice, setEdits, values]);
+
+  function markFieldEdited(name: ReviewFieldName): void {
+    editedFields.current.add(name);
+    expectedValues.current.delete(name);
+  }
 
   async function saveField(name: ReviewFieldName): Promise<void> {
     if (!editedFields.current.has(name)) return;
@@ -78,7 +103,7 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
   }
 
   const handleEdit = useEffectEvent((name: ReviewFieldName) => {
-    editedFields.current.add(name);
+    markFieldEdited(name);
     form.clearErrors(name);
     if (!isTextField(name)) void saveField(name);
   });
@@ -94,26 +119,21 @@ export function useReviewForm(invoice: Invoice): ReviewForm {
     [form],
   );
 
-  useEffect(() => {
-    const serverValues = toReviewValues(invoice, formatAmountInput);
-    for (const name of fieldNames) {
-      if (!editedFields.current.has(name)) form.setValue(name, serverValues[name]);
-    }
-  }, [form, formatAmountInput, invoice]);
-
+  // A cached invoice cannot tell whether a restored edit is outdated.
+  const isInvoiceCurrent = isOnline && !isCached;
   const saveUnsavedFields = useEffectEvent(() => unsavedFields.forEach(saveField));
   useEffect(() => {
-    if (isOnline) saveUnsavedFields();
-  }, [isOnline]);
+    if (isInvoiceCurrent) saveUnsavedFields();
+  }, [isInvoiceCurrent]);
 
   return {
     form,
     unsavedFields,
     isSaving: updateMutation.isPending,
     saveField,
-    clearStoredEdits: () => setEdits({}),
+    clearStoredEdits: () => setEdits([]),
     choosePerson(personId) {
-      editedFields.current.add('insured_person_id');
+      markFieldEdited('insured_person_id');
       form.setValue('insured_person_id', personId);
     },
     isPersonChosen: () =>

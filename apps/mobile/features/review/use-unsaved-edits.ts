@@ -1,12 +1,19 @@
 import { useMemo } from 'react';
-import { invoiceKeys } from '@/features/invoices/queries';
+import { invoiceKeys, type Invoice } from '@/features/invoices/queries';
 import { useActiveSession } from '@/features/session/session-context';
-import type { ReviewValues } from './review-schema';
+import type { ReviewFieldName, ReviewValues } from './review-schema';
+
+interface UnsavedEdit {
+  name: ReviewFieldName;
+  value: ReviewValues[ReviewFieldName];
+  /** The invoice's value that the edit replaces. */
+  serverValue: Invoice[ReviewFieldName];
+}
 
 interface UnsavedEdits {
-  getEdits(): Partial<ReviewValues>;
+  getEdits(): UnsavedEdit[];
   /** Replaces the edits. They reach the database with the cache's next write. */
-  setEdits(edits: Partial<ReviewValues>): void;
+  setEdits(edits: UnsavedEdit[]): void;
   /** Writes them to the database now. */
   flushEdits(): Promise<void>;
 }
@@ -18,9 +25,9 @@ export function useUnsavedEdits(invoiceId: string): UnsavedEdits {
   return useMemo(() => {
     const queryKey = invoiceKeys.unsavedEdits(invoiceId);
     return {
-      getEdits: () => queryClient.getQueryData(queryKey) ?? {},
+      getEdits: () => queryClient.getQueryData(queryKey) ?? [],
       setEdits(edits) {
-        if (Object.keys(edits).length > 0) queryClient.setQueryData(queryKey, edits);
+        if (edits.length > 0) queryClient.setQueryData(queryKey, edits);
         else queryClient.removeQueries({ queryKey });
       },
       flushEdits: saveCache,

@@ -17,7 +17,7 @@ export function InvoiceDetailScreen(): ReactElement {
   const { t } = useTranslation('invoices');
   return (
     <InvoiceLoader title={t('detail.title')}>
-      {(invoice, refetch) => <InvoiceDetail invoice={invoice} onRefresh={refetch} />}
+      {(invoice, { refetch }) => <InvoiceDetail invoice={invoice} onRefresh={refetch} />}
     </InvoiceLoader>
   );
 }
