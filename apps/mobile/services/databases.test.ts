@@ -51,6 +51,23 @@ test('only iOS has to exclude the directory from backups', async () => {
   expect(excludeDirectory.mock.calls).toEqual(Platform.OS === 'ios' ? [['/documents/SQLite']] : []);
 });
 
+test.each([
+  ['rejects', () => Promise.reject(new Error('setResourceValues failed'))],
+  [
+    'throws synchronously',
+    () => {
+      throw new Error("Cannot find native module 'BackupExclusion'");
+    },
+  ],
+])('the database opens although the backup exclusion %s', async (_name, excludeDirectory) => {
+  mockNativeModules.BackupExclusion!.excludeDirectory.mockImplementationOnce(excludeDirectory);
+  mockNativeDatabase({ cipher_version: '4.7.0' });
+
+  const connection = await deviceDatabases.openDatabase('account.db', hexKey);
+
+  expect(await connection.executeStatement('SELECT id FROM scans', [])).toEqual([{ id: 'a' }]);
+});
+
 test('a statement is run with its parameters and returns its rows', async () => {
   const database = mockNativeDatabase({ cipher_version: '4.7.0' });
   const connection = await deviceDatabases.openDatabase('account.db', hexKey);

@@ -28,7 +28,11 @@ export const deviceDatabases: Databases = {
   async openDatabase(name, hexKey) {
     // On Android, app.json turns backups off for the whole app.
     if (Platform.OS === 'ios') {
-      await excludeDirectoryFromBackup(defaultDatabaseDirectory);
+      try {
+        await excludeDirectoryFromBackup(defaultDatabaseDirectory);
+      } catch {
+        // Queued scans must stay reachable. The file is encrypted, and the next open tries again.
+      }
     }
     const database = await openDatabaseAsync(name, { useNewConnection: true });
     // The x'…' form makes SQLCipher use the bytes as they are, without key derivation.
