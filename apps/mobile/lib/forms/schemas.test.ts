@@ -27,7 +27,7 @@ test.each([
   ['email', '\u00a0Lena.Hoffmann @Example.ORG ', 'lena.hoffmann@example.org'],
   ['email', 'info@praxis-müller.de', 'info@praxis-müller.de'],
   ['email', 'mailto:leistung@example.org', 'leistung@example.org'],
-  ['email', 'lena. hoffmann@example. org', 'lena.hoffmann@example.org'],
+  ['email', 'lena.hoffmann@ example. org', 'lena.hoffmann@example.org'],
   ['iban', 'IBAN: DE89-3704-0044-0532-0130-00', 'DE89370400440532013000'],
   ['iban', 'DE۸۹ ３７０４ 0044 0532 0130 00', 'DE89370400440532013000'],
   ['iban', 'de89 3704\u00a00044 0532 0130 00', 'DE89370400440532013000'],
@@ -44,6 +44,7 @@ test.each([
   ['email', 'lena@example', 'invalid_email'],
   ['email', 'lena@example.org, tom@example.org', 'invalid_email'],
   ['email', 'an leistung@example.org', 'invalid_email'],
+  ['email', 'Abt. leistung@example.org', 'invalid_email'],
   ['iban', 'DE89370400440532013001', 'invalid_iban'],
   ['text', 'abcdef', 'too_long'],
 ] as const)('the %s schema refuses %j as %s', (name, text, code) => {

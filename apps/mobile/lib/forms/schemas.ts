@@ -45,13 +45,13 @@ export const ibanSchema: TextSchema = nonEmptyText
   .transform(normalizeIban)
   .refine((iban) => isValidIBAN(iban), 'invalid_iban');
 
-// Keyboards add a space after a dot. Any other space stays an error, because joining the words
-// would give somebody else's address.
+// Keyboards add a space after a dot. Before the "@" it stays an error, because joining the words
+// of "Abt. leistung@example.org" would give somebody else's address.
 function normalizeEmail(text: string): string {
   return text
     .toLowerCase()
     .replace(/^mailto:/, '')
-    .replace(/\s*([@.])\s*/g, '$1');
+    .replace(/\s*@.*/, (domainPart) => domainPart.replace(/\s*([@.])\s*/g, '$1'));
 }
 
 export const emailSchema: TextSchema = nonEmptyText
