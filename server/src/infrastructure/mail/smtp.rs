@@ -81,7 +81,11 @@ impl SmtpMailer {
 
     /// Returns a connection on which the relay waits for the message body.
     async fn send_envelope(&self, envelope: &Envelope) -> Result<AsyncSmtpConnection, smtp::Error> {
-        let client_id = ClientId::default();
+        // Relays refuse an EHLO name that is not fully qualified, such as a container's host name.
+        let client_id = envelope
+            .from()
+            .map(|sender| ClientId::Domain(sender.domain().to_owned()))
+            .unwrap_or_default();
         let implicit_tls = match &self.security {
             Security::ImplicitTls(parameters) => Some(parameters.clone()),
             _ => None,

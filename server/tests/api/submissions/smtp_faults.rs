@@ -194,3 +194,13 @@ async fn acceptance_after_the_deadline_replaces_the_unknown_outcome(pool: PgPool
 
     assert_eq!(fixture.get_invoice().await["status"], "submitted");
 }
+
+#[sqlx::test]
+async fn ehlo_names_the_domain_of_the_sender(pool: PgPool) {
+    let fixture = Fixture::new(pool, SmtpBehavior::Accept).await;
+
+    fixture.submit_invoice().await.assert_status_ok();
+
+    let domain = fixture.app.state.settings.mail_from.email.domain();
+    assert_eq!(fixture.smtp.get_commands()[0], format!("EHLO {domain}"));
+}
