@@ -53,13 +53,18 @@ pub(super) async fn upsert_insured_person(
 }
 
 /// A draft also blocks the deletion: without its person it would become the account holder's.
+/// The person's submissions that outlived their invoice are deleted too.
 pub(super) async fn delete_insured_person(
     connection: &mut PgConnection,
     profile_id: Uuid,
     person_id: Uuid,
 ) -> ApiResult<()> {
     let result = sqlx::query_scalar!(
-        "DELETE FROM insured_persons WHERE id = $1 AND profile_id = $2 RETURNING id",
+        "WITH deleted_submissions AS (
+            DELETE FROM submissions
+            WHERE insured_person_id = $1 AND profile_id = $2 AND invoice_id IS NULL
+        )
+        DELETE FROM insured_persons WHERE id = $1 AND profile_id = $2 RETURNING id",
         person_id,
         profile_id,
     )

@@ -209,11 +209,18 @@ pub async fn confirm_delivery(connection: &mut PgConnection, id: Uuid) -> ApiRes
 }
 
 /// A trigger schedules the deletion of the invoice's files. A submission with an unknown outcome
-/// stays for the duplicate warning, because the insurer may still process it.
+/// stays for the duplicate warning, because the insurer may still process it. It loses the
+/// columns that the warning does not read.
 pub async fn delete_invoice(connection: &mut PgConnection, id: Uuid) -> ApiResult<()> {
     sqlx::query!("DELETE FROM submissions WHERE invoice_id = $1 AND outcome <> 'unknown'", id)
         .execute(&mut *connection)
         .await?;
+    sqlx::query!(
+        "UPDATE submissions SET recipient = '', message_id = '' WHERE invoice_id = $1",
+        id
+    )
+    .execute(&mut *connection)
+    .await?;
     sqlx::query!("DELETE FROM invoices WHERE id = $1", id).execute(connection).await?;
     Ok(())
 }

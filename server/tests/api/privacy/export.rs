@@ -9,7 +9,10 @@ use sqlx::PgPool;
 use zip::ZipArchive;
 
 use super::{ADVISOR_MESSAGE, MEMBER_NO, populate_account};
-use crate::support::{CLAIMS_EMAIL, IBAN, INVOICE_PDF, TestApp, TestUser};
+use crate::support::{
+    CLAIMS_EMAIL, IBAN, INVOICE_PDF, TestApp, TestUser, format_contract_path, format_invoice_path,
+    get_id,
+};
 
 fn format_pdf_name(invoice: &Value) -> String {
     format!("pages/{}-1.pdf", invoice["reference"].as_str().unwrap())
@@ -25,6 +28,20 @@ async fn read_exported_file(user: &TestUser, name: &str) -> Vec<u8> {
 
 async fn read_exported_data(user: &TestUser) -> Value {
     serde_json::from_slice(&read_exported_file(user, "data.json").await).unwrap()
+}
+
+/// Leaves a submission with an unknown outcome whose invoice and contract are deleted.
+async fn create_orphaned_submission(patient: &TestUser, insured_person_id: &Value) {
+    let terms = json!({
+        "insurer_claims_email": "unknown@nordlicht.example",
+        "insured_person_id": insured_person_id,
+    });
+    let contract = patient.create_contract(terms).await;
+    let fields = json!({ "insured_person_id": insured_person_id });
+    let invoice = patient.create_submittable_invoice(fields).await;
+    patient.submit_invoice(&invoice).await;
+    patient.delete(&format_invoice_path(&invoice)).await.assert_status_no_content();
+    patient.delete(&format_contract_path(&contract)).await.assert_status_no_content();
 }
 
 #[sqlx::test]
@@ -81,4 +98,29 @@ async fn holds_every_record_of_a_midwife(pool: PgPool) {
     assert_eq!(data["referrals"][0]["status"], "contracted");
     assert_eq!(data["commissions"][0]["amount_eur"], "50.00");
     assert_eq!(data["flyer_orders"], json!([order]));
+}
+
+#[sqlx::test]
+async fn submission_of_a_deleted_invoice_has_no_recipient_or_message_id(pool: PgPool) {
+    let patient = TestApp::new(pool).create_patient().await;
+
+    create_orphaned_submission(&patient, &Value::Null).await;
+
+    let submission = &read_exported_data(&patient).await["submissions"][0];
+    assert_eq!(submission["recipient"], "");
+    assert_eq!(submission["message_id"], "");
+}
+
+#[sqlx::test]
+async fn deleting_a_person_deletes_only_their_orphaned_submissions(pool: PgPool) {
+    let patient = TestApp::new(pool).create_patient().await;
+    let child = patient.create_insured_person(json!({})).await;
+    create_orphaned_submission(&patient, &child["id"]).await;
+    create_orphaned_submission(&patient, &Value::Null).await;
+    let earlier = read_exported_data(&patient).await;
+
+    patient.delete(&format!("/insured-persons/{}", get_id(&child))).await;
+
+    let data = read_exported_data(&patient).await;
+    assert_eq!(data["submissions"], json!([earlier["submissions"][1]]));
 }
