@@ -8,6 +8,7 @@ mod values;
 use anyhow::Context;
 use chrono::{DateTime, Utc};
 pub use recovery::recover_overdue_extractions;
+pub use repository::invalidate_values;
 pub use routes::build_router;
 use salbei_extractor::ExtractionContext;
 use tokio::time::timeout;

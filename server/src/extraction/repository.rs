@@ -6,6 +6,8 @@ use uuid::Uuid;
 use super::{Extraction, values::ExtractedValues};
 use crate::{invoices::Confidence, state::Services};
 
+const ZERO_CONFIDENCE: Confidence = Confidence { amount: 0.0, provider: 0.0, date: 0.0 };
+
 pub async fn count_images(connection: &mut PgConnection, invoice_id: Uuid) -> sqlx::Result<i64> {
     sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM invoice_images WHERE invoice_id = $1"#,
@@ -67,12 +69,37 @@ pub async fn store_values(
     Ok(())
 }
 
-/// Has the patient check the values of an earlier extraction, which may have read other pages.
+/// Clears the values that were read from the invoice's earlier pages, and keeps edited fields. An
+/// invoice that was sent is never extracted again, so it keeps all values with confidence 0.
+pub async fn invalidate_values(
+    connection: &mut PgConnection,
+    invoice_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE invoices SET
+            amount_eur = CASE WHEN was_sent OR 'amount_eur' = ANY (edited_fields) THEN amount_eur END,
+            provider_name =
+                CASE WHEN was_sent OR 'provider_name' = ANY (edited_fields) THEN provider_name END,
+            service_date =
+                CASE WHEN was_sent OR 'service_date' = ANY (edited_fields) THEN service_date END,
+            category = CASE WHEN was_sent OR 'category' = ANY (edited_fields) THEN category END,
+            confidence = CASE WHEN was_sent THEN $2::jsonb END
+        FROM (SELECT EXISTS (SELECT FROM sent_invoices WHERE id = $1) AS was_sent) AS history
+        WHERE id = $1",
+        invoice_id,
+        Json(ZERO_CONFIDENCE) as _,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Has the patient check the values that an earlier extraction stored.
 pub async fn reset_confidence(connection: &mut PgConnection, invoice_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE invoices SET confidence = $2 WHERE id = $1 AND confidence IS NOT NULL",
         invoice_id,
-        Json(Confidence { amount: 0.0, provider: 0.0, date: 0.0 }) as _,
+        Json(ZERO_CONFIDENCE) as _,
     )
     .execute(connection)
     .await?;

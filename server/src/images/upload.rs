@@ -8,11 +8,12 @@ use uuid::Uuid;
 
 use super::{
     PDF_CONTENT_TYPE, UploadParameters, UploadReceipt, deletion,
-    repository::{self, ImageRow, NewImage},
+    repository::{self, NewImage},
     validation,
 };
 use crate::{
     domain::InvoiceStatus,
+    extraction,
     http::{ApiError, ApiResult, ErrorCode},
     invoices,
     live_updates::{self, Resource},
@@ -87,6 +88,7 @@ async fn record_image(
     }
     if upload.parameters.page_count.is_some() {
         repository::reset_pages(&mut transaction, upload.invoice_id, page_count).await?;
+        extraction::invalidate_values(&mut transaction, upload.invoice_id).await?;
     }
     repository::replace_image(&mut transaction, image).await?;
     live_updates::publish_change(&mut transaction, upload.profile_id, &[Resource::Invoices])
@@ -123,24 +125,13 @@ async fn check_upload(
     if invoice.status == InvoiceStatus::Extracting {
         return Err(ErrorCode::ExtractionInProgress.into());
     }
-    if page > 1 {
+    if page > 1
+        && let Some(expected_upload_id) = upload.parameters.first_upload_id
+    {
         let first_page = repository::find_image(connection, profile_id, invoice_id, 1).await?;
-        check_first_page(first_page, upload.parameters.first_upload_id)?;
+        if first_page.is_none_or(|image| image.upload_id != expected_upload_id) {
+            return Err(ErrorCode::PagesMissing.into());
+        }
     }
     Ok(UploadKind::New { page_count: upload.parameters.page_count.unwrap_or(invoice.page_count) })
-}
-
-/// Checks that a further page may follow `first_page`.
-fn check_first_page(
-    first_page: Option<ImageRow>,
-    expected_upload_id: Option<Uuid>,
-) -> Result<(), ErrorCode> {
-    let upload_id = first_page.as_ref().map(|image| image.upload_id);
-    if expected_upload_id.is_some() && upload_id != expected_upload_id {
-        Err(ErrorCode::PagesMissing)
-    } else if first_page.is_some_and(|image| image.content_type == PDF_CONTENT_TYPE) {
-        Err(ErrorCode::PdfWithOtherPages)
-    } else {
-        Ok(())
-    }
 }

@@ -44,9 +44,6 @@ pub struct UpdateInvoiceRequest {
     contract_id: Option<Option<Uuid>>,
     #[serde(default, with = "double_option")]
     sub_limit_id: Option<Option<Uuid>>,
-    /// Pages above it are deleted.
-    #[schema(nullable = false)]
-    page_count: Option<i32>,
     /// Only `draft` is accepted.
     #[schema(nullable = false)]
     status: Option<InvoiceStatus>,
@@ -130,11 +127,6 @@ pub async fn edit_invoice(
         fields.contract_id = None;
     }
     replace_fields(&mut invoice, fields)?;
-    let page_count = check_page_count(request.page_count.unwrap_or(invoice.page_count))?;
-    if page_count != invoice.page_count && invoice.status == InvoiceStatus::Extracting {
-        return Err(ErrorCode::ExtractionInProgress.into());
-    }
-    invoice.page_count = page_count;
     repository::update_invoice(connection, state, &invoice).await?;
 
     if request.status.is_some() && invoice.status != InvoiceStatus::Draft {

@@ -168,7 +168,7 @@ async fn is_id_taken(connection: &mut PgConnection, id: Uuid) -> ApiResult<bool>
     Ok(row.is_some())
 }
 
-/// Stores the editable fields and deletes the pages above `page_count`.
+/// Stores the editable fields.
 pub async fn update_invoice(
     connection: &mut PgConnection,
     state: &Services,
@@ -176,13 +176,11 @@ pub async fn update_invoice(
 ) -> ApiResult<()> {
     let fields = &invoice.fields;
     sqlx::query!(
-        "WITH deleted_pages AS (DELETE FROM invoice_images WHERE invoice_id = $1 AND page > $2)
-        UPDATE invoices SET
-            page_count = $2, amount_eur = $3, provider_name = $4, service_date = $5, category = $6,
-            insured_person_id = $7, contract_id = $8, sub_limit_id = $9, edited_fields = $10
+        "UPDATE invoices SET
+            amount_eur = $2, provider_name = $3, service_date = $4, category = $5,
+            insured_person_id = $6, contract_id = $7, sub_limit_id = $8, edited_fields = $9
         WHERE id = $1",
         invoice.id,
-        invoice.page_count,
         fields.amount_eur,
         state.cipher.encrypt_optional(fields.provider_name.as_deref()),
         fields.service_date,

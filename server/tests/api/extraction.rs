@@ -137,6 +137,51 @@ async fn failure_keeps_earlier_values_with_confidence_zero(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn failure_after_a_rescan_gives_empty_fields(pool: PgPool) {
+    let scenario = Scenario::new(pool, INVOICE_PDF).await;
+    scenario.request_extraction().await.assert_json_contains(&json!({ "amount_eur": "120.00" }));
+    scenario.patient.start_rescan(scenario.invoice_id, 1).await;
+
+    scenario.app.run_during_storage_outage(scenario.request_extraction()).await;
+
+    let invoice = scenario.get_invoice().await;
+    assert_empty_review(&invoice);
+    assert_eq!(invoice["confidence"], Value::Null);
+}
+
+#[sqlx::test]
+async fn rescan_keeps_only_the_edited_field(pool: PgPool) {
+    let scenario = Scenario::new(pool, INVOICE_PDF).await;
+    scenario.request_extraction().await;
+    scenario.update_invoice(json!({ "amount_eur": "99.00" })).await;
+
+    scenario.patient.start_rescan(scenario.invoice_id, 1).await;
+
+    let invoice = scenario.get_invoice().await;
+    assert_eq!(invoice["amount_eur"], "99.00");
+    assert_eq!(invoice["provider_name"], Value::Null);
+}
+
+#[sqlx::test]
+async fn rescan_of_a_rejected_invoice_keeps_its_values_with_confidence_zero(pool: PgPool) {
+    let scenario = Scenario::new(pool, INVOICE_PDF).await;
+    let patient = &scenario.patient;
+    patient.create_contract(json!({ "start_date": "2025-03-01" })).await;
+    let earlier: Value = scenario.request_extraction().await.json();
+    patient.submit_invoice(&earlier).await.assert_status_ok();
+    let rejection = json!({ "status": "rejected", "reject_reason": "Unleserlich" });
+    patient.record_outcome(&earlier, rejection).await;
+
+    patient.start_rescan(scenario.invoice_id, 1).await;
+
+    let invoice = scenario.get_invoice().await;
+    for field in ["amount_eur", "provider_name", "service_date", "category"] {
+        assert_eq!(invoice[field], earlier[field], "{field}");
+    }
+    assert_eq!(invoice["confidence"], json!({ "amount": 0.0, "provider": 0.0, "date": 0.0 }));
+}
+
+#[sqlx::test]
 async fn extraction_without_a_free_permit_ends_at_the_deadline(pool: PgPool) {
     let scenario = Scenario::with_timeout(pool, INVOICE_PDF, Duration::from_secs(1)).await;
     let _permit = scenario.app.state.instance.extraction_limit.acquire_permit().await;
@@ -185,7 +230,7 @@ async fn only_the_field_edited_during_the_extraction_is_kept(pool: PgPool) {
 #[sqlx::test]
 async fn missing_page_is_refused(pool: PgPool) {
     let scenario = Scenario::new(pool, INVOICE_PHOTO).await;
-    scenario.update_invoice(json!({ "page_count": 2 })).await;
+    scenario.patient.start_rescan(scenario.invoice_id, 2).await;
 
     scenario.request_extraction().await.assert_problem(422, "pages_missing");
 }

@@ -159,9 +159,8 @@ async fn pdf_for_an_invoice_of_several_pages_is_refused(pool: PgPool) {
 async fn photo_after_a_pdf_is_refused(pool: PgPool) {
     let patient = TestApp::new(pool).create_patient().await;
     let id = patient.upload_invoice(&[INVOICE_PDF]).await;
-    patient.update_invoice(&json!({ "id": id }), json!({ "page_count": 2 })).await;
 
-    patient.upload_page(id, 2, INVOICE_PHOTO).await.assert_problem(422, "pdf_with_other_pages");
+    patient.upload_page(id, 2, INVOICE_PHOTO).await.assert_problem(422, "too_many_pages");
 }
 
 #[sqlx::test]

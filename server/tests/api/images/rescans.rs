@@ -3,18 +3,14 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use crate::support::{
-    INVOICE_PDF, ProblemAssertions, TestApp, TestUser, build_upload_query, create_blank_page,
-    merge_json,
+    INVOICE_PDF, ProblemAssertions, TestApp, TestUser, build_rescan_query, build_upload_query,
+    create_blank_page, merge_json,
 };
 
 async fn create_two_page_invoice(pool: PgPool) -> (TestUser, Uuid) {
     let patient = TestApp::new(pool).create_patient().await;
     let id = patient.upload_invoice(&[&create_blank_page(1), &create_blank_page(2)]).await;
     (patient, id)
-}
-
-fn build_rescan_query(file: &[u8], page_count: u32) -> Value {
-    merge_json(build_upload_query(file), json!({ "page_count": page_count }))
 }
 
 #[sqlx::test]
@@ -98,4 +94,16 @@ async fn six_pages_are_refused(pool: PgPool) {
     let response = patient.build_upload(id, 1, &build_rescan_query(&page, 6), &page).await;
 
     response.assert_problem(422, "too_many_pages");
+}
+
+#[sqlx::test]
+async fn files_of_the_earlier_pages_are_deleted(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let patient = app.create_patient().await;
+    let id = patient.upload_invoice(&[&create_blank_page(1), &create_blank_page(2)]).await;
+
+    patient.start_rescan(id, 1).await;
+    app.run_jobs().await;
+
+    assert_eq!(app.read_stored_files().await.len(), 1);
 }

@@ -130,9 +130,7 @@ async fn late_retry_does_not_overwrite_the_successor_of_a_removed_page(pool: PgP
     let removed_page = create_blank_page(255);
     let query = build_upload_query(&removed_page);
     patient.build_upload(id, 2, &query, &removed_page).await;
-    for page_count in [1, 2] {
-        patient.update_invoice(&json!({ "id": id }), json!({ "page_count": page_count })).await;
-    }
+    patient.start_rescan(id, 2).await;
     patient.upload_page(id, 2, INVOICE_PHOTO).await;
 
     patient.build_upload(id, 2, &query, &removed_page).await.assert_status_ok();

@@ -82,7 +82,7 @@ async fn refused_edit_changes_nothing(pool: PgPool) {
     let patient = TestApp::new(pool).create_patient().await;
     let invoice = patient.create_complete_invoice(json!({})).await;
 
-    patient.update_invoice(&invoice, json!({ "provider_name": "Other", "page_count": 6 })).await;
+    patient.update_invoice(&invoice, json!({ "provider_name": "Other", "amount_eur": "0" })).await;
 
     assert_eq!(patient.get_invoice(&invoice).await, invoice);
 }
@@ -133,14 +133,12 @@ async fn deleted_draft_is_not_found(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn lower_page_count_deletes_the_files_above_it(pool: PgPool) {
-    let app = TestApp::new(pool);
-    let patient = app.create_patient().await;
+async fn edit_cannot_change_the_pages(pool: PgPool) {
+    let patient = TestApp::new(pool).create_patient().await;
     let id = patient.upload_invoice(&[&create_blank_page(1), &create_blank_page(2)]).await;
+    let invoice = patient.get_invoice(&json!({ "id": id })).await;
 
-    let response = patient.update_invoice(&json!({ "id": id }), json!({ "page_count": 1 })).await;
-    app.run_jobs().await;
+    patient.update_invoice(&invoice, json!({ "page_count": 1 })).await;
 
-    response.assert_json_contains(&json!({ "images": [{ "page": 1 }] }));
-    assert_eq!(app.read_stored_files().await.len(), 1);
+    assert_eq!(patient.get_invoice(&invoice).await, invoice);
 }

@@ -110,7 +110,8 @@ async fn uploaded_pdf_is_attached_unchanged(pool: PgPool) {
 async fn images_become_the_pages_of_one_pdf(pool: PgPool) {
     let app = TestApp::new(pool);
     let patient = app.create_insured_patient().await;
-    let invoice = patient.create_submittable_invoice(json!({ "page_count": 2 })).await;
+    let invoice = patient.create_submittable_invoice(json!({})).await;
+    patient.start_rescan(get_id(&invoice), 2).await;
     patient.upload_page(get_id(&invoice), 2, &create_rotated_jpeg()).await;
 
     patient.submit_invoice(&invoice).await;

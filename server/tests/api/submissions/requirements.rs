@@ -3,7 +3,7 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::support::{ProblemAssertions, TestApp, TestUser};
+use crate::support::{ProblemAssertions, TestApp, TestUser, get_id};
 
 async fn submit_new_invoice(patient: &TestUser, overrides: Value) -> TestResponse {
     patient.submit_invoice(&patient.create_submittable_invoice(overrides).await).await
@@ -53,10 +53,10 @@ async fn chosen_contract_receives_the_claim(pool: PgPool) {
 #[sqlx::test]
 async fn missing_page_is_refused(pool: PgPool) {
     let patient = TestApp::new(pool).create_insured_patient().await;
+    let invoice = patient.create_complete_invoice(json!({})).await;
+    patient.start_rescan(get_id(&invoice), 2).await;
 
-    submit_new_invoice(&patient, json!({ "page_count": 2 }))
-        .await
-        .assert_problem(422, "pages_missing");
+    patient.submit_invoice(&invoice).await.assert_problem(422, "pages_missing");
 }
 
 #[sqlx::test]

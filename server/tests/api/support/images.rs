@@ -9,7 +9,7 @@ use serde_json::{Value, json};
 use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
-use super::{TestApp, TestUser};
+use super::{TestApp, TestUser, merge_json};
 
 /// An osteopath's invoice for 120.00 euros.
 pub const INVOICE_PHOTO: &[u8] =
@@ -37,6 +37,11 @@ pub fn build_upload_query(bytes: &[u8]) -> Value {
     })
 }
 
+/// Returns the query for page 1 of a new scan that has `page_count` pages.
+pub fn build_rescan_query(bytes: &[u8], page_count: u32) -> Value {
+    merge_json(build_upload_query(bytes), json!({ "page_count": page_count }))
+}
+
 impl TestUser {
     pub fn build_upload(
         &self,
@@ -57,6 +62,13 @@ impl TestUser {
         bytes: &[u8],
     ) -> TestResponse {
         self.build_upload(invoice_id, page, &build_upload_query(bytes), bytes).await
+    }
+
+    /// Replaces the invoice's pages by a blank page 1 of a scan that has `page_count` pages.
+    pub async fn start_rescan(&self, invoice_id: impl Display, page_count: u32) {
+        let page = create_blank_page(255);
+        let query = build_rescan_query(&page, page_count);
+        self.build_upload(invoice_id, 1, &query, &page).await.assert_status_ok();
     }
 
     /// Creates a draft, uploads `files` as its pages, and returns its id.

@@ -19,7 +19,10 @@ pub use app::TestApp;
 pub use assertions::ProblemAssertions;
 pub use auth::{PASSWORD, SignInMail};
 pub use contracts::{CLAIMS_EMAIL, format_contract_path};
-pub use images::{INVOICE_PDF, INVOICE_PHOTO, TWO_PAGE_PDF, build_upload_query, create_blank_page};
+pub use images::{
+    INVOICE_PDF, INVOICE_PHOTO, TWO_PAGE_PDF, build_rescan_query, build_upload_query,
+    create_blank_page,
+};
 pub use invoices::format_invoice_path;
 pub use keys::{P256_KEY, RSA_KEY, TestKey};
 pub use operations::{Operation, list_operations};
