@@ -9,6 +9,7 @@ mod girocode;
 mod layout;
 mod model;
 mod ocr;
+mod pattern;
 mod pdf;
 mod prerequisites;
 mod resize;

@@ -3,6 +3,7 @@ use crate::tool::Tool;
 
 const TESSERACT: &str = "Tesseract (package tesseract-ocr)";
 const GERMAN_DATA: &str = "Tesseract's German data (package tesseract-ocr-deu)";
+const ENGLISH_DATA: &str = "Tesseract's English data (package tesseract-ocr-eng)";
 const POPPLER: &str = "Poppler 22.05 or newer (package poppler-utils)";
 
 /// Checks that the external programs are installed. The error names every missing one.
@@ -28,8 +29,14 @@ fn list_missing(languages: Option<&str>, pdftotext_help: Option<&str>) -> Vec<&'
     if languages.is_none() {
         missing.push(TESSERACT);
     }
-    if !languages.is_some_and(|list| list.lines().any(|language| language == "deu")) {
+    let has_language =
+        |code: &str| languages.is_some_and(|list| list.lines().any(|language| language == code));
+    if !has_language("deu") {
         missing.push(GERMAN_DATA);
+    }
+    // Tesseract's own package brings the English data along.
+    if languages.is_some() && !has_language("eng") {
+        missing.push(ENGLISH_DATA);
     }
     if !pdftotext_help.is_some_and(|help| help.contains("-tsv")) {
         missing.push(POPPLER);
@@ -52,7 +59,12 @@ mod tests {
     }
 
     #[test]
+    fn names_missing_english_data() {
+        assert_eq!(list_missing(Some("deu\n"), Some("-tsv")), [ENGLISH_DATA]);
+    }
+
+    #[test]
     fn names_a_poppler_without_tsv_output() {
-        assert_eq!(list_missing(Some("deu\n"), Some("-bbox")), [POPPLER]);
+        assert_eq!(list_missing(Some("deu\neng\n"), Some("-bbox")), [POPPLER]);
     }
 }

@@ -1,10 +1,11 @@
 //! Reads the words that introduce a value.
 
-use super::rules::Pattern;
 use crate::layout::Span;
+use crate::pattern::Pattern;
 
 /// A label is the end of the text before a value. This many characters cover a long clause.
 const MAX_LABEL_LENGTH: usize = 160;
+const MAX_CAPTION_SIZE_RATIO: f32 = 0.8;
 
 /// Words that decide a field, and that are therefore recognized with a wrong letter or two.
 const KEYWORDS: &str = "
@@ -41,6 +42,15 @@ pub fn read_wrapped_label(value: Span) -> Option<String> {
     let above = value.cell().cell_above()?;
     let label = format!("{} {}", read_label(above), read_label(value.cell_prefix()));
     Some(cut_to_last_sentence(&label).to_owned())
+}
+
+/// The label of `value` if it is a small caption below it, as on a tile.
+pub fn read_caption(value: Span) -> Option<String> {
+    let caption = value.cell_below()?;
+    let is_caption = caption.font_size() < MAX_CAPTION_SIZE_RATIO * value.font_size()
+        && !caption.folded().contains(|character: char| character.is_ascii_digit())
+        && caption.words().count() <= 3;
+    is_caption.then(|| read_label(caption))
 }
 
 fn cut_to_last_sentence(text: &str) -> &str {

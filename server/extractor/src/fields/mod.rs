@@ -14,7 +14,11 @@ use rust_decimal::Decimal;
 
 use crate::girocode::GiroCode;
 use crate::layout::Document;
+use crate::pattern::Pattern;
 use crate::{Confidence, ExtractedFields, ExtractionContext};
+
+/// A private prescription becomes a receipt once the pharmacy has printed its prices on it.
+static PRESCRIPTION_FORM: Pattern = Pattern::new("bezugsdatum|leerraume durchstreichen");
 
 /// Why a value can or cannot be trusted.
 #[derive(Clone, Copy, Debug, PartialEq)]

@@ -2,8 +2,8 @@
 
 use regex::bytes::Captures;
 
-use super::rules::{Pattern, parse_group};
 use crate::layout::{CELL_SEPARATOR, Span};
+use crate::pattern::{Pattern, parse_group};
 
 /// Takes in a whole date or code, so that no part of one is mistaken for an amount.
 static NUMBER: Pattern =

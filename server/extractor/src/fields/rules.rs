@@ -1,47 +1,10 @@
-//! Patterns and rule tables. All of them match folded text (see `layout::fold_text`).
+//! Rule tables. Their patterns match folded text (see `layout::fold_text`).
 
-use std::ops::Range;
 use std::sync::OnceLock;
 
-use regex::bytes::{Captures, Regex, RegexBuilder};
+use regex::bytes::Regex;
 
-use crate::layout::Document;
-
-/// A regular expression that is compiled on first use.
-pub struct Pattern {
-    source: &'static str,
-    regex: OnceLock<Regex>,
-}
-
-impl Pattern {
-    pub const fn new(source: &'static str) -> Self {
-        Self { source, regex: OnceLock::new() }
-    }
-
-    pub fn is_match(&self, text: &str) -> bool {
-        self.regex().is_match(text.as_bytes())
-    }
-
-    pub fn occurs_in(&self, document: &Document) -> bool {
-        document.rows().any(|row| self.is_match(row.folded()))
-    }
-
-    pub fn find_ranges(&self, text: &str) -> impl Iterator<Item = Range<usize>> {
-        self.regex().find_iter(text.as_bytes()).map(|found| found.range())
-    }
-
-    pub fn find_captures<'a>(&self, text: &'a str) -> impl Iterator<Item = Captures<'a>> {
-        self.regex().captures_iter(text.as_bytes())
-    }
-
-    pub fn remove_matches(&self, text: &str) -> String {
-        String::from_utf8_lossy(&self.regex().replace_all(text.as_bytes(), b" ")).into_owned()
-    }
-
-    fn regex(&self) -> &Regex {
-        self.regex.get_or_init(|| compile_regex(self.source))
-    }
-}
+use crate::pattern::compile_regex;
 
 /// An outcome, the pattern that selects it, and an example as printed. Tests check each example.
 pub type Rule<T> = (T, &'static str, &'static str);
@@ -95,20 +58,4 @@ impl<T: Copy> RuleTable<T> {
         });
         self.rules.iter().map(|&(outcome, _, _)| outcome).zip(regexes)
     }
-}
-
-/// A long pattern may span lines. ASCII mode compiles many times faster than Unicode mode.
-fn compile_regex(source: &str) -> Regex {
-    let mut lines = source.lines();
-    let joined: String = lines.next().into_iter().chain(lines.map(str::trim_start)).collect();
-    RegexBuilder::new(&joined)
-        .unicode(false)
-        .build()
-        .expect("the pattern is a valid regular expression")
-}
-
-/// The number that the digits of the group `name` spell, if the group matched any.
-pub fn parse_group(captures: &Captures, name: &str) -> Option<u32> {
-    let digits = captures.name(name)?.as_bytes().iter().copied().filter(u8::is_ascii_digit);
-    digits.map(char::from).collect::<String>().parse().ok()
 }

@@ -29,7 +29,7 @@ fn fold_character(character: char) -> char {
 
 /// Replaces the letters that OCR confuses with digits, in a folded amount or date.
 pub fn repair_digits(folded_word: String) -> String {
-    let repaired = folded_word.replace('o', "0").replace(['l', 'i'], "1");
+    let repaired = folded_word.replace('o', "0").replace(['l', 'i', '\\'], "1");
     let digit_count = folded_word.bytes().filter(u8::is_ascii_digit).count();
     let letter_count = folded_word.bytes().filter(u8::is_ascii_alphabetic).count();
     let is_number =

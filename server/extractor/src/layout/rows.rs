@@ -13,8 +13,10 @@ const MAX_WORD_LENGTH: usize = 80;
 // Distances in font sizes.
 const ROW_TOLERANCES: [f32; 4] = [0.2, 0.4, 0.65, 0.95];
 const MIN_CELL_GAP: f32 = 1.15;
-/// Recognized words are measured by their ink, which leaves wider gaps in a monospace font.
-const MIN_RECOGNIZED_CELL_GAP: f32 = 1.5;
+/// Recognized words are measured by their ink, which leaves wide gaps in a monospace font.
+const MIN_CELL_GAP_PER_WORD_GAP: f32 = 1.65;
+const MAX_WORD_GAP: f32 = 1.4;
+const MIN_SPACED_ADVANCE: f32 = 0.85;
 const MIN_WORD_GAP: f32 = 0.12;
 const MAX_DUPLICATE_OFFSET: f32 = 0.4;
 
@@ -33,12 +35,19 @@ pub fn arrange_rows(mut words: Vec<Word>, page_index: usize) -> Vec<Row> {
     words.sort_by(|a, b| a.center_y.total_cmp(&b.center_y));
     let lines = words.chunk_by(|a, b| a.center_y == b.center_y).map(<[Word]>::to_vec).collect();
     // The closest lines merge first, so one that lies between two rows joins the nearer.
-    ROW_TOLERANCES
-        .into_iter()
-        .fold(lines, merge_neighbors)
-        .into_iter()
-        .map(|words| build_row(words, page_index))
-        .collect()
+    let mut rows = ROW_TOLERANCES.into_iter().fold(lines, merge_neighbors);
+    for words in &mut rows {
+        words.sort_by(|a, b| a.left.total_cmp(&b.left));
+    }
+    let min_cell_gap = find_min_cell_gap(&rows);
+    rows.iter().map(|words| build_row(words, page_index, min_cell_gap)).collect()
+}
+
+fn find_min_cell_gap(rows: &[Vec<Word>]) -> f32 {
+    let pairs = rows.iter().flat_map(|words| words.array_windows());
+    let word_gaps =
+        pairs.map(|[left, right]| measure_gap(left, right)).filter(|&gap| gap < MAX_WORD_GAP);
+    MIN_CELL_GAP.max(MIN_CELL_GAP_PER_WORD_GAP * find_median(word_gaps).unwrap_or(0.0))
 }
 
 /// Footnote marks are dropped, because normalization would turn them into digits.
@@ -95,20 +104,21 @@ fn compute_mean(words: &[Word], get_value: fn(&Word) -> f32) -> f32 {
     words.iter().map(get_value).sum::<f32>() / words.len() as f32
 }
 
-fn build_row(mut words: Vec<Word>, page_index: usize) -> Row {
-    words.sort_by(|a, b| a.left.total_cmp(&b.left));
+fn build_row(words: &[Word], page_index: usize, min_cell_gap: f32) -> Row {
     let mut row = Row {
         page_index,
-        center_y: compute_mean(&words, |word| word.center_y),
+        center_y: compute_mean(words, |word| word.center_y),
         characters: Vec::new(),
         folded: String::new(),
     };
-    for cell in words.chunk_by(is_same_cell) {
+    for cell in words.chunk_by(|left, right| is_same_cell(left, right, min_cell_gap)) {
         let min_word_gap = find_min_word_gap(cell);
         append_separator(&mut row, CELL_SEPARATOR);
         append_word(&mut row, &cell[0]);
         for pair in cell.windows(2) {
-            if measure_gap(&pair[0], &pair[1]) >= min_word_gap {
+            if measure_gap(&pair[0], &pair[1]) >= min_word_gap
+                && !is_kerning_gap(&pair[0], &pair[1])
+            {
                 append_separator(&mut row, ' ');
             }
             append_word(&mut row, &pair[1]);
@@ -117,10 +127,33 @@ fn build_row(mut words: Vec<Word>, page_index: usize) -> Row {
     row
 }
 
-fn is_same_cell(left: &Word, right: &Word) -> bool {
-    let min_gap = if left.confidence < 1.0 { MIN_RECOGNIZED_CELL_GAP } else { MIN_CELL_GAP };
-    let spacing = if is_letter(left) && is_letter(right) { 2.0 } else { 1.0 };
-    measure_gap(left, right) < spacing * min_gap
+fn is_same_cell(left: &Word, right: &Word, min_cell_gap: f32) -> bool {
+    let is_spaced = |word: &Word| is_letter(word) || is_letter_spaced(word);
+    let spacing = if is_spaced(left) && is_spaced(right) { 2.2 } else { 1.0 };
+    measure_gap(left, right) < spacing * min_cell_gap
+}
+
+fn is_letter_spaced(word: &Word) -> bool {
+    word.text.chars().all(char::is_alphabetic)
+        && measure_advance(word) > MIN_SPACED_ADVANCE * word.font_size
+}
+
+/// The mean distance from one character to the next.
+fn measure_advance(word: &Word) -> f32 {
+    (word.right - word.left) / word.text.chars().count() as f32
+}
+
+/// Poppler breaks a letter-spaced word where kerning widens a gap a little.
+fn is_kerning_gap(left: &Word, right: &Word) -> bool {
+    let is_spaced_capitals = |word: &Word| {
+        word.confidence >= 1.0
+            && word.text.len() > 1
+            && word.text.chars().all(char::is_uppercase)
+            && is_letter_spaced(word)
+    };
+    is_spaced_capitals(left)
+        && is_spaced_capitals(right)
+        && right.left - left.right < 0.3 * measure_advance(left)
 }
 
 fn is_letter(word: &Word) -> bool {
@@ -138,7 +171,7 @@ fn find_min_word_gap(cell: &[Word]) -> f32 {
         let gaps = cell.windows(2).map(|pair| measure_gap(&pair[0], &pair[1]));
         return find_median(gaps).map_or(MIN_WORD_GAP, |letter_gap| 1.5 * letter_gap);
     }
-    // Tesseract's word boxes are too imprecise to overrule its word breaks.
+    // Blur can close a gap that Tesseract still reads as a space.
     if cell[0].confidence < 1.0 { f32::MIN } else { MIN_WORD_GAP }
 }
 
@@ -151,7 +184,7 @@ fn append_separator(row: &mut Row, separator: char) {
 
 fn append_word(row: &mut Row, word: &Word) {
     let folded = repair_digits(fold_text(&word.text));
-    let advance = (word.right - word.left) / folded.len() as f32;
+    let advance = measure_advance(word);
     row.folded.push_str(&folded);
     row.characters.extend(word.text.chars().enumerate().map(|(index, value)| Character {
         value,

@@ -67,10 +67,21 @@ impl<'a> Span<'a> {
         Self { start: 0, end: self.start, ..self }
     }
 
+    /// The row's text after this span.
+    pub fn suffix(self) -> Self {
+        Self { start: self.end, ..self.row() }
+    }
+
     /// The text between `previous` and this span, or the whole prefix if that is in another row.
     pub fn prefix_since(self, previous: Option<Self>) -> Self {
         let previous = previous.filter(|previous| previous.row_index == self.row_index);
         Self { start: previous.map_or(0, |previous| previous.end.min(self.start)), ..self.prefix() }
+    }
+
+    /// The blank space before this span's cell, in font sizes. It is 0 for a row's first cell.
+    pub fn leading_gap(self) -> f32 {
+        let cell = self.cell();
+        cell.measure_overlap(cell.prefix()).map_or(0.0, |overlap| -overlap / self.font_size())
     }
 
     /// The cell's text before this span.

@@ -75,3 +75,12 @@ fn expands_ligatures() {
 fn drops_a_footnote_mark_after_an_amount() {
     assert_eq!(arrange_words(vec![create_word("12,00¹", 0.0, 0.0)]), ["12,00"]);
 }
+
+#[test]
+fn joins_a_letter_spaced_word_that_kerning_breaks() {
+    let words = vec![
+        Word { right: 25.0, ..create_word("KR", 0.0, 0.0) },
+        Word { right: 95.0, ..create_word("ANICH", 28.0, 0.0) },
+    ];
+    assert_eq!(arrange_words(words), ["KRANICH"]);
+}

@@ -1,11 +1,13 @@
 //! Links glyphs from left to right into chains.
 
+use super::component::Glyph;
 use super::geometry::Bounds;
-use super::ink::Glyph;
 use crate::statistics::{find_median, find_quantile};
 
 const MIN_OVERLAP: f32 = 0.55;
 const MAX_HEIGHT_RATIO: f32 = 2.8;
+/// A capital over a small letter. A taller shape, such as a table border, bridges no wider gap.
+const MAX_LETTER_HEIGHT_RATIO: f32 = 1.35;
 /// A chain follows a bent line because only its last glyphs decide what joins it.
 const TAIL_GLYPH_COUNT: usize = 4;
 /// Bounds the quadratic number of pairs in a slope estimate.
@@ -66,7 +68,7 @@ fn rate_link(tail: &Bounds, glyph: &Bounds, max_gap: f32) -> Option<f32> {
     let gap = (glyph.left - tail.right).max(0.0);
     let is_linked = overlap > MIN_OVERLAP * min_height
         && max_height < MAX_HEIGHT_RATIO * min_height
-        && gap < max_gap * max_height;
+        && gap < max_gap * max_height.min(MAX_LETTER_HEIGHT_RATIO * min_height);
     is_linked.then_some((overlap - 0.2 * gap) / max_height)
 }
 

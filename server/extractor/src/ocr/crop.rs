@@ -1,20 +1,20 @@
 //! Cuts a line out of the photo as a straight image of a fixed height.
 
 use image::GrayImage;
-use image::imageops::invert;
 use imageproc::geometric_transformations::{Border, Interpolation, warp_into_with};
+use imageproc::stats::percentile;
 
 use super::geometry::{Point, Rotation};
 use super::line::Line;
 use super::slope_field::SlopeField;
 
-const CROP_HEIGHT: u32 = 48;
+const CROP_HEIGHT: u32 = 36;
 /// The height of a capital letter as a share of the font size.
 const ASCENT_PER_EM: f32 = 0.75;
 
 // The extent of a crop, in ascents.
-const ABOVE_BASELINE: f32 = 1.35;
-const BELOW_BASELINE: f32 = 0.45;
+const ABOVE_BASELINE: f32 = 1.27;
+const BELOW_BASELINE: f32 = 0.36;
 /// Takes in a sign or a dash, which is too flat to count as a glyph.
 const SIDE_MARGIN: f32 = 0.9;
 
@@ -63,7 +63,7 @@ pub fn crop_line(source: &CropSource, line: &Line, slopes: &SlopeField) -> LineC
         &mut image,
     );
     if source.polarity == Polarity::LightOnDark {
-        invert(&mut image);
+        invert_to_full_range(&mut image);
     }
 
     let x = slopes.center_x().clamp(line.left, line.right);
@@ -74,5 +74,13 @@ pub fn crop_line(source: &CropSource, line: &Line, slopes: &SlopeField) -> LineC
         width,
         center_y: slopes.trace_to_center(Point { x, y }),
         font_size: line.ascent / ASCENT_PER_EM,
+    }
+}
+
+/// Turns light text dark, with a contrast that does not depend on the shadow it lies in.
+fn invert_to_full_range(image: &mut GrayImage) {
+    let text_level = f32::from(percentile(image, 99).max(1));
+    for level in image.iter_mut() {
+        *level = 255 - (255.0 * f32::from(*level) / text_level) as u8;
     }
 }

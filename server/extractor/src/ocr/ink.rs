@@ -1,67 +1,72 @@
-//! Separates ink from paper and groups it into connected components.
+//! Separates ink from paper, and light text from a dark fill.
 
+use image::imageops::invert;
 use image::{GrayImage, Luma};
-use imageproc::morphology::{Mask, grayscale_open};
+use imageproc::filter::separable_filter_equal;
+use imageproc::morphology::{Mask, grayscale_dilate, grayscale_open};
 
-use super::geometry::{Bounds, Point, Rotation};
+use super::component::{Component, INK, find_components};
 use crate::resize::{resize_exact, resize_to_long_edge};
+use crate::statistics::{find_median, find_quantile};
 
-pub const INK: u8 = 255;
-
+const PEAK_LONG_EDGE: u32 = 800;
+/// Each stroke is cut at this share of its own darkness, so that blurred letters stay apart.
+const MIN_PEAK_SHARE: f32 = 0.6;
 const LOCAL_MEAN_LONG_EDGE: u32 = 150;
+const SMOOTHING_KERNEL: [f32; 3] = [0.08, 0.84, 0.08];
+/// Even a short receipt has this many glyphs.
+const TEXT_SAMPLE_SIZE: usize = 150;
 const FILL_LONG_EDGE: u32 = 600;
 const FILL_OPENING_RADIUS: u8 = 3;
-const MIN_INK_CONTRAST: Contrast = Contrast { normalized: 16, raw: 6 };
-const MIN_PRINT_CONTRAST: Contrast = Contrast { normalized: 45, raw: 18 };
-const GLYPH_HEIGHTS: std::ops::RangeInclusive<f32> = 5.0..=160.0;
-const MIN_GLYPH_PIXEL_COUNT: usize = 8;
-const MIN_GLYPH_FILL: f32 = 0.14;
-/// Several times a dense page. It bounds the work that a textured photo causes.
-const MAX_GLYPH_COUNT: usize = 20_000;
+const MIN_INK_CONTRAST: Contrast = Contrast { normalized: 14, raw: 6 };
+const MIN_PRINT_CONTRAST: Contrast = Contrast { normalized: 42, raw: 19 };
 
-/// The image coordinates of connected ink pixels.
-pub struct Component(pub Vec<(u32, u32)>);
-
-impl Component {
-    pub fn to_upright(&self, rotation: Rotation) -> impl Iterator<Item = Point> {
-        self.0.iter().map(move |&(x, y)| rotation.to_upright(Point { x: x as f32, y: y as f32 }))
-    }
-
-    fn find_max_level(&self, image: &GrayImage) -> f32 {
-        f32::from(self.0.iter().fold(0, |max, &pixel| image[pixel][0].max(max)))
-    }
-}
-
-/// The normalized photo and its background, at the size of the mask.
+/// How much darker than the paper each pixel is, at the size of the mask.
 pub struct DarkInk {
-    normalized: GrayImage,
+    darkness: GrayImage,
     background: GrayImage,
 }
 
 impl DarkInk {
-    pub fn new(normalized: GrayImage, background: &GrayImage) -> Self {
-        let background = resize_exact(background, normalized.width(), normalized.height());
-        Self { normalized, background }
+    pub fn new(normalized: &GrayImage, background: &GrayImage) -> Self {
+        let mut darkness = separable_filter_equal(normalized, &SMOOTHING_KERNEL);
+        invert(&mut darkness);
+        Self { background: resize_exact(background, darkness.width(), darkness.height()), darkness }
     }
 
     pub fn create_mask(&self) -> GrayImage {
-        let (width, height) = self.normalized.dimensions();
-        let local_mean = resize_to_long_edge(&self.normalized, LOCAL_MEAN_LONG_EDGE);
-        let mut mask = resize_exact(&local_mean, width, height);
-        let pixels = self.normalized.iter().zip(self.background.iter());
-        for (mean, (&level, &background)) in mask.iter_mut().zip(pixels) {
-            *mean = INK
-                * u8::from(MIN_INK_CONTRAST.is_exceeded(mean.saturating_sub(level), background));
-        }
-        mask
+        let (width, height) = self.darkness.dimensions();
+        let means =
+            resize_exact(&resize_to_long_edge(&self.darkness, LOCAL_MEAN_LONG_EDGE), width, height);
+        let peaks = grayscale_dilate(
+            &resize_to_long_edge(&self.darkness, PEAK_LONG_EDGE),
+            &Mask::square(1),
+        );
+        let peaks = resize_exact(&peaks, width, height);
+        GrayImage::from_fn(width, height, |x, y| {
+            let darkness = self.darkness[(x, y)][0];
+            let contrast = darkness.saturating_sub(means[(x, y)][0]);
+            let is_ink = MIN_INK_CONTRAST.is_exceeded(contrast, self.background[(x, y)][0])
+                && f32::from(darkness) > MIN_PEAK_SHARE * f32::from(peaks[(x, y)][0]);
+            Luma([INK * u8::from(is_ink)])
+        })
     }
 
     /// Whether the darkest pixel of `component` is too dark for noise or paper texture.
     pub fn is_printed(&self, component: &Component) -> bool {
         component.0.iter().any(|&pixel| {
-            MIN_PRINT_CONTRAST
-                .is_exceeded(255 - self.normalized[pixel][0], self.background[pixel][0])
+            MIN_PRINT_CONTRAST.is_exceeded(self.darkness[pixel][0], self.background[pixel][0])
         })
+    }
+
+    /// Selects the components that are about as dark as the main text, which wood grain is not.
+    pub fn select_darkest(&self, components: &[Component]) -> Vec<Component> {
+        let measure_darkness = |component: &Component| component.find_max_level(&self.darkness);
+        let mut levels: Vec<f32> = components.iter().map(measure_darkness).collect();
+        levels.sort_by(|a, b| b.total_cmp(a));
+        let text_level = find_median(levels.into_iter().take(TEXT_SAMPLE_SIZE)).unwrap_or(0.0);
+        let is_dark = |component: &&Component| measure_darkness(component) > 0.7 * text_level;
+        components.iter().filter(is_dark).cloned().collect()
     }
 }
 
@@ -94,71 +99,9 @@ pub fn find_light_components(photo: &GrayImage) -> Vec<Component> {
     let mut components = find_components(mask);
     // The paper between dark letters ends where the threshold rises, not where the photo darkens.
     components.retain(|component| {
-        component.find_max_level(&thresholds) < 0.87 * component.find_max_level(photo)
+        let levels = component.0.iter().map(|&pixel| f32::from(thresholds[pixel][0]));
+        find_quantile(levels, 0.9)
+            .is_some_and(|threshold| threshold < 0.83 * component.find_max_level(photo))
     });
     components
-}
-
-/// A flood fill visits only the ink, which makes it several times faster on these sparse masks
-/// than imageproc's labelling of every pixel.
-pub fn find_components(mut mask: GrayImage) -> Vec<Component> {
-    let width = mask.width() as usize;
-    let mut components = Vec::new();
-    let mut index = 0;
-    while let Some(offset) = mask.as_raw()[index..].iter().position(|&level| level == INK) {
-        index += offset;
-        let component =
-            remove_component(&mut mask, ((index % width) as u32, (index / width) as u32));
-        if component.0.len() >= MIN_GLYPH_PIXEL_COUNT {
-            components.push(component);
-        }
-    }
-    components
-}
-
-fn remove_component(mask: &mut GrayImage, start: (u32, u32)) -> Component {
-    mask[start] = Luma([0]);
-    let mut pixels = vec![start];
-    let mut visited_count = 0;
-    while let Some(&(center_x, center_y)) = pixels.get(visited_count) {
-        visited_count += 1;
-        for y in center_y.saturating_sub(1)..mask.height().min(center_y + 2) {
-            for x in center_x.saturating_sub(1)..mask.width().min(center_x + 2) {
-                if mask[(x, y)][0] == INK {
-                    mask[(x, y)] = Luma([0]);
-                    pixels.push((x, y));
-                }
-            }
-        }
-    }
-    Component(pixels)
-}
-
-/// A letter, or several that touch.
-#[derive(Clone, Copy)]
-pub struct Glyph {
-    /// Upright bounds, measured along `slope` and placed at the glyph's center.
-    pub bounds: Bounds,
-    pub slope: f32,
-}
-
-/// Selects the components that are shaped like a glyph. `get_slope` gives the local text slope.
-pub fn select_glyphs(
-    components: &[Component],
-    rotation: Rotation,
-    get_slope: impl Fn(Point) -> f32,
-) -> Vec<Glyph> {
-    components
-        .iter()
-        .take(MAX_GLYPH_COUNT)
-        .filter_map(|component| {
-            let center = Bounds::from_pixels(component.to_upright(rotation)).center();
-            let slope = get_slope(center);
-            let level_point = |Point { x, y }| Point { x, y: y - slope * (x - center.x) };
-            let bounds = Bounds::from_pixels(component.to_upright(rotation).map(level_point));
-            let fill = component.0.len() as f32 / (bounds.width() * bounds.height());
-            (GLYPH_HEIGHTS.contains(&bounds.height()) && fill > MIN_GLYPH_FILL)
-                .then_some(Glyph { bounds, slope })
-        })
-        .collect()
 }

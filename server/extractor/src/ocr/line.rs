@@ -9,6 +9,8 @@ use crate::statistics::find_quantile;
 const KNOT_SPACING: f32 = 4.0;
 /// Narrower lines are single characters, such as a quantity, or noise.
 const MIN_ASPECT_RATIO: f32 = 1.7;
+/// Glyphs cover more of their line's width than a row of table borders does.
+const MIN_COVERAGE: f32 = 0.3;
 const MIN_ASCENT: f32 = 5.5;
 
 /// A line of text in upright coordinates.
@@ -26,7 +28,9 @@ impl Line {
     fn fit(glyphs: &[Bounds], slopes: &SlopeField) -> Option<Self> {
         let Bounds { left, right, .. } = Bounds::from_parts(glyphs.iter().copied());
         let height = find_quantile(glyphs.iter().map(Bounds::height), 0.75)?;
-        if right - left < MIN_ASPECT_RATIO * height {
+        let covered_width: f32 = glyphs.iter().map(Bounds::width).sum();
+        if right - left < MIN_ASPECT_RATIO * height || covered_width < MIN_COVERAGE * (right - left)
+        {
             return None;
         }
         let step_count = ((right - left) / (KNOT_SPACING * height)).ceil();
@@ -58,6 +62,7 @@ impl Line {
         let height_above_baseline = (self.interpolate_baseline(x) - middle_y) / self.ascent;
         self.left < other.left
             && other.right < self.right
+            && self.ascent < 2.5 * other.ascent
             && other.width() < 4.0 * other.ascent
             && (-0.2..1.1).contains(&height_above_baseline)
     }

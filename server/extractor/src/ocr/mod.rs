@@ -1,6 +1,7 @@
 //! Reads a photographed page: finds its lines of text and has Tesseract recognize each one.
 
 mod chain;
+mod component;
 mod crop;
 mod enhance;
 mod geometry;
@@ -8,7 +9,9 @@ mod illumination;
 mod ink;
 mod line;
 mod orientation;
+mod placement;
 mod reading;
+mod retry;
 mod ruling;
 mod segment;
 mod slope_field;
@@ -19,9 +22,10 @@ use std::sync::Arc;
 
 use tokio::task::spawn_blocking;
 
-use self::reading::{Reading, has_legible_text, rate_readings, read_crops, reread_unclear_lines};
+use self::reading::{Reading, has_legible_text, rate_readings, read_crops};
+use self::retry::reread_unclear_lines;
 use self::segment::PreparedPage;
-use self::tesseract::Recognizer;
+use self::tesseract::{GERMAN, Recognizer};
 use crate::Error;
 use crate::decode::decode_gray_image;
 use crate::girocode::{GiroCode, find_giro_code};
@@ -50,7 +54,7 @@ impl ScannedPage {
 
 /// Each stage is a short blocking task of its own, so dropping the future stops the work.
 pub async fn scan_page(image_file: Vec<u8>) -> Result<ScannedPage, Error> {
-    let recognizer = Recognizer::spawn()?;
+    let recognizer = Recognizer::spawn(GERMAN)?;
     let photo = spawn_blocking(move || decode_gray_image(&image_file, MAX_LONG_EDGE)).await??;
     let page = Arc::new(spawn_blocking(|| PreparedPage::new(photo)).await?);
     let Some(text_angle) = page.text_angle else {
@@ -63,7 +67,7 @@ pub async fn scan_page(image_file: Vec<u8>) -> Result<ScannedPage, Error> {
     let mut readings = read_lines(recognizer, Arc::clone(&page), text_angle).await?;
     // Capitals, digits and blurred print do not show which way is up.
     if rate_readings(&readings) < MIN_UPRIGHT_CONFIDENCE {
-        let flipped = read_lines(Recognizer::spawn()?, page, text_angle + PI).await?;
+        let flipped = read_lines(Recognizer::spawn(GERMAN)?, page, text_angle + PI).await?;
         if rate_readings(&flipped) > rate_readings(&readings) {
             readings = flipped;
         }

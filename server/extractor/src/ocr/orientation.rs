@@ -3,13 +3,15 @@
 use std::f32::consts::{FRAC_PI_2, PI};
 
 use super::chain::{Chain, estimate_slope, link_glyphs};
+use super::component::{Component, select_glyphs};
 use super::geometry::{Bounds, Rotation};
-use super::ink::{Component, select_glyphs};
 use crate::statistics::find_median;
 
 const MAX_LETTER_GAP: f32 = 0.7;
 const MIN_WORD_GLYPH_COUNT: usize = 5;
 const MIN_WORD_ASPECT_RATIO: f32 = 2.5;
+/// Most photos are upright, so it takes clear evidence to turn one over.
+const MIN_UPSIDE_DOWN_RATIO: f32 = 1.3;
 
 /// Returns the reading direction in radians, or `None` if the components form no words.
 pub fn find_text_angle(components: &[Component]) -> Option<f32> {
@@ -19,7 +21,12 @@ pub fn find_text_angle(components: &[Component]) -> Option<f32> {
         .max_by_key(|(_, words)| words.iter().map(Vec::len).sum::<usize>())?;
     let skew = find_median(words.iter().filter_map(|word| estimate_slope(word)))?.atan();
     let angle = axis + skew;
-    Some(if is_upside_down(&find_words(components, angle)) { angle + PI } else { angle })
+    let min_inversion = if axis == 0.0 { MIN_UPSIDE_DOWN_RATIO } else { 1.0 };
+    Some(if measure_inversion(&find_words(components, angle)) > min_inversion {
+        angle + PI
+    } else {
+        angle
+    })
 }
 
 fn find_words(components: &[Component], angle: f32) -> Vec<Chain> {
@@ -34,7 +41,8 @@ fn find_words(components: &[Component], angle: f32) -> Vec<Chain> {
 }
 
 /// German has many more ascenders than descenders, so the baseline is the straighter edge.
-fn is_upside_down(words: &[Chain]) -> bool {
+/// The result is above 1 if that edge is on top.
+fn measure_inversion(words: &[Chain]) -> f32 {
     let count_steps = |get_edge: fn(&Bounds) -> f32| {
         words
             .iter()
@@ -45,5 +53,5 @@ fn is_upside_down(words: &[Chain]) -> bool {
             })
             .count()
     };
-    count_steps(|glyph| glyph.bottom) > count_steps(|glyph| glyph.top)
+    count_steps(|glyph| glyph.bottom) as f32 / count_steps(|glyph| glyph.top).max(1) as f32
 }

@@ -1,30 +1,39 @@
-//! Judges what Tesseract read in a crop, and asks again where that is unclear.
+//! Judges what Tesseract read in a crop.
 
 use super::crop::LineCrop;
-use super::enhance::{DEFAULT_ENHANCEMENT, RETRY_ENHANCEMENTS};
+use super::enhance::DEFAULT_ENHANCEMENT;
 use super::tesseract::Recognizer;
 use crate::Error;
 use crate::layout::Word;
+use crate::pattern::Pattern;
 
 const MIN_CLEAR_CONFIDENCE: f32 = 0.85;
 const MIN_CLEAR_WORD_COUNT: usize = 2;
-/// The summed crop width that is read again: about a third of a typical page.
-const MAX_RETRY_WIDTH: u32 = 9000;
+
+/// A texture is recognized as capitals and fragments, hardly ever as a capitalized word.
+static NOUN: Pattern = Pattern::new("^[A-Z][a-z]{4}");
 
 pub struct Reading {
     pub words: Vec<Word>,
-    crop: LineCrop,
+    pub crop: LineCrop,
 }
 
 impl Reading {
     /// Tells text from what a logo, a texture or a barcode is recognized as.
     pub fn is_text(&self) -> bool {
-        let has_clear_word =
-            self.words.iter().any(|word| word.text.len() >= 4 && word.confidence >= 0.6);
-        has_clear_word || rate_words(&self.words) >= if self.has_number() { 0.1 } else { 0.4 }
+        let has_clear_word = self.words.iter().any(|word| {
+            (word.text.len() >= 4 && word.confidence >= 0.6) || NOUN.is_match(&word.text)
+        });
+        let character_count: usize = self.words.iter().map(|word| word.text.chars().count()).sum();
+        let min_rating = match character_count {
+            _ if self.has_number() => 0.1,
+            ..=3 => 0.58,
+            _ => 0.45,
+        };
+        has_clear_word || rate_words(&self.words) >= min_rating
     }
 
-    fn is_clear(&self) -> bool {
+    pub fn is_clear(&self) -> bool {
         self.is_text()
             && self
                 .words
@@ -32,7 +41,7 @@ impl Reading {
                 .all(|word| word.text.len() <= 2 || word.confidence >= MIN_CLEAR_CONFIDENCE)
     }
 
-    fn has_number(&self) -> bool {
+    pub fn has_number(&self) -> bool {
         self.words.iter().any(|word| word.text.bytes().filter(u8::is_ascii_digit).count() >= 3)
     }
 }
@@ -50,41 +59,6 @@ pub async fn read_crops(
         .collect())
 }
 
-pub async fn reread_unclear_lines(mut readings: Vec<&mut Reading>) -> Result<(), Error> {
-    readings.retain(|reading| !reading.is_clear());
-    // Amounts and dates come first, then large print, which names the provider.
-    readings.sort_by(|a, b| {
-        b.has_number().cmp(&a.has_number()).then(b.crop.font_size.total_cmp(&a.crop.font_size))
-    });
-    let mut remaining_width = MAX_RETRY_WIDTH;
-    readings.retain(|reading| {
-        let fits = reading.crop.image.width() <= remaining_width;
-        if fits {
-            remaining_width -= reading.crop.image.width();
-        }
-        fits
-    });
-    if readings.is_empty() {
-        return Ok(());
-    }
-    let requests = readings
-        .iter()
-        .flat_map(|reading| {
-            RETRY_ENHANCEMENTS.map(|enhancement| (reading.crop.clone(), enhancement))
-        })
-        .collect();
-    let lines = Recognizer::spawn()?.recognize_lines(requests).await?;
-    for (reading, alternatives) in readings.into_iter().zip(lines.chunks(RETRY_ENHANCEMENTS.len()))
-    {
-        for words in alternatives.iter().map(|words| trim_borders(words)) {
-            if rate_words(words) > rate_words(&reading.words) {
-                reading.words = words.to_vec();
-            }
-        }
-    }
-    Ok(())
-}
-
 /// Foliage or gravel can be recognized as a stray "3 €", but not as several clear words.
 pub fn has_legible_text(readings: &[Reading]) -> bool {
     let words = readings.iter().flat_map(|reading| &reading.words);
@@ -98,7 +72,7 @@ pub fn rate_readings(readings: &[Reading]) -> f32 {
 }
 
 /// The mean confidence per character. One more is counted, so that dropping characters never pays.
-fn rate_words<'a>(words: impl IntoIterator<Item = &'a Word>) -> f32 {
+pub fn rate_words<'a>(words: impl IntoIterator<Item = &'a Word>) -> f32 {
     let (mut confidence_sum, mut character_count) = (0.0, 1.0);
     for word in words {
         confidence_sum += word.confidence * word.text.len() as f32;
@@ -108,10 +82,10 @@ fn rate_words<'a>(words: impl IntoIterator<Item = &'a Word>) -> f32 {
 }
 
 /// Removes what is left of a cell's borders at both ends of a line.
-fn trim_borders(words: &[Word]) -> &[Word] {
+pub fn trim_borders(words: &[Word]) -> &[Word] {
     let is_content = |word: &Word| {
         word.text
-            .contains(|character: char| character.is_alphanumeric() || "€%-–—".contains(character))
+            .contains(|character: char| character.is_alphanumeric() || "€%-".contains(character))
     };
     match (words.iter().position(is_content), words.iter().rposition(is_content)) {
         (Some(start), Some(end)) => &words[start..=end],

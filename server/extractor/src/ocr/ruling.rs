@@ -2,26 +2,34 @@
 
 use image::{GrayImage, Luma};
 
+use super::component::{Component, INK, find_components};
 use super::geometry::{Bounds, Point, Rotation, find_principal_angle};
-use super::ink::{Component, INK, find_components};
 
 const MAX_THICKNESS: usize = 5;
 const MIN_LENGTH: f32 = 36.0;
+const MIN_CELL_BORDER_PIXEL_COUNT: usize = 18;
+const MAX_JOINT_GAP: u32 = 3;
 /// Covers the blurred edge of a stroke too.
-const ERASE_RADIUS: f32 = 1.3;
+const ERASE_RADIUS: f32 = 1.6;
 const PAPER: Luma<u8> = Luma([245]);
 
-/// Removes long, thin strokes from `mask` and returns them.
+/// Removes long, thin strokes from `mask`, and short ones that connect them, and returns both.
 pub fn remove_rulings(mask: &mut GrayImage) -> Vec<Component> {
-    let mut rulings = Vec::new();
-    for stride in [mask.width() as usize, 1] {
-        let strokes = find_components(keep_thin_runs(mask, stride));
-        rulings.extend(strokes.into_iter().filter(is_ruling));
-    }
-    for &pixel in rulings.iter().flat_map(|ruling| &ruling.0) {
-        mask[pixel] = Luma([0]);
-    }
+    let strides = [mask.width() as usize, 1];
+    let strokes =
+        strides.into_iter().flat_map(|stride| find_components(keep_thin_runs(mask, stride)));
+    let (mut rulings, short_strokes): (Vec<_>, Vec<_>) = strokes.partition(is_ruling);
+    let mut ruling_mask = GrayImage::new(mask.width(), mask.height());
+    paint_strokes(&mut ruling_mask, &rulings, INK);
+    rulings.extend(short_strokes.into_iter().filter(|stroke| is_cell_border(stroke, &ruling_mask)));
+    paint_strokes(mask, &rulings, 0);
     rulings
+}
+
+fn paint_strokes(mask: &mut GrayImage, strokes: &[Component], level: u8) {
+    for &pixel in strokes.iter().flat_map(|stroke| &stroke.0) {
+        mask[pixel] = Luma([level]);
+    }
 }
 
 /// Paints `rulings` white in `image`, which is `scale` times as large as their mask.
@@ -68,4 +76,18 @@ fn is_ruling(stroke: &Component) -> bool {
         Bounds::from_pixels(stroke.to_upright(Rotation::new(find_principal_angle(&points))));
     let mean_thickness = stroke.0.len() as f32 / length;
     length > 3.0 * MIN_LENGTH || aligned.height() < mean_thickness + 3.0
+}
+
+/// Whether both ends of `stroke` touch a ruling. The stem of an underlined letter touches one.
+fn is_cell_border(stroke: &Component, ruling_mask: &GrayImage) -> bool {
+    let touches_ruling = |&(x, y): &(u32, u32)| {
+        let mut columns = x.saturating_sub(MAX_JOINT_GAP)..=x + MAX_JOINT_GAP;
+        columns.any(|x| {
+            (y.saturating_sub(MAX_JOINT_GAP)..=y + MAX_JOINT_GAP)
+                .any(|y| ruling_mask.get_pixel_checked(x, y) == Some(&Luma([INK])))
+        })
+    };
+    stroke.0.len() >= MIN_CELL_BORDER_PIXEL_COUNT
+        && stroke.0.iter().min_by_key(|(x, y)| x + y).is_some_and(touches_ruling)
+        && stroke.0.iter().max_by_key(|(x, y)| x + y).is_some_and(touches_ruling)
 }

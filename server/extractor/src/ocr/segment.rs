@@ -1,22 +1,25 @@
 //! Runs the imaging stages that turn a photo into line crops.
 
 use image::GrayImage;
+use imageproc::stats::percentile;
 
 use super::chain::link_glyphs;
+use super::component::{Component, find_components, select_glyphs};
 use super::crop::{CropSource, LineCrop, Polarity, crop_line};
 use super::enhance::measure_levels;
 use super::geometry::{Bounds, Rotation};
 use super::illumination::{divide_by_background, estimate_background};
-use super::ink::{Component, DarkInk, find_components, find_light_components, select_glyphs};
+use super::ink::{DarkInk, find_light_components};
 use super::line::{Line, fit_lines};
 use super::orientation::find_text_angle;
 use super::ruling::{erase_rulings, remove_rulings};
 use super::slope_field::SlopeField;
 use crate::resize::resize_to_long_edge;
-use crate::statistics::find_median;
+use crate::statistics::find_quantile;
 
 /// Ink is detected at this size, and the pixel constants of all stages refer to it.
 const MASK_LONG_EDGE: u32 = 1600;
+const MIN_SIGNAL_TO_NOISE_RATIO: f32 = 3.2;
 const MAX_WORD_GAP: f32 = 2.3;
 /// The summed width of the lines of one polarity, in ascents: about twice a page of small print.
 const MAX_TOTAL_LINE_LENGTH: f32 = 10_000.0;
@@ -38,7 +41,7 @@ impl PreparedPage {
         let scale = photo.width().max(photo.height()) as f32 / MASK_LONG_EDGE as f32;
         let background = estimate_background(&photo);
         let mut normalized = divide_by_background(&photo, &background);
-        let ink = DarkInk::new(resize_to_long_edge(&normalized, MASK_LONG_EDGE), &background);
+        let ink = DarkInk::new(&resize_to_long_edge(&normalized, MASK_LONG_EDGE), &background);
         let mut mask = ink.create_mask();
         let rulings = remove_rulings(&mut mask);
         erase_rulings(&mut normalized, &rulings, scale);
@@ -47,7 +50,7 @@ impl PreparedPage {
         let light_components = find_light_components(&resize_to_long_edge(&photo, MASK_LONG_EDGE));
         Self {
             photo,
-            text_angle: find_text_angle(&components),
+            text_angle: find_text_angle(&ink.select_darkest(&components)),
             components,
             light_components,
             normalized,
@@ -83,6 +86,7 @@ impl PreparedPage {
             let source = CropSource { image, polarity, scale: self.scale, rotation };
             crops.extend(limit_total_length(&lines).map(|line| crop_line(&source, line, &slopes)));
         }
+        crops.retain(stands_out_from_paper);
         remove_faint_crops(&mut crops);
         crops
     }
@@ -103,6 +107,12 @@ fn limit_total_length(lines: &[Line]) -> impl Iterator<Item = &Line> {
     })
 }
 
+/// Print is far darker than its paper varies, which is not true of a carpet or of wood grain.
+fn stands_out_from_paper(crop: &LineCrop) -> bool {
+    let (ink, paper) = measure_levels(&crop.image);
+    paper - ink > MIN_SIGNAL_TO_NOISE_RATIO * (f32::from(percentile(&crop.image, 95)) - paper)
+}
+
 /// Drops the texture of a table and the shade of a fold, which are much fainter than the print.
 fn remove_faint_crops(crops: &mut Vec<LineCrop>) {
     let measure_contrast = |crop: &LineCrop| {
@@ -111,7 +121,7 @@ fn remove_faint_crops(crops: &mut Vec<LineCrop>) {
     };
     let is_long = |crop: &LineCrop| crop.image.width() > 5 * crop.image.height();
     let long_crops = crops.iter().filter(|crop| is_long(crop));
-    let print_contrast = find_median(long_crops.map(measure_contrast)).unwrap_or(0.0);
+    let print_contrast = find_quantile(long_crops.map(measure_contrast), 0.7).unwrap_or(0.0);
     crops.retain(|crop| {
         let min_share = if is_long(crop) { 0.25 } else { 0.4 };
         measure_contrast(crop) >= min_share * print_contrast

@@ -3,8 +3,8 @@
 use std::collections::BTreeMap;
 
 use super::chain::{Chain, estimate_slope};
+use super::component::Component;
 use super::geometry::{Bounds, Point, Rotation, find_principal_angle};
-use super::ink::Component;
 
 const SAMPLE_GLYPH_COUNT: usize = 16;
 const RULING_SAMPLE_WIDTH: f32 = 80.0;

@@ -9,13 +9,14 @@ use tokio::task::spawn_blocking;
 
 use super::crop::LineCrop;
 use super::enhance::{Enhancement, enhance_crop};
+use super::placement::place_words;
 use crate::Error;
 use crate::layout::Word;
 use crate::tool::Tool;
-use crate::tsv::{WordRecord, parse_word_record};
+use crate::tsv::parse_word_record;
 
-/// A confidence of 1 is reserved for text layers.
-const MAX_WORD_CONFIDENCE: f32 = 0.99;
+pub const GERMAN: &str = "deu";
+pub const ENGLISH: &str = "eng";
 
 pub type Request = (LineCrop, Enhancement);
 
@@ -23,8 +24,8 @@ pub type Request = (LineCrop, Enhancement);
 pub struct Recognizer([Tool; 2]);
 
 impl Recognizer {
-    pub fn spawn() -> Result<Self, Error> {
-        Ok(Self([spawn_tesseract()?, spawn_tesseract()?]))
+    pub fn spawn(language: &str) -> Result<Self, Error> {
+        Ok(Self([spawn_tesseract(language)?, spawn_tesseract(language)?]))
     }
 
     /// Returns the words of each request, in the order of `requests`.
@@ -43,10 +44,10 @@ impl Recognizer {
     }
 }
 
-fn spawn_tesseract() -> Result<Tool, Error> {
+fn spawn_tesseract(language: &str) -> Result<Tool, Error> {
     let arguments = [
         ["stdin", "stdout"],
-        ["-l", "deu"],
+        ["-l", language],
         // Each page is a single line of text.
         ["--psm", "7"],
         ["--dpi", "300"],
@@ -87,9 +88,12 @@ async fn recognize_batch(process: Tool, requests: Vec<Request>) -> Result<Vec<Ve
     .await?;
     let tsv = process.read_stdout(&tiff).await?;
     let mut lines = vec![Vec::new(); crops.len()];
-    for record in String::from_utf8_lossy(&tsv).lines().filter_map(parse_word_record) {
-        if let Some(crop) = crops.get(record.page_index) {
-            lines[record.page_index].push(place_word(&record, crop));
+    let tsv = String::from_utf8_lossy(&tsv);
+    let records: Vec<_> = tsv.lines().filter_map(parse_word_record).collect();
+    for line_records in records.chunk_by(|a, b| a.page_index == b.page_index) {
+        let index = line_records[0].page_index;
+        if let Some(crop) = crops.get(index) {
+            lines[index] = place_words(line_records, crop);
         }
     }
     Ok(lines)
@@ -102,16 +106,4 @@ fn encode_tiff<'a>(images: impl Iterator<Item = &'a GrayImage>) -> tiff::TiffRes
         encoder.write_image::<Gray8>(image.width(), image.height(), image)?;
     }
     Ok(buffer.into_inner())
-}
-
-fn place_word(record: &WordRecord, crop: &LineCrop) -> Word {
-    let pixel_width = crop.width / crop.image.width() as f32;
-    Word {
-        text: record.text.to_owned(),
-        left: crop.left + record.left * pixel_width,
-        right: crop.left + (record.left + record.width) * pixel_width,
-        center_y: crop.center_y,
-        font_size: crop.font_size,
-        confidence: record.confidence.min(MAX_WORD_CONFIDENCE),
-    }
 }

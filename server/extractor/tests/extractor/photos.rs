@@ -82,6 +82,25 @@ async fn reads_a_total_in_light_text_on_a_dark_fill() {
 }
 
 #[tokio::test]
+async fn reads_light_text_in_a_deep_shadow() {
+    let mut page = draw_letter();
+    page.set_fill_gray(0.08).rect(0.0, 400.0, 595.0, 190.0).fill_nonzero().set_fill_gray(0.25);
+    draw_text(&mut page, 500.0, "Rechnungsbetrag 83,20 EUR");
+    assert_eq!(extract_rendered_page(page).await.amount_eur, "83.20".parse().ok());
+}
+
+#[tokio::test]
+async fn reads_a_total_between_the_borders_of_a_table() {
+    let mut page = draw_letter();
+    page.rect(64.0, 553.0, 200.0, 22.0)
+        .rect(264.0, 553.0, 40.0, 22.0)
+        .rect(304.0, 553.0, 40.0, 22.0)
+        .stroke();
+    draw_text(&mut page, 560.0, "Summe                                83,20");
+    assert_eq!(extract_rendered_page(page).await.amount_eur, "83.20".parse().ok());
+}
+
+#[tokio::test]
 async fn reads_the_amount_of_a_giro_code() {
     let code = QrCode::new(
         "BCD\n002\n1\nSCT\n\nNaturheilpraxis Lindenhof\nDE02120300000000202051\nEUR83.20",

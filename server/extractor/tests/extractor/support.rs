@@ -36,7 +36,7 @@ pub fn assert_osteopath_fields(fields: &ExtractedFields) {
 pub fn assert_dentist_fields(fields: &ExtractedFields) {
     assert_eq!(fields.amount_eur, "1885.60".parse().ok(), "{fields:?}");
     assert_eq!(fields.service_date, "2025-11-03".parse().ok(), "{fields:?}");
-    assert_eq!(fields.provider_name.as_deref(), Some("Dr. med. dent. Björn Steinacker"));
+    assert_eq!(fields.provider_name.as_deref(), Some("Dr. Björn Steinacker"));
     assert_eq!(fields.category, Some(Category::Dental));
 }
 

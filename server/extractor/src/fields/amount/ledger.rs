@@ -39,20 +39,25 @@ impl Ledger {
             .filter(|mention| mention.money.cents > 0 && mention.role != Role::Unrelated)
             .collect();
         let mut ledger = Self::default();
-        for (index, result) in column.iter().enumerate() {
+        for (index, result) in column.iter().enumerate().filter(|(_, mention)| may_be_sum(mention))
+        {
             match find_terms(&column[..index], |sum| sum == result.money.cents) {
-                Some((_, terms)) => ledger.record_calculation(result, &terms),
+                Some((_, terms)) => ledger.record_calculation(&column, index, &terms),
                 None => {
                     ledger.record_closing_block(result, &column[..index]);
                     ledger.record_near_miss(result, &column[..index]);
                 }
             }
         }
+        ledger.record_column_sums(mentions);
+        ledger.record_leading_total(&column);
         ledger.record_differences(mentions);
         ledger
     }
 
-    fn record_calculation(&mut self, result: &Mention, terms: &[&Mention]) {
+    /// `terms` add up to `column[index]`, and are listed from the bottom up.
+    fn record_calculation(&mut self, column: &[Mention], index: usize, terms: &[&Mention]) {
+        let result = &column[index];
         let cents = result.money.cents;
         if terms.iter().any(|term| is_settlement(term.role)) {
             self.balances.insert(cents);
@@ -67,10 +72,21 @@ impl Ledger {
         let follows_adjustment = terms.iter().any(|term| {
             is_deduction(term.role) || term.role == Role::Tax || term.money.is_negative
         });
-        if result.role.is_result() || (result.role == Role::Item && follows_adjustment) {
+        let is_grand_total = (result.role == Role::Item
+            || (result.role == Role::Subtotal && terms.iter().any(|term| term.role.is_result())))
+            && column.iter().all(|other| other.money.cents <= cents);
+        if result.role.is_result()
+            || is_grand_total
+            || (result.role == Role::Item && follows_adjustment)
+        {
             self.results.insert(cents);
-            self.intermediate
-                .extend(terms.iter().map(|term| term.money.cents).filter(|&term| term != cents));
+            // The partial sums between the terms are steps too.
+            let first_row_index = terms.last().map_or(0, |term| term.money.span.row_index);
+            let partial_sums = column[..index].iter().filter(|step| {
+                step.money.span.row_index > first_row_index && step.money.cents < cents
+            });
+            let steps = terms.iter().copied().chain(partial_sums).map(|step| step.money.cents);
+            self.intermediate.extend(steps.filter(|&step| step != cents));
         }
     }
 
@@ -123,6 +139,42 @@ impl Ledger {
         }
     }
 
+    /// Finds two sums side by side, as for the left and the right ear, that the next amount adds up.
+    fn record_column_sums(&mut self, mentions: &[Mention]) {
+        for [left, right, total] in mentions.array_windows() {
+            let (parts, cents) = ([left.money.cents, right.money.cents], total.money.cents);
+            let are_side_by_side = left.money.span.row_index == right.money.span.row_index
+                && right.money.span.row_index < total.money.span.row_index;
+            if are_side_by_side
+                && right.role.is_result()
+                && !parts.contains(&0)
+                && parts[0] + parts[1] == cents
+            {
+                self.intermediate.extend(parts);
+                self.computed.insert(cents);
+                self.results.insert(cents);
+            }
+        }
+    }
+
+    /// Finds a total that is printed above the amounts that add up to it, as in a cover letter.
+    fn record_leading_total(&mut self, column: &[Mention]) {
+        let Some((total, below)) = column.split_first() else {
+            return;
+        };
+        let cents = total.money.cents;
+        let is_plain_sum = below
+            .iter()
+            .all(|other| other.role != Role::InsurerShare && !is_settlement(other.role));
+        if total.role.is_result()
+            && is_plain_sum
+            && let Some((_, terms)) = find_terms(below, |sum| sum == cents)
+        {
+            self.computed.insert(cents);
+            self.intermediate.extend(terms.iter().map(|term| term.money.cents));
+        }
+    }
+
     /// Finds "result - deduction = result" in any order, as in a sentence or across columns.
     fn record_differences(&mut self, mentions: &[Mention]) {
         let results: BTreeSet<i64> = mentions
@@ -130,22 +182,33 @@ impl Ledger {
             .filter(|mention| mention.role.is_result())
             .map(|mention| mention.money.cents)
             .collect();
-        for step in mentions.iter().filter(|step| step.money.cents > 0) {
+        for (index, step) in mentions.iter().enumerate().filter(|(_, step)| step.money.cents > 0) {
             for &total in &results {
                 let remainder = total - step.money.cents;
-                if remainder <= 0 || !results.contains(&remainder) {
+                if remainder <= 0 {
                     continue;
                 }
-                if step.role == Role::InsurerShare {
+                let is_labelled = results.contains(&remainder);
+                let follows_step =
+                    mentions.get(index + 1).is_some_and(|next| next.money.cents == remainder);
+                if step.role == Role::InsurerShare && (is_labelled || follows_step) {
                     self.intermediate.insert(total);
                     self.computed.insert(remainder);
-                } else if step.role == Role::Paid && !self.intermediate.contains(&total) {
+                    self.results.insert(remainder);
+                } else if step.role == Role::Paid
+                    && is_labelled
+                    && !self.intermediate.contains(&total)
+                {
                     self.settled.insert(total);
                     self.balances.insert(remainder);
                 }
             }
         }
     }
+}
+
+fn may_be_sum(mention: &Mention) -> bool {
+    mention.role.is_result() || !mention.money.is_negative
 }
 
 fn is_deduction(role: Role) -> bool {

@@ -8,18 +8,20 @@ mod tests;
 use std::collections::BTreeMap;
 
 use self::ledger::Ledger;
-use self::roles::{Mention, Role, find_mentions, precedes_unread_amount};
+use self::roles::{Mention, Role, find_mentions, precedes_deduction, precedes_unread_amount};
 use super::money::Notation;
-use super::rules::Pattern;
 use super::{Certainty, Finding, sum_weights};
 use crate::girocode::GiroCode;
 use crate::layout::Document;
+use crate::pattern::Pattern;
+use crate::statistics::find_median;
 
 /// Far more than five pages of line items hold. It bounds the quadratic cross-checks.
 const MAX_MENTION_COUNT: usize = 1000;
 const MIN_SCORE: f32 = 2.0;
 const MIN_CONFIDENT_SCORE: f32 = 6.0;
 const MIN_CONFIDENT_MARGIN: f32 = 2.0;
+const EMPHASIS_SIZE_RATIO: f32 = 1.25;
 const MIN_CLEAR_READING: f32 = 0.85;
 
 static INSURER_SHARE: Pattern = Pattern::new("zuschuss|kassen(anteil|leistung)|festbetrag");
@@ -34,6 +36,7 @@ pub fn find_amount(document: &Document, giro_code: Option<&GiroCode>) -> Option<
     let ledger = Ledger::new(&mentions);
     let giro_cents = giro_code.and_then(|code| code.amount_cents);
     let names_insurer_share = INSURER_SHARE.occurs_in(document);
+    let usual_size = find_median(mentions.iter().map(|mention| mention.money.span.font_size()));
 
     let mut mentions_by_cents: BTreeMap<i64, Vec<Mention>> =
         giro_cents.map(|cents| (cents, Vec::new())).into_iter().collect();
@@ -48,6 +51,7 @@ pub fn find_amount(document: &Document, giro_code: Option<&GiroCode>) -> Option<
             ledger: &ledger,
             giro_cents,
             names_insurer_share,
+            emphasis_size: EMPHASIS_SIZE_RATIO * usual_size.unwrap_or(f32::INFINITY),
         })
         .filter(|candidate| {
             candidate.is_written_as_money()
@@ -84,6 +88,8 @@ struct Candidate<'a> {
     ledger: &'a Ledger,
     giro_cents: Option<i64>,
     names_insurer_share: bool,
+    /// The font size from which an amount stands out from the others.
+    emphasis_size: f32,
 }
 
 impl Candidate<'_> {
@@ -99,9 +105,21 @@ impl Candidate<'_> {
             (3.0, self.ledger.settled.contains(&self.cents)),
             (6.0, self.giro_cents == Some(self.cents)),
             (2.0, self.is_repeated()),
+            (
+                2.0,
+                self.mentions
+                    .iter()
+                    .any(|mention| mention.money.span.font_size() >= self.emphasis_size),
+            ),
             (1.5, is_largest),
             (0.5, has_currency),
-            (4.0, has_currency && candidates.len() == 1),
+            (3.5, has_currency && candidates.len() == 1),
+            (
+                -4.0,
+                self.has_role(Role::Subtotal)
+                    && self.ledger.results.iter().any(|&result| result > self.cents),
+            ),
+            (-9.0, self.is_no_charge()),
             (3.0, self.names_insurer_share && self.has_role(Role::PatientShare)),
             (-2.0, !self.mentions.is_empty() && !self.is_written_as_money()),
             (-9.0, self.ledger.intermediate.contains(&self.cents)),
@@ -141,10 +159,14 @@ impl Candidate<'_> {
             || self.has_role(Role::Payable)
             || self.giro_cents == Some(self.cents);
         !is_final
-            && self
-                .mentions
-                .last()
-                .is_some_and(|mention| precedes_unread_amount(mention.money.span))
+            && self.mentions.last().is_some_and(|mention| {
+                precedes_unread_amount(mention.money.span) || precedes_deduction(mention.money.span)
+            })
+    }
+
+    fn is_no_charge(&self) -> bool {
+        !self.mentions.is_empty()
+            && self.mentions.iter().all(|mention| mention.role == Role::AccountCharge)
     }
 
     fn has_role(&self, role: Role) -> bool {

@@ -2,10 +2,11 @@
 
 use std::iter::successors;
 
-use crate::fields::label::{has_words, read_label, read_wrapped_label};
+use crate::fields::label::{has_words, read_caption, read_label, read_wrapped_label};
 use crate::fields::money::{Money, find_money, has_price, is_line_item};
-use crate::fields::rules::{Pattern, RuleTable};
+use crate::fields::rules::RuleTable;
 use crate::layout::{CELL_SEPARATOR, Document, Span};
+use crate::pattern::Pattern;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum Role {
@@ -39,33 +40,35 @@ impl Role {
 #[rustfmt::skip]
 static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::Unrelated, r"gegeben|\bgeg\.|ruckgeld|wechselgeld|\bzuruck\b", "Gegeben BAR"),
-    (Role::Unrelated, r"\braten?\b|monatsrate|ratenzahl|teilbetrag|monatlich|zinsfrei|\d ?[x|] $|^\W*(a|je|pro stuck) $", "3 Raten zu je"),
-    (Role::Unrelated, r"skonto|laufenden jahr|jahres(summe|umsatz)|kapital|sparen|gespart|ersparnis|\buvp\b", "mit 2 % Skonto"),
-    (Role::Unrelated, r"voraussichtlich|geschatzt|kostenvoranschlag|bisher (ab|be)|punktwert|erstattungsfahig|beihilfe|ausfall|absage|gebuh-satz", "voraussichtliche Gesamtkosten"),
-    (Role::AccountCharge, r"mahn(gebuhr|kosten|spesen|pausch|ung)|verzug|vortrag|(alter|vor|alt) ?saldo|vorrechnung
+    (Role::Unrelated, r"\braten?\b|monatsrate|ratenzahl|teilbetrag|monatlich|zinsfrei|\d ?[x|] $|^\W*(a|je|pro stuck) $|\bdarin (sind )?$", "3 Raten zu je"),
+    (Role::Unrelated, r"skonto|laufenden jahr|jahresumsatz|kapital|sparen|gespart|ersparnis|\buvp\b", "mit 2 % Skonto"),
+    (Role::Unrelated, r"voraussichtlich|geschatzt|geplant|plansumme|orientierung|hochstens|mit zinsen|kostenvoranschlag|bisher (ab|be)|punktwert|erstattungsfahig|beihilfe|ausfall|absage|abgesagt|gebuh-satz", "voraussichtliche Gesamtkosten"),
+    (Role::AccountCharge, r"mahn(gebuhr|kosten|spesen|pausch|ung)|verzug|saldo-?vortrag|vortrag aus|(alter|vor|alt) ?saldo|vorrechnung
         |(offen|rest)\w* (\w+ )?aus |trinkgeld", "Mahngebühr"),
-    (Role::Subtotal, r"zwischen(summe|betrag)|zw\.?-?summe|ubertrag|(tages|seiten|teil)summe|summe \w*tag\b|subtotal", "Übertrag auf Blatt 2"),
+    (Role::Subtotal, r"zwischen(summe|betrag)|zw\.?-?summe|ubertrag|vortrag|(tages|seiten|blatt|teil)summe|summe (\w*tag|blatt|seite)\b|subtotal", "Übertrag auf Blatt 2"),
     (Role::Subtotal, r"netto|(ohne|exkl\.?|vor) (mwst|ust|umsatzst|steuer|minderung|abzug)|warenwert", "Gesamtbetrag netto"),
-    (Role::PatientShare, r"(eigen|versicherten|patienten|privat|kunden|selbstzahler)-?(anteil|leistung\b|beteiligung)
-        |\bihr(en)? (\w+ )?(kosten)?anteil|anteil (des |der )?(patient|versichert|kund)|\bzu tragen|ihren lasten", "Ihr Eigenanteil"),
+    (Role::PatientShare, r"(eigen|vers\.|versicherten|patienten|privat|kunden|selbstzahler)-?(anteil|leistung\b|beteiligung)
+        |\bihr(en)? (\w+ )?(kosten)?anteil|anteil (des |der )?(patient|versichert|kund)|\bzu tragen|ihren lasten
+        |tragen sie|auf sie entf|entf\w+ auf sie|\b(versicherte.?|patient(in)?|sie) \(?[12]0 ?%", "Ihr Eigenanteil"),
     (Role::PatientShare, r"(ihre|summe( der)?|zahlende|verbleibende) (mehrkosten|aufzahlung|zuzahlung)|mehrkostenbetrag
         |(mehrkosten|aufzahlung|zuzahlung) (ins)?gesamt|^\W*mehrkosten\W*$", "Ihre Mehrkosten"),
     (Role::InsurerShare, r"zuschuss|festbetrag|(kassen|gkv|kk)-?(anteil|leistung|beitrag|betrag|pauschale)|sachleistung|vertragspreis
-        |(anteil|leistung|abz\w*\.?|zahlt|ubernimmt|pauschale) .{0,25}(kasse|gkv|bkk|aok|bema|kostentrager)|kasse (zahlt|ubernimmt|tragt)", "abzüglich Festzuschuss"),
-    (Role::Discount, r"rabatt|nachlass|minderung|gutschein|ermas+igung|abschlag\b|kulanz|coupon", "Minderung 25 % nach § 6a GOÄ"),
-    (Role::Payable, r"\boffen|rest(betrag|zahlung|summe|forderung|\b)|verbleib|\bsaldo|\bnoch zu|balance", "Noch offen"),
-    (Role::Paid, r"(an|voraus|abschlags|akonto|teil|bar|karten)-?zahlung|vorschuss|vorkasse|\b(an)?[bg]ezahlt|erhalten(e|\W*$)|beglichen
-        |zahlungseingang\W*$|zahlung vom|geleistet|guthaben|^\W*(bar|bargeld|ec|karte|girocard|visa|mastercard|kreditkarte)\b|\bpaid", "per EC-Karte bezahlt"),
+        |(anteil|leistung|abz\w*\.?|zahlt|ubernimmt|tragt|pauschale) .{0,25}(kasse|gkv|bkk|aok|bema|kostentrager)|kasse (zahlt|ubernimmt|tragt|\(?[89]0 ?%)", "abzüglich Festzuschuss"),
+    (Role::Discount, r"rabatt|nachlass|minderung|gutschein|ermas+igung|abschlag (von )?\(?\d+ ?(%|v\. ?h)|% abschlag|kulanz|coupon", "Minderung 25 % nach § 6a GOÄ"),
+    (Role::Payable, r"\boffen|rest(betrag|zahlung|summe|forderung|\b)|verbleib|\bsaldo|\bnoch zu|nachzahlung|balance", "Noch offen"),
+    (Role::Paid, r"(an|voraus|abschlags|akonto|teil|bar|karten)-?zahlung|vorschuss|vorkasse|\bdepot\b|kaution|\b(an)?[bg]ezahlt|erhalten(e|\W*$)|beglichen
+        |zahlungseingang\W*$|zahlung vom|geleistet|guthaben|^\W*(bar|bargeld|ec|karte)\b|(^\W*|, )(girocard|visa|mastercard|kreditkarte|paypal)\b|\bpaid", "per EC-Karte bezahlt"),
     (Role::Tax, r"mwst|\bust\b|steuer\b|steuerbetrag|\bvat\b", "zzgl. 19 % MwSt."),
     (Role::Discount, r"^\W*abz(ugl|gl|ug\b)|^\./\.|vorteil", "abzgl. Aktion"),
+    (Role::Sum, r"(honorar|gebuhr|leistung)(en)? (\+|&|und) (material|auslagen|labor|sachkosten|wegegeld)", "Honorar + Material"),
     (Role::Subtotal, r"labor\b|labor(kosten|rechnung)|material|auslagen|sachkosten|wegegeld|porto|versand", "Summe Material und Labor"),
     (Role::Total, r"(rechnungs|liquidations|forderungs|gesamt|end|brutto|quittungs|rechn\.|re\.|rg\.)[- ]?(end|gesamt)?(betrag|summe)
         |gesamt(forderung|honorar)|endpreis|rechnungs(wert|total)|(summe|gesamt|betrag) brutto|(grand|invoice) total|total amount", "Rechnungsbetrag"),
-    (Role::Payable, r"\bzu ?(be)?zahlen|(zahl|zahlungs|uberweisungs|einzugs|lastschrift)betrag|zahlbar|\bfallig|uberweis|zahlen sie|begleich
+    (Role::Payable, r"\bzu ?(be)?zahlen|(zahl|zahlungs|uberweisungs|einzugs|lastschrift)betrag|zahlbar|\bfallig|uberweis|zahlen sie|zu entrichten|erbitte|begleich
         |\bbuchen\b|\bziehen\b|\b(ausgleich|zahlung) (von|des)|\bdue\b", "Bitte überweisen Sie"),
-    (Role::Sum, r"summe|gesamt|\btotal|zusammen|brutto|ergebnis|auftragswert|= $", "SUMME EUR"),
+    (Role::Sum, r"summe|gesamt|\btotal|zusammen|alles in allem|unterm strich|mithin|^\W*sa\.|das (kostet|macht)|brutto|ergebnis|auftragswert|= $", "SUMME EUR"),
     (Role::Sum, r"\bberechne|liquidier|in rechnung|erlaube|(rechnung|quittung) .{0,25}uber", "berechne ich Ihnen"),
-    (Role::Sum, r"betrag|honorar|forderung|(behandlungs|kurs|teilnahme)(kosten|gebuhr)|^\W*(gebuhren|kosten|preis)\W*$", "ein Honorar von"),
+    (Role::Sum, r"betrag|honorar|forderung|(behandlungs|kurs|teilnahme)(kosten|gebuhr)|^\W*(ihre? )?(gebuhren|kosten|preis)\W*$", "ein Honorar von"),
 ]);
 
 /// For the words after an amount in a sentence.
@@ -86,6 +89,7 @@ static QUALIFIER: Pattern = Pattern::new(
     |\w*(steuer|ust|mwst)\W{0,2}(be)?freit?|rein netto|ohne (abzug|skonto)",
 );
 static INSTALMENT_OFFER: Pattern = Pattern::new(r"\d (monate|\w*raten)|jahreszins|ratenzahlung");
+static OPEN_PARENTHESIS: Pattern = Pattern::new(r"\([^)]*$");
 static PARENTHESES: Pattern = Pattern::new(r"\([^)]{8,}\)");
 
 #[derive(Clone, Copy)]
@@ -98,7 +102,8 @@ pub struct Mention<'a> {
 pub fn find_mentions(document: &Document) -> Vec<Mention<'_>> {
     let mut mentions = Vec::new();
     for row in document.rows() {
-        let amounts: Vec<Money> = find_money(row).collect();
+        let amounts: Vec<Money> =
+            find_money(row).filter(|money| !is_part_of_label(money.span)).collect();
         let mut previous = None;
         for columns in
             amounts.chunk_by(|a, b| !has_words(b.span.prefix_since(Some(a.span)).folded()))
@@ -117,6 +122,13 @@ pub fn find_mentions(document: &Document) -> Vec<Mention<'_>> {
         }
     }
     mentions
+}
+
+/// Recognizes the first amount of "Ihre Zuzahlung (10,00 € je Verordnung) 40,30 €".
+fn is_part_of_label(value: Span) -> bool {
+    OPEN_PARENTHESIS.is_match(value.cell_prefix().folded())
+        && value.cell_suffix().folded().contains(')')
+        && has_price(value.cell().suffix())
 }
 
 /// Of several amounts after one label, the result is the last whose column holds nothing else.
@@ -147,6 +159,13 @@ pub fn precedes_unread_amount(value: Span) -> bool {
     })
 }
 
+/// Whether the next row takes something off `value`, so that a smaller result should follow.
+pub fn precedes_deduction(value: Span) -> bool {
+    value.rows_below().take(1).filter(|row| is_line_item(*row)).any(|row| {
+        matches!(classify_label(&read_label(row)), Some(Role::InsurerShare | Role::Discount))
+    })
+}
+
 fn find_role(value: Span, label: Span) -> Option<Role> {
     if INSTALMENT_OFFER.is_match(&read_label(value.cell_prefix())) {
         return Some(Role::Unrelated);
@@ -159,6 +178,7 @@ fn find_role(value: Span, label: Span) -> Option<Role> {
         .or(trailing_role)
         .or_else(|| find_header_role(value, label))
         .or_else(|| find_adjacent_row_role(value, label))
+        .or_else(|| classify_label(&read_caption(value)?))
 }
 
 fn find_sentence_role(value: Span) -> Option<Role> {
@@ -198,9 +218,14 @@ fn find_adjacent_row_role(value: Span, label: Span) -> Option<Role> {
         .chain(row_below)
         .filter(is_bare_label)
         .find_map(|row| classify_label(&read_label(row)))?;
-    (is_line_item(value)
-        && matches!(role, Role::Total | Role::Payable | Role::PatientShare | Role::InsurerShare))
-    .then_some(role)
+    let applies = match role {
+        Role::Total | Role::Payable | Role::PatientShare | Role::InsurerShare => {
+            is_line_item(value)
+        }
+        Role::Sum => value.row().cells().count() == 1 && !has_words(value.row().folded()),
+        _ => false,
+    };
+    applies.then_some(role)
 }
 
 fn classify_label(label: &str) -> Option<Role> {

@@ -223,3 +223,73 @@ fn reads_a_total_whose_label_wraps() {
         Some(15000)
     );
 }
+
+#[test]
+fn treats_a_sum_brought_forward_as_a_carryover() {
+    let rows =
+        ["Summe Blatt 1  90,00\x0cVortrag  90,00", "Visite  10,00", "Behandlungskosten  100,00"];
+    assert_eq!(read_cents(&rows), Some(10000));
+}
+
+#[test]
+fn chooses_the_sum_of_two_sections_whatever_its_label() {
+    let rows = [
+        "Beratung  10,00",
+        "Impfung  15,00",
+        "Summe  25,00",
+        "Serum  60,00",
+        "Spritze  2,00",
+        "Summe  62,00",
+        "Leistung und Impfstoff  87,00",
+    ];
+    assert_eq!(read_cents(&rows), Some(8700));
+}
+
+#[test]
+fn chooses_the_sum_of_two_shares_side_by_side() {
+    let rows = ["Eigenanteil rechts  900,00  Eigenanteil links  950,00", "Beide Ohren  1.850,00"];
+    assert_eq!(read_cents(&rows), Some(185000));
+}
+
+#[test]
+fn chooses_what_the_insurers_share_leaves_whatever_its_label() {
+    let rows = ["Gesamtbetrag 700,00 €, Festzuschuss 250,00 €, für Sie 450,00 €"];
+    assert_eq!(read_cents(&rows), Some(45000));
+}
+
+#[test]
+fn ignores_an_amount_inside_a_label() {
+    let rows = ["Ihre Zuzahlung (10 % und 10,00 € Gebühr)  40,30 €"];
+    assert_eq!(read_cents(&rows), Some(4030));
+}
+
+#[test]
+fn ignores_the_total_of_a_lab_sheet_on_the_same_page() {
+    let rows = [
+        "Schiene  100,00",
+        "Eigenlabor  214,00",
+        "Bitte überweisen Sie  314,00",
+        "Nettobetrag  200,00",
+        "Umsatzsteuer  14,00",
+        "Gesamtbetrag  214,00",
+    ];
+    assert_eq!(read_cents(&rows), Some(31400));
+}
+
+#[test]
+fn never_chooses_a_reminder_fee() {
+    let rows = ["Je Mahnung berechnen wir 2,50 EUR."];
+    assert_eq!(read_cents(&rows), None);
+}
+
+#[test]
+fn confirms_a_total_by_the_line_items_below_it() {
+    let rows = ["Rechnungsbetrag  50,00", "Beratung  20,00", "Massage  30,00"];
+    assert_eq!(find_in_rows(&rows, 0.5).unwrap().certainty, Certainty::Confirmed);
+}
+
+#[test]
+fn flags_a_sum_whose_deduction_has_no_result() {
+    let rows = ["Visite  100,00", "Operation  300,00", "Summe  400,00", "Minderung 25 %  -100,00"];
+    assert_eq!(find_in_rows(&rows, 0.9).unwrap().certainty, Certainty::Ambiguous);
+}

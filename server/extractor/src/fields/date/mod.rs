@@ -7,12 +7,12 @@ mod tests;
 
 use chrono::{Datelike, NaiveDate};
 
-use self::roles::{Mention, Role, find_mentions};
+use self::roles::{Mention, Role, TIME, find_mentions};
 use super::money::{has_price, is_line_item};
-use super::rules::Pattern;
-use super::{Certainty, Finding};
+use super::{Certainty, Finding, PRESCRIPTION_FORM};
 use crate::ExtractionContext;
 use crate::layout::{Document, Span};
+use crate::pattern::Pattern;
 
 /// A date further than this from the invoice's other dates is a birth date or a misreading.
 const MAX_DISTANCE_DAYS: i64 = 550;
@@ -45,7 +45,10 @@ pub fn find_service_date(
     };
     let periods =
         select_past(&[Role::Period]).filter(|period| starts_treatment(period, &candidates));
-    let treatments = select_past(&[Role::Service, Role::Item]).chain(periods);
+    // The date beside the drugs on a prescription is the day that it was written.
+    let is_prescription = PRESCRIPTION_FORM.occurs_in(document);
+    let items = select_past(&[Role::Item]).filter(|_| !is_prescription);
+    let treatments = select_past(&[Role::Service]).chain(items).chain(periods);
     if let Some(earliest) = treatments.min_by_key(|candidate| candidate.date) {
         return Some(Finding {
             value: earliest.date,
@@ -53,11 +56,13 @@ pub fn find_service_date(
         });
     }
     let invoice_date = select_past(&[Role::Invoice]).chain(select_past(&[Role::Payment])).next();
-    let unlabelled_dates = select_past(&[Role::Unknown]).filter(|candidate| {
-        invoice_date.is_none() || candidate.span.confidence() >= MIN_CLEAR_READING
+    let is_service_day = SAME_AS_INVOICE_DATE.occurs_in(document);
+    let other_dates = select_past(&[Role::Invoice, Role::Unknown]).filter(|candidate| {
+        invoice_date.is_none()
+            || (!is_service_day && candidate.span.confidence() >= MIN_CLEAR_READING)
     });
     let fallback =
-        invoice_date.into_iter().chain(unlabelled_dates).min_by_key(|candidate| candidate.date)?;
+        invoice_date.into_iter().chain(other_dates).min_by_key(|candidate| candidate.date)?;
     Some(Finding {
         value: fallback.date,
         certainty: rate_fallback_date(fallback, &candidates, document),
@@ -114,9 +119,15 @@ fn starts_treatment(period: &Candidate, candidates: &[Candidate]) -> bool {
 
 fn rate_treatment_date(earliest: &Candidate, candidates: &[Candidate]) -> Certainty {
     let first_item = candidates.iter().find(|other| other.role == Role::Item);
-    let precedes_items = earliest.role == Role::Service
-        && first_item
-            .is_some_and(|item| (item.date - earliest.date).num_days() > MAX_USUAL_GAP_DAYS);
+    // A date in a row of its own may head the priced rows below it.
+    let is_priced = |date: Span| {
+        is_line_item(date)
+            || date.rows_below().take(1).chain(date.rows_above().take(1)).any(is_line_item)
+    };
+    let items = candidates
+        .iter()
+        .filter(|other| matches!(other.role, Role::Item | Role::Service) && is_priced(other.span));
+    let precedes_items = items.map(|item| item.date).min().is_some_and(|date| date > earliest.date);
     let has_earlier_date = candidates.iter().any(|other| {
         matches!(other.role, Role::Unknown | Role::Invoice) && other.date < earliest.date
     });
@@ -148,7 +159,10 @@ fn rate_fallback_date(
         Role::Unrelated | Role::Payment => other.date < fallback.date,
         _ => other.date != fallback.date,
     });
-    let may_have_other_date = has_alternative || SERVICE_DATE_LABEL.occurs_in(document);
+    // Only a till receipt, which prints the time, is known to have no other date.
+    let may_have_unread_date = !fallback.span.is_exact() && !TIME.occurs_in(document);
+    let may_have_other_date =
+        has_alternative || may_have_unread_date || SERVICE_DATE_LABEL.occurs_in(document);
     if may_have_other_date && !SAME_AS_INVOICE_DATE.occurs_in(document) {
         return Certainty::Ambiguous;
     }

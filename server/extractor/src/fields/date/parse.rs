@@ -3,8 +3,8 @@
 use chrono::{Datelike, NaiveDate};
 use regex::bytes::Captures;
 
-use crate::fields::rules::{Pattern, parse_group};
 use crate::layout::Span;
+use crate::pattern::{Pattern, parse_group};
 
 const MONTH_NAMES: [&str; 12] = [
     "januar",
@@ -24,17 +24,20 @@ const OTHER_MONTH_PREFIXES: [(u32, &str); 5] =
     [(3, "mae"), (3, "mrz"), (5, "may"), (10, "oct"), (12, "dec")];
 
 /// Where two notations match the same text, the earlier one wins.
-static NOTATIONS: [Pattern; 10] = [
+static NOTATIONS: [Pattern; 13] = [
     Pattern::new(r"\b(?<year>20\d\d)-(?<month>\d\d)-(?<day>\d\d)"),
     // OCR turns dots into commas, and loses them.
     Pattern::new(r"(?<day>\d\d?) ?[.,]{1,2} ?(?<month>\d\d?) ?[.,:]{0,2} ?(?<year>(19|20)\d\d)\b"),
     Pattern::new(r"\b(?<day>\d\d)[ :]?(?<month>\d\d)[.,](?<year>(19|20)\d\d)\b"),
     Pattern::new(r"(?<day>\d\d?)[.,]{1,2}(?<month>\d\d?)[.,]{1,2}(?<year>\d\d)\b"),
+    Pattern::new(r"^(?<day>\d\d)(?<month>\d\d)(?<year>20\d\d)\b"),
+    Pattern::new(r"^(?<day>\d\d)(?<month>\d\d)[.,](?<year>[23]\d)\b"),
+    Pattern::new(r"^(?<day>\d\d)[.,](?<month>\d\d) ?(?<year>[23]\d)\b"),
     Pattern::new(r"\b(?<day>\d\d?)\. (?<month>\d\d?)\. ?(?<year>\d\d)\b"),
-    Pattern::new(r"\b(?<day>\d\d)[/-](?<month>\d\d)[/-](?<year>(19|20)\d\d)\b"),
+    Pattern::new(r"\b(?<day>\d\d) ?[/|17-] ?(?<month>\d\d) ?[/|-] ?(?<year>(19|20)\d\d)\b"),
     Pattern::new(
         r"\b(?<day>\d\d?)[.,]?[ -]?(?<month_name>jan(uary?)?|feb(r|ruary?)?|mar(z|ch)?|maerz|mrz|apr(il)?|ma[iy]|jun[ie]?|jul[iy]?
-        |aug(ust)?|sep(t|tember)?|o[kc]t(ober)?|nov(ember)?|de[zc](ember)?)(\.?[ -]?(?<year>(19|20)\d\d))?\b",
+        |aug(ust)?|sep(t|tember)?|o[kc]t(ober)?|nov(ember)?|de[zc](ember)?)(\.?[ -]?(?<year>(19|20)\d\d|2[4-9]|3\d))?\b",
     ),
     Pattern::new(r"\b(?<day>\d\d?)[.,] ?(?<month_name>[a-z]{4,10}) (?<year>20\d\d)\b"),
     Pattern::new(r"\b(?<month_name>[a-z]{3,9})\.? (?<day>\d\d?), (?<year>20\d\d)\b"),

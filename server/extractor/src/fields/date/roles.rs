@@ -1,10 +1,12 @@
 //! Decides from its label and position what a date stands for.
 
 use super::parse::{PrintedDate, find_dates};
-use crate::fields::label::{has_words, read_label};
+use crate::fields::PRESCRIPTION_FORM;
+use crate::fields::label::{has_words, read_caption, read_label};
 use crate::fields::money::{has_price, is_line_item};
-use crate::fields::rules::{Pattern, RuleTable};
+use crate::fields::rules::RuleTable;
 use crate::layout::{Document, Span};
+use crate::pattern::Pattern;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum Role {
@@ -27,23 +29,23 @@ pub enum Role {
 #[rustfmt::skip]
 static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::Birth, r"\bgeb\b\W*(am|dat\w*|tag)?|geboren|geburts(datum|tag)|\bgeburt\b|entbindung(stag|sdatum)?|entbunden|\* ?$|birth", "geb. am"),
-    (Role::Unrelated, r"fallig\w*|zahlbar|zahlungs(ziel|frist|termin)|spatestens|uberweis\w*|\bfrist|\bdue( date)?
-        |(\bzahl|betrag|ausgleich|konto|begleich|\btagen?\b).*\bbis\b|lastschrift|\w*buchung|\bbuchen|\bziehen|einzug|\brate\b|mandat\w*", "zahlbar bis"),
-    (Role::Unrelated, r"(rezept|verordn|\bvo\b|empfehlung|attest)\w*(\W*datum|.*ausgestellt)?", "Privatrezept von Dr. Abel, ausgestellt"),
-    (Role::Unrelated, r"(\w*plan|\bhkp|voranschlag|angebot|vereinbarung|vertrag|bewillig|genehmig|einwillig|zusage|auftrag|bestell|schreiben)\w*", "Behandlungsvertrag vom"),
-    (Role::Unrelated, r"(nachste|kommende|errechnete|voraussichtliche|geplante)\w* \w+( \w*termin)?|(geburts|entbindungs)termin|\bet\b|vorgemerkt|recall|wiedervorstellung", "Ihr nächster Termin"),
-    (Role::Unrelated, r"\bstand\b|fassung vo[mn]|gultig|garantie|\bseit\b|unfall\w*|erlaubnis|erteilt|mahnung|erinnerung
-        |(letzte|vorige|vorherige|fruhere)\w* \w+( vom)?|refraktion|befund(datum| vom)|diagnosen?\b|\bz\. ?n\..*|zustand nach.*", "GOÄ, Stand"),
-    (Role::Payment, r"zahlung\w*|[bg]ezahlt|beglichen|(betrag|dankend|bar) erhalten", "Anzahlung vom"),
+    (Role::Unrelated, r"fallig\w*|zahlbar|zahlungs(ziel|frist|termin)|zahltag|\bziel\b|spatestens|uberweis\w*|\bfrist|\bdue( date)?
+        |(\bzahl|betrag|ausgleich|konto|begleich|\btagen?\b).*\bbis\b|lastschrift|\w*buchung|gebucht|booked|\bbuchen|\bziehen|einzug|\brate\b|mandat\w*", "zahlbar bis"),
+    (Role::Unrelated, r"(rezept|verordn|anordn|zuweis|uberwiesen von|\bvo\b|empfehlung|attest|arztliche bescheinigung)\w*(\W*datum|.*ausgestellt)?", "Privatrezept von Dr. Abel, ausgestellt"),
+    (Role::Unrelated, r"(\w*plan|\bhkp|voranschlag|angebot|vereinbarung|vertrag|bewillig|genehmig|einwillig|zusage|auftr|bestell|anmeld|angemeldet|schreiben)\w*", "Behandlungsvertrag vom"),
+    (Role::Unrelated, r"(nachste|kommende|errechnete|voraussichtliche|geplante)\w* \w+( \w*termin)?|(geburts|entbindungs)termin|\bet\b|errechnet\b|abreise|vorgemerkt|recall|wiedervorstellung", "Ihr nächster Termin"),
+    (Role::Unrelated, r"\bstand\b|fassung vo[mn]|gultig|haltbar|\bverw\w*\.? bis|\bmhd\b|garantie|\bseit\b|unfall\w*|sturz|trauma|distorsion|erlaubnis|erteilt|mahnung|erinnerung
+        |(letzte|vorige|vorherige|fruhere)\w* \w+( vom)?|vor(aufnahme|befund|untersuchung|behandlung)\w*|klinikentlassung|refraktion|befund(datum| vom)|diagnosen?\b|\bz\. ?n\..*|zustand nach.*", "GOÄ, Stand"),
+    (Role::Payment, r"\b(an|ein|nach|voraus|akonto|abschlags|teil|rest|bar|karten)?zahlung\w*|vorschuss|\bdepot|[bg]ezahlt|beglichen|(betrag|dankend|bar) erhalten", "Anzahlung vom"),
     (Role::Period, r"rechnungs(zeitraum|monat)|quartal\b|(behandlungs|therapie)beginn", "Abrechnungszeitraum"),
-    (Role::Service, r"(leistungs?|behandlungs?|liefer|abgabe|abhol|aufn(ahme)?|entl\w*|versorgungs|besuchs|sitzungs|untersuchungs|kauf|entnahme|eingangs|\bop|\bbeh|\bleist)\W{0,2}(datum|dat\b|tag)
-        |zeitraum|zeit vom|date of service|service date", "Leistungsdatum"),
+    (Role::Service, r"(leistungs?|behandlungs?|liefer|abgabe|abhol|aufn(ahme)?|entl\w*|versorgungs|besuchs|sitzungs|untersuchungs|kauf|bezugs|impf|entnahme|eingangs|\bop|\bbeh|\bleist)\W{0,2}(datum|dat\b|tag)
+        |zeitraum|leistungszeit|^wann\b|zeit vom|date of service|service date", "Leistungsdatum"),
     (Role::Invoice, r"(rechnungs?|beleg|ausstellungs|liquidations|druck|\bre|\brg|\brechn)\W{0,2}(datum|dat\b|tag)|\bdat(um|e)\b|ausgestellt|erstellt|geschrieben|gedruckt", "Re.-Datum"),
     (Role::Invoice, r"(rechnung|liquidation|quittung|beleg|\bnr\b)[^\t]*\d\S*\s+vom\W*$|(rechnung|liquidation|quittung) vom|, den\W*$", "Rechnung 2025-17 vom"),
-    (Role::Service, r"behandlung|behandelt am|termin|sitzung|untersuchung|beratung|besuch|anamnese|konsultation|therapie\b|erbracht|\bleistung(en)?\b|durchgefuhrt|treatment", "osteopathische Behandlung am"),
+    (Role::Service, r"behandlung|behandelt am|termin|sitzung|untersuchung|beratung|besuch|vorstellung|wahrgenommen|anamnese|konsultation|therapie\b|erbracht|\bleistung(en)?\b|(durch|aus)gefuhrt|treatment", "osteopathische Behandlung am"),
     (Role::Service, r"opathie|punktur|massage|gymnastik|praktik\b|reinigung|drainage|prophylaxe|impfung", "Akupunktur am"),
     (Role::Service, r"aufnahme|\baufn\.|aufgenommen|aufenthalt|stationar|entlass|verweildauer|operation|eingriff|eingegliedert|eingliederung", "Stationär vom"),
-    (Role::Service, r"abgabe|abgegeben|lieferung|geliefert|abholung|abgeholt|ubergabe|anpassung|entnahme|abnahme|\b(proben|material)?eingang|bereitschaft|betreuung|kurs", "Abgabe"),
+    (Role::Service, r"abgabe|abgegeben|gekauft|versorgung|lieferung|geliefert|abholung|abgeholt|ubergabe|anpassung|entnahme|abnahme|\b(proben|material)?eingang|bereitschaft|betreuung|kurs", "Abgabe"),
 ]);
 
 /// For the words after a date in a sentence.
@@ -67,7 +69,9 @@ static EXPLICIT_LABEL_END: Pattern =
     Pattern::new(r"(:|\b(am|vom|bis|zum|geb\.)|datum|ziel|fallig\w*)\t$");
 /// A bare "Datum" may head the line items instead.
 static INVOICE_HEADER: Pattern = Pattern::new(r"rechn|ausstell|beleg|\br[eg]\b");
-static TIME: Pattern = Pattern::new(r"\b\d\d?:\d\d\b");
+static PAYMENT_ITEM: Pattern =
+    Pattern::new(r"^\s(ihre )?((an|voraus|abschlags)?zahlung|vorschuss|bezahlt\t)");
+pub static TIME: Pattern = Pattern::new(r"\b\d\d?:\d\d\b");
 
 #[derive(Clone, Copy)]
 pub struct Mention<'a> {
@@ -112,21 +116,32 @@ fn find_role(value: Span, previous: Option<&Mention>) -> Role {
 /// Classifies a date that starts its cell, from the cells to its left and above it.
 fn find_cell_role(value: Span, label: Span, previous_in_row: Option<&Mention>) -> Role {
     let header = value.header();
-    let is_priced = is_line_item(value);
+    let is_priced = is_line_item(value)
+        || (value.prefix().folded().is_empty() && value.suffix().cells().any(is_bare_price));
     let is_described_item = is_priced && has_words(value.row().folded());
     let has_invoice_header = header.is_some_and(|header| INVOICE_HEADER.is_match(header.folded()));
     match (classify_label(&read_label(label)), header.and_then(find_header_role)) {
         (Some(role @ (Role::Payment | Role::Invoice)), _) => role,
+        (Some(Role::Birth), Some(Role::Service))
+            if PRESCRIPTION_FORM.is_match(header.map_or("", Span::folded)) =>
+        {
+            Role::Service
+        }
         (Some(role), _) if EXPLICIT_LABEL_END.is_match(label.folded()) => role,
         (None, Some(role @ (Role::Birth | Role::Unrelated))) if !is_described_item => role,
         (None, Some(Role::Invoice)) if has_invoice_header => Role::Invoice,
+        _ if PAYMENT_ITEM.is_match(value.suffix().folded()) => Role::Payment,
         // In a line item, a word such as "Rezept" describes the service and labels nothing.
         _ if is_priced => Role::Item,
         (Some(role), _) | (None, Some(role @ Role::Service)) => role,
-        _ if is_in_date_column(value) => Role::Item,
+        _ if !is_in_key_value_list(value) && is_in_date_column(value) => Role::Item,
         (None, Some(role)) => role,
         (None, None) => find_position_role(value, previous_in_row),
     }
+}
+
+fn is_bare_price(cell: Span) -> bool {
+    has_price(cell) && !has_words(cell.folded())
 }
 
 /// A cell that has a date of its own labels that date, unless its sentence goes on.
@@ -149,6 +164,17 @@ fn find_trailing_role(value: Span) -> Option<Role> {
     ))
 }
 
+/// Whether a date above or below has a label of its own, so that `value` shares nothing with it.
+fn is_in_key_value_list(value: Span) -> bool {
+    let neighbors = [value.cell_above(), value.cell_below()];
+    has_words(value.prefix().folded())
+        && neighbors.into_iter().flatten().any(|cell| {
+            !is_line_item(cell)
+                && classify_label(&read_label(cell.prefix()))
+                    .is_some_and(|role| role != Role::Service)
+        })
+}
+
 fn is_in_date_column(value: Span) -> bool {
     value.rows_above().take(1).any(|row| ITEM_HEADER.is_match(row.folded()))
         || [value.cell_above(), value.cell_below()].into_iter().flatten().any(|cell| {
@@ -162,9 +188,11 @@ fn is_in_date_column(value: Span) -> bool {
 fn find_position_role(value: Span, previous_in_row: Option<&Mention>) -> Role {
     let adjoins_items =
         value.rows_below().take(2).chain(value.rows_above().take(1)).any(is_line_item)
-            && !TIME.is_match(value.row().folded());
+            && !TIME.is_match(value.row().folded())
+            && !is_in_key_value_list(value);
     let stands_alone = !has_words(value.cell().folded()) || TIME.is_match(value.cell().folded());
     find_trailing_role(value)
+        .or_else(|| classify_label(&read_caption(value)?))
         .or(previous_in_row
             .map(|previous| previous.role)
             .filter(|role| matches!(role, Role::Item | Role::Service)))

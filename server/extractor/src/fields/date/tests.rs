@@ -36,6 +36,9 @@ fn reads_every_notation() {
         "04/02/2026",
         "04,02.2026",
         "0402.2026",
+        "04. Feb 26",
+        "04 / 02 / 2026",
+        "04102/2026",
     ] {
         assert_eq!(read_date(&[&format!("Behandlung am {date}")]), "2026-02-04", "{date}");
     }
@@ -161,4 +164,44 @@ fn reads_a_month_name_with_one_misread_letter() {
 #[test]
 fn does_not_guess_between_june_and_july() {
     assert_eq!(find_in_rows(&["Behandlung am 4. Juhi 2025"], 0.9), None);
+}
+
+#[test]
+fn reads_the_date_of_a_line_item_that_lost_its_dots() {
+    for date in ["04022026", "0402.26", "04.0226"] {
+        let rows = ["Rechnung vom 15.02.2026", &format!("{date}  Beratung  20,00")];
+        assert_eq!(read_date(&rows), "2026-02-04", "{date}");
+    }
+}
+
+#[test]
+fn ignores_a_date_with_an_unknown_label_in_a_list_of_labelled_dates() {
+    let rows = [
+        "Ausgestellt  15.02.2026",
+        "Reserviert   20.01.2026",
+        "",
+        "",
+        "",
+        "Leistung  Termin  Preis",
+        "Osteopathie  04.02.2026  90,00",
+    ];
+    assert_eq!(read_date(&rows), "2026-02-04");
+}
+
+#[test]
+fn ignores_the_date_of_a_prepayment_among_the_line_items() {
+    let rows = ["20.01.2026  Vorauszahlung  50,00", "04.02.2026  Familienzimmer  95,00"];
+    assert_eq!(read_date(&rows), "2026-02-04");
+}
+
+#[test]
+fn chooses_the_day_on_which_a_prescription_was_filled() {
+    let rows = ["Bezugsdatum", "04.02.2026", "", "", "", "02.02.2026  18840217  24,87"];
+    assert_eq!(read_date(&rows), "2026-02-04");
+}
+
+#[test]
+fn flags_an_invoice_date_that_stands_in_for_an_unread_one() {
+    let rows = ["Rechnungsdatum: 15.02.2026"];
+    assert_eq!(find_in_rows(&rows, 0.9).unwrap().certainty, Certainty::Ambiguous);
 }

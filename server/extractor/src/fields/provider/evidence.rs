@@ -4,11 +4,12 @@ use std::collections::BTreeSet;
 
 use super::names::{Name, split_words};
 use super::roles::Role;
-use super::vocabulary::{HEALTH_TERM, WordClass, classify_word};
+use super::vocabulary::{HEALTH_TERM, LEGAL_FORM, OCCUPATION, WordClass, classify_word};
+use crate::fields::PRESCRIPTION_FORM;
 use crate::fields::money::is_line_item;
-use crate::fields::rules::Pattern;
 use crate::girocode::GiroCode;
 use crate::layout::{Document, Span, fold_text};
+use crate::pattern::Pattern;
 use crate::statistics::find_median;
 
 const HEADING_SIZE_RATIO: f32 = 1.25;
@@ -18,20 +19,22 @@ const LETTERHEAD_ROW_COUNT: usize = 8;
 static ADDRESS_AFTER: Pattern = Pattern::new(r"[a-z.] ?\d{1,3} ?[a-z]?\b.{1,6}\d{5} [a-z]");
 static POSTCODE_AND_CITY: Pattern = Pattern::new(r"\b\d{5} [a-z]{3}");
 static CONTACT_DETAIL: Pattern =
-    Pattern::new(r"\b(tel|telefon|iban|bic|steuer-?n\w+|st\W*nr|ust-id\w*)\b");
-static OCCUPATION: Pattern = Pattern::new(
-    r"^\W*\w*(arzt|praktiker|therapeut|opath|olog|opad|optiker|akustiker|meister|berater|direktor|hebamme)(e|in)?\b",
-);
+    Pattern::new(r"\b(tel|telefon|iban|bic|steuer-?n\w+|st\W*nr|ust-id\w*|de\w\w \d{4})\b");
 static LAB: Pattern = Pattern::new("labor|patholog");
 static SPECIMEN: Pattern =
     Pattern::new(r"\bproben?\b|probeneingang|einsend|eingesandt|untersuchungsmaterial");
-static CLOSING: Pattern =
-    Pattern::new(r"\bgrus+(en?)?\b|wunsch(en|t)|^herzlich(st)?\W*$|alles gute|regards");
+static DISPENSER: Pattern = Pattern::new(
+    r"apotheke|optik|akustik|sanitatshaus|physio|podolog|logopad|(rezept|verordnung) v",
+);
+static DOCTOR_LABEL: Pattern = Pattern::new(r"\barzt(in)?\W*$");
+static CLOSING: Pattern = Pattern::new(
+    r"\bgrus+(en?)?\b|wunsch(en|t)|^herzlich(st)?\W*$|hochachtung|alles (gute|liebe)|regards",
+);
 static WEB_ADDRESS: Pattern = Pattern::new(r"@|www\.|\.(de|com|net|org|eu|info|example)\b");
 static ASSIGNED_CLAIM: Pattern =
     Pattern::new("abgetreten|abtretung|(abrechnung|einzug) .*beauftragt");
 static AGENCY_TERM: Pattern = Pattern::new(
-    r"abgetreten|abtretung|(ab|ver)rechnungs(stelle|gesellschaft|zentrum|dienst|service)|rechenzentrum|factoring|im auftrag|beauftragt|treuhand|leistungserbringer|behandelnde",
+    r"abgetreten|abtretung|(ab|ver)rechnungs(stelle|gesellschaft|zentrum|dienst|service)|rechenzentrum|factoring|im auftrag|beauftragt|treuhand|anderkonto|leistungserbringer|behandelnde",
 );
 
 #[derive(Clone, Copy, Debug, Eq, Ord, PartialEq, PartialOrd)]
@@ -52,6 +55,7 @@ pub enum Evidence {
     Profession,
     HealthTerm,
     Title,
+    LegalForm,
     WebAddress,
     GiroCodePayee,
 }
@@ -59,11 +63,16 @@ pub enum Evidence {
 impl Evidence {
     fn weight(self) -> f32 {
         match self {
-            Self::PractitionerLabel => 6.0,
-            Self::Letterhead | Self::SenderLine | Self::Profession => 3.5,
+            Self::PractitionerLabel => 7.0,
+            Self::Profession => 5.0,
+            Self::Letterhead | Self::SenderLine => 3.5,
             Self::HealthTerm | Self::OwnerLabel => 2.5,
             Self::Footer | Self::GiroCodePayee | Self::Signature => 2.0,
-            Self::AddressBlock | Self::FirstRows | Self::Title | Self::WebAddress => 1.5,
+            Self::AddressBlock
+            | Self::FirstRows
+            | Self::Title
+            | Self::LegalForm
+            | Self::WebAddress => 1.5,
         }
     }
 
@@ -78,8 +87,9 @@ pub struct IssuerFacts {
     pub heading_size: f32,
     mentions_agency: bool,
     is_claim_assigned: bool,
-    /// On a lab's invoice, the treating doctor is the one who sent the specimen.
     is_from_lab: bool,
+    fills_prescription: bool,
+    is_prescription: bool,
     web_addresses: String,
     payee: String,
 }
@@ -96,6 +106,8 @@ impl IssuerFacts {
             mentions_agency: AGENCY_TERM.occurs_in(document),
             is_claim_assigned: ASSIGNED_CLAIM.occurs_in(document),
             is_from_lab: SPECIMEN.occurs_in(document) && LAB.occurs_in(document),
+            fills_prescription: DISPENSER.occurs_in(document),
+            is_prescription: PRESCRIPTION_FORM.occurs_in(document),
             web_addresses: shorten_umlauts(&web_addresses),
             payee: giro_code.map(|code| fold_text(&code.payee)).unwrap_or_default(),
         }
@@ -112,20 +124,32 @@ impl IssuerFacts {
         }
     }
 
+    /// The doctor on a lab's invoice sent the specimen, and the one on a pharmacy's prescribed.
+    fn is_referrer(&self, practitioner: &Name) -> bool {
+        (self.is_from_lab && !LAB.is_match(&practitioner.folded))
+            || (self.fills_prescription
+                && DOCTOR_LABEL.is_match(practitioner.span.prefix().folded()))
+    }
+
     pub fn collect_evidence(&self, name: &Name, role: Option<Role>) -> Vec<Evidence> {
-        if self.is_from_lab && role == Some(Role::Practitioner) && !LAB.is_match(&name.folded) {
+        if role == Some(Role::Practitioner) && self.is_referrer(name) {
+            return Vec::new();
+        }
+        let is_dispenser = self.is_prescription && name.folded.contains("apotheke");
+        if self.is_prescription && !is_dispenser {
             return Vec::new();
         }
         let span = name.span;
-        let starts_cell = span.cell_prefix().folded().len() <= 5;
+        let starts_cell = span.cell_prefix().folded().len() <= 6;
         let is_in_sentence =
             span.cell().words().filter(|word| word.text().chars().all(char::is_lowercase)).count()
                 >= 4;
         let stands_out = starts_cell && !is_in_sentence;
+        let follows_bullet = span.cell_prefix().folded().ends_with("| ");
         let mut cells_below =
             std::iter::successors(span.cell_below(), |cell| cell.cell_below()).take(3);
         let checks = [
-            (Evidence::PractitionerLabel, role == Some(Role::Practitioner)),
+            (Evidence::PractitionerLabel, role == Some(Role::Practitioner) || is_dispenser),
             (Evidence::OwnerLabel, role == Some(Role::Owner)),
             (
                 Evidence::Letterhead,
@@ -145,11 +169,16 @@ impl IssuerFacts {
                 Evidence::Profession,
                 (!is_in_sentence || (self.mentions_agency && name.has_title))
                     && name.word_count >= 2
-                    && is_next_to_profession(span),
+                    && (is_next_to_profession(span)
+                        || (stands_out && OCCUPATION.is_match(&name.folded))),
             ),
-            (Evidence::Footer, stands_out && name.word_count >= 2 && is_in_footer(span)),
+            (
+                Evidence::Footer,
+                (stands_out || follows_bullet) && name.word_count >= 2 && is_in_footer(span),
+            ),
             (Evidence::HealthTerm, name.has_health_term),
             (Evidence::Title, name.has_title),
+            (Evidence::LegalForm, LEGAL_FORM.is_match(&name.folded)),
             (
                 Evidence::WebAddress,
                 name.proper_words.iter().any(|word| {

@@ -3,6 +3,7 @@
 mod evidence;
 mod names;
 mod roles;
+mod runs;
 #[cfg(test)]
 mod tests;
 mod vocabulary;
@@ -21,7 +22,8 @@ use crate::layout::{Document, fold_text};
 const MAX_NAME_COUNT: usize = 1000;
 const MIN_SCORE: f32 = 3.0;
 const MIN_CONFIDENT_SCORE: f32 = 5.0;
-const MIN_CLEAR_READING: f32 = 0.6;
+const CERTAIN_SCORE: f32 = 10.0;
+const MIN_CLEAR_READING: f32 = 0.7;
 
 /// One place where a name is printed.
 struct Candidate<'a> {
@@ -54,12 +56,12 @@ pub fn find_provider(
         .rev()
         .map(|candidate| {
             let score = candidate.compute_score(&candidates, &facts);
-            (score + candidate.rate_spelling(&candidates), score, candidate)
+            (dampen_score(score) + candidate.rate_spelling(&candidates), score, candidate)
         })
         .filter(|(_, score, _)| *score >= MIN_SCORE)
         .max_by(|a, b| a.0.total_cmp(&b.0))?;
     Some(Finding {
-        value: best.name.text.clone(),
+        value: best.name.shorten_titles(),
         certainty: best.rate_certainty(score, &candidates),
     })
 }
@@ -85,17 +87,18 @@ impl Candidate<'_> {
         let qualities = [
             (3.0, self.is_complete()),
             (1.0, has_mixed_case),
+            (-3.0, self.has_stray_character()),
             (1.0, self.is_read_twice(candidates)),
         ];
         0.45 * self.evidence.len() as f32
-            + 5.0 * self.name.confidence.min(0.9)
+            + 9.0 * self.name.confidence.min(0.92)
             + sum_weights(qualities)
     }
 
     fn rate_certainty(&self, score: f32, candidates: &[Self]) -> Certainty {
         // One word is a whole name only as a brand that recurs.
-        let is_whole_name = self.is_complete()
-            || (self.is_read_twice(candidates) && score >= 2.0 * MIN_CONFIDENT_SCORE);
+        let is_whole_name =
+            self.is_complete() || (self.is_read_twice(candidates) && score >= CERTAIN_SCORE);
         let names_other_doctor = candidates.iter().any(|other| {
             other.evidence == [Evidence::Title] && !self.name.shares_last_word(other.name)
         });
@@ -105,7 +108,7 @@ impl Candidate<'_> {
             Certainty::Ambiguous
         } else if self.name.span.is_exact() || self.is_read_twice(candidates) {
             Certainty::Confirmed
-        } else if self.name.confidence >= MIN_CLEAR_READING {
+        } else if self.name.confidence >= MIN_CLEAR_READING && !self.has_stray_character() {
             Certainty::Likely
         } else {
             Certainty::PossiblyMisread
@@ -114,14 +117,28 @@ impl Candidate<'_> {
 
     /// A first and a last name, or a name with the kind of practice.
     fn is_complete(&self) -> bool {
-        self.name.proper_words.len() >= 2
-            || (self.name.has_health_term && split_words(&self.name.folded).count() >= 2)
+        let name = self.name;
+        let has_two_parts = name.proper_words.iter().filter(|word| word.len() > 2).count() >= 2
+            || (name.has_health_term && split_words(&name.folded).count() >= 2);
+        has_two_parts && !name.is_slogan
+    }
+
+    /// Tesseract writes a symbol where its German data lacks a letter, as in "Wi$niewski".
+    fn has_stray_character(&self) -> bool {
+        self.name.text.contains(|character: char| {
+            !character.is_alphanumeric() && !" .,-&'’/+".contains(character)
+        })
     }
 
     fn is_read_twice(&self, candidates: &[Self]) -> bool {
         candidates.iter().filter(|other| other.name.proper_words == self.name.proper_words).count()
             >= 2
     }
+}
+
+/// A practice and its practitioner can both be certain. The more legible name then wins.
+fn dampen_score(score: f32) -> f32 {
+    score.min(CERTAIN_SCORE) + 0.15 * (score - CERTAIN_SCORE).max(0.0)
 }
 
 /// A practice that merely shares the patient's surname stays a candidate.

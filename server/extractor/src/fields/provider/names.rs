@@ -1,27 +1,16 @@
-//! Finds the runs of words that could be the name of a person or a business.
+//! Finds the names of persons and businesses.
 
-use super::vocabulary::{HEALTH_TERM, WordClass, classify_word};
+use super::runs::{Token, split_runs, trim_run};
+use super::vocabulary::{HEALTH_TERM, OCCUPATION, WordClass, classify_word};
 use crate::fields::money::is_line_item;
-use crate::fields::rules::Pattern;
 use crate::layout::{Document, Span, fold_text};
+use crate::pattern::Pattern;
 
 const MAX_WORD_COUNT: usize = 12;
 const MAX_NAME_LENGTH: usize = 100;
-/// Logos and bullets are recognized as short words with less confidence than this.
-const MIN_SHORT_WORD_CONFIDENCE: f32 = 0.6;
 
-static POSTCODE_BEFORE: Pattern = Pattern::new(r"\b\d{5} $");
-static HOUSE_NUMBER_AFTER: Pattern = Pattern::new(r"^ \d{1,3}(\D|$)");
-static STREET: Pattern = Pattern::new(r"(stras+e|str\.|gasse|allee)$");
-static STREET_TYPE: Pattern =
-    Pattern::new(r"^(stras+e|str\.|gasse|allee|weg|platz|ring|damm|ufer|markt)$");
+static FACULTY: Pattern = Pattern::new(r"^((med|dent|rer|nat|phil|habil|univ)\.)+$");
 static LETTERS: Pattern = Pattern::new("[a-z]{2,}");
-
-#[derive(Clone, Copy)]
-struct Token<'a> {
-    span: Span<'a>,
-    class: WordClass,
-}
 
 pub struct Name<'a> {
     /// The name's first line.
@@ -34,14 +23,18 @@ pub struct Name<'a> {
     pub confidence: f32,
     pub has_title: bool,
     pub has_health_term: bool,
+    pub is_slogan: bool,
 }
 
 impl<'a> Name<'a> {
     fn from_tokens(tokens: &[Token<'a>]) -> Option<Self> {
         let first = tokens.first()?.span;
         let last = tokens.iter().rfind(|token| token.span.row_index == first.row_index)?.span;
-        let words: Vec<String> = tokens.iter().map(|token| token.span.text()).collect();
-        let text = trim_punctuation(&words.join(" ")).to_owned();
+        let words: String = tokens
+            .iter()
+            .map(|token| token.span.text() + if is_hyphenated(token.span) { "" } else { " " })
+            .collect();
+        let text = trim_punctuation(&words).to_owned();
         let folded = fold_text(&text);
         let proper_words = list_proper_words(tokens);
         let is_name = proper_words.iter().any(|word| word.len() >= 3)
@@ -54,9 +47,18 @@ impl<'a> Name<'a> {
             confidence: tokens.iter().map(|token| token.span.confidence()).fold(1.0, f32::min),
             has_title: tokens.iter().any(|token| token.class == WordClass::Title),
             has_health_term: HEALTH_TERM.is_match(&folded),
+            is_slogan: is_slogan(tokens),
             text,
             folded,
         })
+    }
+
+    /// Writes "Dr. med. dent. Jana Lenz" as "Dr. Jana Lenz", so that the surname fits a list row.
+    pub fn shorten_titles(&self) -> String {
+        let is_person = self.proper_words.len() >= 2 && !self.has_health_term;
+        let words =
+            self.text.split(' ').filter(|word| !is_person || !FACULTY.is_match(&fold_text(word)));
+        words.collect::<Vec<_>>().join(" ")
     }
 
     /// Whether both names end in the same word, as "Dr. W. Harms" and "Praxis Wiebke Harms" do.
@@ -73,6 +75,11 @@ impl<'a> Name<'a> {
     }
 }
 
+/// Whether `word` is the first half of a compound that continues on the next line.
+fn is_hyphenated(word: Span) -> bool {
+    word.folded().ends_with('-') && word.cell_suffix().folded().is_empty()
+}
+
 fn is_same_word(a: &str, b: &str) -> bool {
     a == b || (a.len().abs_diff(b.len()) <= 2 && strsim::normalized_levenshtein(a, b) >= 0.75)
 }
@@ -84,7 +91,7 @@ pub fn split_words(folded: &str) -> impl Iterator<Item = &str> {
 /// `heading_size` is the font size from which a name may continue on a second line.
 pub fn find_names(document: &Document, heading_size: f32) -> Vec<Name<'_>> {
     let mut names = Vec::new();
-    for cell in document.cells().filter(|cell| !is_line_item(*cell)) {
+    for cell in document.cells().filter(|cell| !is_line_item(*cell) || is_in_side_column(*cell)) {
         let mut runs = split_runs(cell);
         if let ([run], Some(second_line)) = (&mut runs[..], find_second_line(cell, heading_size)) {
             run.extend(second_line);
@@ -92,6 +99,12 @@ pub fn find_names(document: &Document, heading_size: f32) -> Vec<Name<'_>> {
         names.extend(runs.iter().filter_map(|run| Name::from_tokens(trim_run(run))));
     }
     names
+}
+
+/// A name beside the table shares its row with a line item, but has its occupation below it.
+fn is_in_side_column(cell: Span) -> bool {
+    cell.cell_below()
+        .is_some_and(|below| below.words().count() <= 3 && OCCUPATION.is_match(below.folded()))
 }
 
 /// The rest of a name that a logo or a narrow column breaks, as in "Zahnforum / Nordstadt".
@@ -105,8 +118,9 @@ fn find_second_line(cell: Span<'_>, heading_size: f32) -> Option<Vec<Token<'_>>>
     let is_single_word = cell.words().count() == 1;
     let has_connector = run[0].class == WordClass::Connector
         || classify_word(cell.words().last()?.folded()) == WordClass::Connector;
-    let is_kind_of_practice = is_single_word && classify_word(cell.folded()) == WordClass::Generic;
-    let continues = if is_kind_of_practice && HEALTH_TERM.is_match(cell.folded()) {
+    let continues = if is_single_word && is_hyphenated(cell) {
+        true
+    } else if is_single_word && HEALTH_TERM.is_match(cell.folded()) {
         has_connector || run.len() == 1 || (is_heading && has_equal_size)
     } else {
         is_heading && (has_connector || (is_single_word && has_equal_size && run.len() == 1))
@@ -114,70 +128,17 @@ fn find_second_line(cell: Span<'_>, heading_size: f32) -> Option<Vec<Token<'_>>>
     (continues && run.len() == below.words().count() && run.len() <= 4).then(|| run.clone())
 }
 
-fn split_runs(cell: Span<'_>) -> Vec<Vec<Token<'_>>> {
-    let mut tokens: Vec<Token> =
-        cell.words().map(|span| Token { span, class: classify_word(span.folded()) }).collect();
-    let is_lowercase = |token: &Token| token.span.text().starts_with(char::is_lowercase);
-    let is_sentence = tokens
-        .iter()
-        .filter(|token| {
-            is_lowercase(token) && matches!(token.class, WordClass::Proper | WordClass::Stop)
-        })
-        .count()
-        >= 2
-        && tokens.len() >= 5;
-    for token in tokens
-        .iter_mut()
-        .filter(|token| matches!(token.class, WordClass::Proper | WordClass::Generic))
-    {
-        let is_noise =
-            token.span.folded().len() <= 2 && token.span.confidence() < MIN_SHORT_WORD_CONFIDENCE;
-        if is_noise || (is_sentence && is_lowercase(token)) {
-            token.class = WordClass::Stop;
-        }
-    }
-    tokens
-        .split(|token| token.class == WordClass::Stop)
-        .flat_map(|run| run.split_inclusive(ends_phrase))
-        .map(<[Token]>::to_vec)
-        .collect()
-}
-
-fn ends_phrase(token: &Token) -> bool {
-    let word = token.span.folded();
-    word.ends_with([',', ';', ':', ')', '!', '|'])
-        || (token.class == WordClass::Proper && word.len() > 5 && word.ends_with('.'))
-}
-
-/// Removes an address and dangling connectors.
-fn trim_run<'a, 'b>(mut run: &'b [Token<'a>]) -> &'b [Token<'a>] {
-    let (Some(first), Some(last)) = (run.first(), run.last()) else {
-        return run;
-    };
-    if POSTCODE_BEFORE.is_match(first.span.cell_prefix().folded()) {
-        return &[];
-    }
-    let has_house_number = HOUSE_NUMBER_AFTER.is_match(last.span.cell_suffix().folded())
-        && !last.span.folded().ends_with(',');
-    if has_house_number || (run.len() == 1 && STREET.is_match(last.span.folded())) {
-        let street_word_count = if STREET_TYPE.is_match(last.span.folded()) { 2 } else { 1 };
-        run = &run[..run.len().saturating_sub(street_word_count)];
-        if run.len() < 2 || run[0].class == WordClass::Connector {
-            return &[];
-        }
-    }
-    let is_content =
-        |token: &Token| token.class != WordClass::Connector && token.span.folded().len() > 1;
-    match (run.iter().position(is_content), run.iter().rposition(is_content)) {
-        (Some(start), Some(end)) => &run[start..=end],
-        _ => &[],
-    }
+/// A name is capitalized throughout or not at all, unlike the slogan "Frisch poliert".
+fn is_slogan(tokens: &[Token]) -> bool {
+    let proper_tokens = || tokens.iter().filter(|token| token.class == WordClass::Proper);
+    proper_tokens().any(|token| !token.is_lowercase())
+        && proper_tokens().any(|token| token.is_lowercase() && token.span.folded().len() > 3)
 }
 
 fn list_proper_words<'a>(tokens: &[Token<'a>]) -> Vec<&'a str> {
     // "für" introduces a field of practice, and a trailing hyphen abbreviates one.
     let is_field_of_practice = |index: usize| {
-        tokens[index].span.folded().ends_with('-')
+        (tokens[index].span.folded().ends_with('-') && !is_hyphenated(tokens[index].span))
             || (index > 0 && tokens[index - 1].span.folded() == "fur")
     };
     (0..tokens.len())

@@ -1,9 +1,10 @@
 //! Decides from its label and its own words whose name a name is.
 
 use super::names::{Name, split_words};
-use super::vocabulary::{WordClass, classify_word};
+use super::vocabulary::{HEALTH_TERM, WordClass, classify_word};
 use crate::fields::label::{has_words, read_label, read_wrapped_label};
-use crate::fields::rules::{Pattern, RuleTable};
+use crate::fields::rules::RuleTable;
+use crate::pattern::Pattern;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum Role {
@@ -19,34 +20,39 @@ pub enum Role {
     ThirdParty,
 }
 
+/// In font sizes.
+const MAX_LABEL_GAP: f32 = 12.0;
+
 /// For the words of the name itself. The first matching rule wins.
 #[rustfmt::skip]
 static NAME_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::Agency, r"rechnungs|rechenzentrum|factoring|inkasso|treuhand|arzte-?service|honorar(kontor|service|buro|stelle|management|zentrum|dienst)|finanz(dienst|service)|finance|\b(pvs|dzr|bfs|zab?)\b .*(gmbh|ag)$|\bpvs\b", "Ärztliche Verrechnungsstelle Süd"),
     (Role::ThirdParty, r"bank\b|bankhaus|kasse\b|kredit|\beg$", "Volksbank Mittelhessen"),
     (Role::ThirdParty, r"versicherung|\b(aok|bkk|ikk|dak|barmer)\b|gericht|finanzamt|gesundheitsamt|kammer\b|verband|^ag ", "Amtsgericht Köln"),
+    (Role::ThirdParty, r"^(hauszahnarzt|fremdlabor)", "Hauszahnarzt Dr. Appel"),
+    (Role::ThirdParty, r"software|payments", "Terminfix Software GmbH"),
     (Role::ThirdParty, r"(zahn|dental)-?(techni|labor)", "Dentallabor Krause"),
 ]);
 
 /// For the words before a name. The keyword nearest to the name wins.
 #[rustfmt::skip]
 static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
-    (Role::ThirdParty, r"(verordn|uberweisende|uberweiser|zuweis|einsend|einweis|veranlass|anforder)\w*( \w*arzt\w*)?|rezept\w*|empfehlung|uberwiesen|hausarzt\w*:
+    (Role::ThirdParty, r"(verordn|uberweisende|uberweiser|zuweis|einsend|einweis|veranlass|anforder)\w*( \w*arzt\w*)?:?|rezept\w*|empfehlung|uberwiesen|haus(zahn)?arzt\w*:?
         |uberweisung (von|durch)", "auf Verordnung von"),
     (Role::ThirdParty, r"geschaftsfuhr\w*|\bgf\b|vorstand|vorsitz\w*|\w+srat\b|(sach)?bearb\w*|sekretariat|\bi\. ?a\.|bedient\w*|beriet|kassierer\w*|fremdlabor|(erstellt|gebucht) (mit|uber)|software|powered by|\bsitz\b", "Geschäftsführung:"),
-    (Role::Patient, r"\b(patient(in)?|pat\.|versicherte[rn]?|kund(e|in)|kind|betreute|klient(in)?|teilnehmer(in)?|mitglied|kaufer)(:|\s|$)|(behandelte|versicherte) person|behandelt wurde
+    (Role::Patient, r"\b(patient(in)?|pat\.|versicherte[rn]?|kund(e|in)|kind|mutter|betreute|klient(in)?|teilnehmer(in)?|mitglied|kaufer)(:| |\b|$)|(behandelte|versicherte) person|behandelt wurde
         |(rechnungs|leistungs)(empfanger\w*|adresse|anschrift)|zahlungspflichtig\w*|rechnung an|geehrte[rs]?|\bliebe[r]? (frau|herr|familie)|guten tag", "Behandelte Person:"),
     (Role::Practitioner, r"\b(im|in) (auftrage?|namen)|\bnamens\b|(fur|auf) rechnung (von|de[rs])|(forderung|leistungen|honorar|liquidation|rechnung) (de[rs]|von|ihre[rs])\b", "im Auftrag von"),
-    (Role::Practitioner, r"leistungserbringer\w*|rechnungs(aus)?steller\w*|behandler\w*|behandelnde\w*|behandelt hat|es behandelte|glaubiger:|verkaufer
-        |(behandlung|behandelt|erbracht|durchgefuhrt|leistung(en)?) (durch|bei|von)|\b(therapeut|(zahn|wahl)?arzt|praxis|hebamme)(in)?:|\bihre? (\w*arzt|therapeut|heilpraktiker|hebamme|praxis)(in)?\b", "Behandlung durch"),
-    (Role::Owner, r"\binh\b|inhaber\S*|kontoname|anbieter|aussteller|firma:|arztliche leitung|zahlungsempfanger|^abs\b|absender", "Inh."),
+    (Role::Practitioner, r"leistungserbringer\w*|rechnungs(aus)?steller\w*|behandler\w*|^beh\.|behandelnde\w*|behandelt hat|es behandelte|glaubiger:|verkaufer|veranstalter:|mandant(en|in)|liquidationsberechtigt\w*|erbrachte|leistende\w* \w+|untersuchende\w*
+        |(behandlung|behandelt|betreut|untersucht|befundet|verkauft|erbracht|durchgefuhrt|leistung(en)?) (durch|bei|von)|\b(therapeut|(zahn|wahl)?arzt|praxis|hebamme|anasthesist)(in)?:|\bihre? (\w*arzt|therapeut|heilpraktiker|hebamme|praxis)(in)?\b", "Behandlung durch"),
+    (Role::Owner, r"\binh\b|inhaber\S*|kontoname|anbieter|aussteller|firma:|(firmen|handels)name|arztliche leitung|zahlungsempfanger|^abs\b|absender|(^|\t)(von|bei)[:\t]|einkauf bei", "Inh."),
 ]);
 
 static AGENCY_TAGLINE: Pattern = Pattern::new(
-    "(ab|ver)rechnungs(gesellschaft|zentrum|dienst|service)|verrechnungsstelle|rechenzentrum|factoring|liquidation fur (arzte|heil)",
+    "(ab|ver)rechnungs(gesellschaft|zentrum|dienst|service)|verrechnungsstelle|arztliche (ab|ver)rechnung |rechenzentrum|factoring|(liquidation|abrechnung) fur ((zahn)?arzte|heil|hebammen|therapeuten)",
 );
 static FORM_OF_ADDRESS: Pattern =
-    Pattern::new(r"^\W*((an|fur|herrn?|frau|familie|eheleute|und)\W*)+$");
+    Pattern::new(r"^\W*((an|fur|herrn?|herm|frau|familie|eheleute|und)\W*)+$");
 static BIRTH_DATE_AFTER: Pattern = Pattern::new(r"^[ ,(]*(geb\b|geboren|\* ?\d\d?\.)");
 
 pub fn find_role(name: &Name) -> Option<Role> {
@@ -55,6 +61,7 @@ pub fn find_role(name: &Name) -> Option<Role> {
     }
     NAME_RULES
         .find_first(&name.folded)
+        .or_else(|| is_introduced_as_own(name).then_some(Role::Practitioner))
         .or_else(|| classify_label(&read_label(name.span.prefix()), name))
         .or_else(|| classify_label(&read_wrapped_label(name.span)?, name))
         .or_else(|| has_agency_tagline(name).then_some(Role::Agency))
@@ -68,6 +75,9 @@ fn classify_label(label: &str, name: &Name) -> Option<Role> {
         split_words(rest).filter(|word| classify_word(word) == WordClass::Proper).count();
     let is_provider_name = name.has_title || name.has_health_term;
     let applies = match role {
+        Role::Patient | Role::ThirdParty if rest.contains('\t') && is_in_other_column(name) => {
+            false
+        }
         Role::Practitioner | Role::ThirdParty if is_provider_name => {
             skipped_word_count == 0 || (skipped_word_count <= 2 && !rest.contains('\t'))
         }
@@ -78,9 +88,22 @@ fn classify_label(label: &str, name: &Name) -> Option<Role> {
     applies.then_some(role)
 }
 
+/// Recognizes "Ihre Hebamme Jana Lenz", where the label's noun has become part of the name.
+fn is_introduced_as_own(name: &Name) -> bool {
+    name.has_health_term
+        && name.proper_words.len() >= 2
+        && !name.folded.starts_with(name.proper_words[0])
+        && matches!(name.span.cell_prefix().folded(), "ihr " | "ihre ")
+}
+
+/// Whether the text to the left of `name` belongs to another block, such as the address field.
+fn is_in_other_column(name: &Name) -> bool {
+    name.span.leading_gap() > MAX_LABEL_GAP
+}
+
 fn has_agency_tagline(name: &Name) -> bool {
     !name.has_title
-        && name.span.cell_below().is_some_and(|tagline| {
+        && name.span.cell_below().into_iter().chain([name.span.cell()]).any(|tagline| {
             tagline.words().count() <= 6 && AGENCY_TAGLINE.is_match(tagline.folded())
         })
 }
@@ -89,13 +112,14 @@ fn has_agency_tagline(name: &Name) -> bool {
 fn is_addressee(name: &Name) -> bool {
     let prefix = name.span.cell_prefix();
     let introductions = [
-        Some(name.span.prefix()),
+        Some(name.span.prefix()).filter(|_| !is_in_other_column(name)),
         Some(prefix),
         name.span.cell_above().filter(|_| prefix.folded().is_empty()),
     ];
     name.span.page_index() == 0
         && !name.has_health_term
         && !(name.has_title && has_words(name.span.cell_suffix().folded()))
+        && !HEALTH_TERM.is_match(name.span.cell_suffix().folded())
         && introductions.into_iter().flatten().any(|text| FORM_OF_ADDRESS.is_match(text.folded()))
 }
 

@@ -36,8 +36,8 @@ fn prefers_a_name_to_a_generic_description() {
 #[test]
 fn keeps_connectors_and_accents() {
     assert_eq!(
-        read_provider(&["Dr. med. Zoë van der Wał", "Fachärztin für Orthopädie"]),
-        "Dr. med. Zoë van der Wał"
+        read_provider(&["Dr. Zoë van der Wał", "Fachärztin für Orthopädie"]),
+        "Dr. Zoë van der Wał"
     );
 }
 
@@ -154,4 +154,67 @@ fn joins_a_name_that_spans_two_lines() {
 fn reads_a_name_that_only_the_footer_gives() {
     let rows = ["Rechnung", "Summe  120,00", "Augenzentrum Mitte | Tel. 0221 12345"];
     assert_eq!(read_provider(&rows), "Augenzentrum Mitte");
+}
+
+#[test]
+fn drops_the_faculty_from_a_title() {
+    let rows = ["Dr. med. dent. Jana Lenz", "Zahnärztin"];
+    assert_eq!(read_provider(&rows), "Dr. Jana Lenz");
+}
+
+#[test]
+fn finds_a_name_beside_the_address_field() {
+    let rows = [
+        "Frau                                    Jana Lenz",
+        "Ute Brandt                              Heilpraktikerin",
+    ];
+    assert_eq!(read_provider(&rows), "Jana Lenz");
+}
+
+#[test]
+fn finds_a_name_beside_the_line_items() {
+    let rows = ["Jana Lenz          Beratung  20,00", "Heilpraktikerin    Massage   30,00"];
+    assert_eq!(read_provider(&rows), "Jana Lenz");
+}
+
+#[test]
+fn prefers_a_pharmacy_to_the_doctor_who_prescribed() {
+    let rows = ["Linden-Apotheke", "Privatrezept vom 02.02.2026", "Arzt: Dr. Bodo Abel"];
+    assert_eq!(read_provider(&rows), "Linden-Apotheke");
+}
+
+#[test]
+fn prefers_the_pharmacy_to_the_stamp_on_a_prescription() {
+    let rows = [
+        "Bezugsdatum",
+        "Dr. Bodo Abel",
+        "Facharzt für Innere Medizin",
+        "04.02.2026 Linden-Apotheke",
+    ];
+    assert_eq!(read_provider(&rows), "Linden-Apotheke");
+}
+
+#[test]
+fn joins_a_name_that_a_hyphen_breaks() {
+    let rows = ["Linden-", "Apotheke"];
+    assert_eq!(read_provider(&rows), "Linden-Apotheke");
+}
+
+#[test]
+fn keeps_the_number_in_a_brand() {
+    let rows = ["Motus 069 GmbH · Amselweg 3 · 50823 Köln"];
+    assert_eq!(read_provider(&rows), "Motus 069 GmbH");
+}
+
+#[test]
+fn prefers_a_name_to_a_slogan() {
+    let rows =
+        ["Rundum geborgen  Jana Lenz", "Amselweg 3       Ringweg 8", "50823 Köln       50823 Köln"];
+    assert_eq!(read_provider(&rows), "Jana Lenz");
+}
+
+#[test]
+fn flags_a_name_with_a_symbol_for_a_letter() {
+    let document = Document::from_text("Dr. Adam Wi$niewski\nZahnarzt", 0.9);
+    assert_eq!(find_provider(&document, None, &[]).unwrap().certainty, Certainty::PossiblyMisread);
 }
