@@ -15,7 +15,7 @@ const KEYWORDS: &str = "
     kostenplan leistungsdatum leistungserbringer leistungszeitraum lieferdatum liquidation
     liquidationsbetrag minderung patient patientenanteil privatanteil rechnung rechnungsbetrag
     rechnungsdatum rechnungsnummer rechnungssumme rechnungstag restbetrag rezept ruckgeld summe
-    ubertrag uberweisen verordnung versichertenanteil zahlbar zahlbetrag zwischensumme";
+    ubertrag uberweisen uberweiser verordnung versichertenanteil zahlbar zahlbetrag zwischensumme";
 
 static LETTERS: Pattern = Pattern::new("[a-z]{5,}");
 static WORD: Pattern = Pattern::new("[a-z]{3,}");

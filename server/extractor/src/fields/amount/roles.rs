@@ -56,7 +56,7 @@ static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
         |(anteil|leistung|abz\w*\.?|zahlt|ubernimmt|tragt|pauschale) .{0,25}(kasse|gkv|bkk|aok|bema|kostentrager)|kasse (zahlt|ubernimmt|tragt|\(?[89]0 ?%)", "abzüglich Festzuschuss"),
     (Role::Discount, r"rabatt|nachlass|minderung|gutschein|ermas+igung|abschlag (von )?\(?\d+ ?(%|v\. ?h)|% abschlag|kulanz|coupon", "Minderung 25 % nach § 6a GOÄ"),
     (Role::Payable, r"\boffen|rest(betrag|zahlung|summe|forderung|\b)|verbleib|\bsaldo|\bnoch zu|nachzahlung|balance", "Noch offen"),
-    (Role::Paid, r"(an|voraus|abschlags|akonto|teil|bar|karten)-?zahlung|vorschuss|vorkasse|\bdepot\b|kaution|\b(an)?[bg]ezahlt|erhalten(e|\W*$)|beglichen
+    (Role::Paid, r"(an|voraus|abschlags|akonto|teil|bar|karten)-?zahlung|vorschuss|vorkasse|a ?[ck]onto|\bdepot\b|kaution|\b(an)?[bg]ezahlt|erhalten(e|\W*$)|beglichen
         |zahlungseingang\W*$|zahlung vom|geleistet|guthaben|^\W*(bar|bargeld|ec|karte)\b|(^\W*|, )(girocard|visa|mastercard|kreditkarte|paypal)\b|\bpaid", "per EC-Karte bezahlt"),
     (Role::Tax, r"mwst|\bust\b|steuer\b|steuerbetrag|\bvat\b", "zzgl. 19 % MwSt."),
     (Role::Discount, r"^\W*abz(ugl|gl|ug\b)|^\./\.|vorteil", "abzgl. Aktion"),

@@ -42,7 +42,7 @@ static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
         |zeitraum|leistungszeit|^wann\b|zeit vom|date of service|service date", "Leistungsdatum"),
     (Role::Invoice, r"(rechnungs?|beleg|ausstellungs|liquidations|druck|\bre|\brg|\brechn)\W{0,2}(datum|dat\b|tag)|\bdat(um|e)\b|ausgestellt|erstellt|geschrieben|gedruckt", "Re.-Datum"),
     (Role::Invoice, r"(rechnung|liquidation|quittung|beleg|\bnr\b)[^\t]*\d\S*\s+vom\W*$|(rechnung|liquidation|quittung) vom|, den\W*$", "Rechnung 2025-17 vom"),
-    (Role::Service, r"behandlung|behandelt am|termin|sitzung|untersuchung|beratung|besuch|vorstellung|wahrgenommen|anamnese|konsultation|therapie\b|erbracht|\bleistung(en)?\b|(durch|aus)gefuhrt|treatment", "osteopathische Behandlung am"),
+    (Role::Service, r"behandlung|behandelt am|termin|sitzung|untersuchung|beratung|besuch|vorstellung|wahrgenommen|anamnese|konsultation|therapie\b|erbracht|geleistet vom|\bleistung(en)?\b|(durch|aus)gefuhrt|treatment", "osteopathische Behandlung am"),
     (Role::Service, r"opathie|punktur|massage|gymnastik|praktik\b|reinigung|drainage|prophylaxe|impfung", "Akupunktur am"),
     (Role::Service, r"aufnahme|\baufn\.|aufgenommen|aufenthalt|stationar|entlass|verweildauer|operation|eingriff|eingegliedert|eingliederung", "Stationär vom"),
     (Role::Service, r"abgabe|abgegeben|gekauft|versorgung|lieferung|geliefert|abholung|abgeholt|ubergabe|anpassung|entnahme|abnahme|\b(proben|material)?eingang|bereitschaft|betreuung|kurs", "Abgabe"),
@@ -53,7 +53,7 @@ static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
 static TRAILING_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::Birth, r"^ (geboren|zur welt|entbunden)", " geborenen Sohn"),
     (Role::Unrelated, r"^[a-z ]{0,30}(verordnet|bewilligt|genehmigt|fallig|abgebucht|eingezogen|uberweisen|konto)", " auf unser Konto"),
-    (Role::Payment, r"^[a-z ]{0,20}([bg]ezahlt|beglichen|(dankend|bar) erhalten)", " bar bezahlt"),
+    (Role::Payment, r"^[a-z ]{0,20}([bg]ezahlt|beglichen|eingegangen|(dankend|bar) erhalten)", " bar bezahlt"),
     (Role::Service, r"^([a-z ,]|\d\.?){0,110}(behand|untersuch|durchgefuhrt|erbracht|berat|praxis|punktur|teilgenommen|bei (mir|uns))", " in meiner Praxis untersucht"),
 ]);
 
@@ -69,6 +69,8 @@ static EXPLICIT_LABEL_END: Pattern =
     Pattern::new(r"(:|\b(am|vom|bis|zum|geb\.)|datum|ziel|fallig\w*)\t$");
 /// A bare "Datum" may head the line items instead.
 static INVOICE_HEADER: Pattern = Pattern::new(r"rechn|ausstell|beleg|\br[eg]\b");
+/// A label with its own value, as in "Diagnose: Migräne", does not reach into the next line.
+static FILLED_IN_LABEL: Pattern = Pattern::new(r"^\w+: .*[a-z]{5}\)?$");
 static PAYMENT_ITEM: Pattern =
     Pattern::new(r"^\s(ihre )?((an|voraus|abschlags)?zahlung|vorschuss|bezahlt\t)");
 pub static TIME: Pattern = Pattern::new(r"\b\d\d?:\d\d\b");
@@ -115,7 +117,7 @@ fn find_role(value: Span, previous: Option<&Mention>) -> Role {
 
 /// Classifies a date that starts its cell, from the cells to its left and above it.
 fn find_cell_role(value: Span, label: Span, previous_in_row: Option<&Mention>) -> Role {
-    let header = value.header();
+    let header = value.header().filter(|header| !FILLED_IN_LABEL.is_match(header.folded()));
     let is_priced = is_line_item(value)
         || (value.prefix().folded().is_empty() && value.suffix().cells().any(is_bare_price));
     let is_described_item = is_priced && has_words(value.row().folded());

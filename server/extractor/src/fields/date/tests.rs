@@ -205,3 +205,15 @@ fn flags_an_invoice_date_that_stands_in_for_an_unread_one() {
     let rows = ["Rechnungsdatum: 15.02.2026"];
     assert_eq!(find_in_rows(&rows, 0.9).unwrap().certainty, Certainty::Ambiguous);
 }
+
+#[test]
+fn does_not_label_a_date_by_the_diagnosis_above_it() {
+    let rows = [
+        "Diagnose: Migräne",
+        "Mittwoch, 04.02.2026",
+        "Beratung  20,00",
+        "Mittwoch, 11.02.2026",
+        "Massage  30,00",
+    ];
+    assert_eq!(read_date(&rows), "2026-02-04");
+}

@@ -13,19 +13,21 @@ use crate::pattern::Pattern;
 use crate::statistics::find_median;
 
 const HEADING_SIZE_RATIO: f32 = 1.25;
+/// In font sizes. A dash between a name and its occupation is often not recognized.
+const MAX_OCCUPATION_GAP: f32 = 6.0;
 const FOOTER_ROW_COUNT: usize = 5;
 const LETTERHEAD_ROW_COUNT: usize = 8;
 
 static ADDRESS_AFTER: Pattern = Pattern::new(r"[a-z.] ?\d{1,3} ?[a-z]?\b.{1,6}\d{5} [a-z]");
 static POSTCODE_AND_CITY: Pattern = Pattern::new(r"\b\d{5} [a-z]{3}");
+static SEPARATOR_BEFORE: Pattern = Pattern::new("[|:*~-] $");
 static CONTACT_DETAIL: Pattern =
     Pattern::new(r"\b(tel|telefon|iban|bic|steuer-?n\w+|st\W*nr|ust-id\w*|de\w\w \d{4})\b");
 static LAB: Pattern = Pattern::new("labor|patholog");
 static SPECIMEN: Pattern =
     Pattern::new(r"\bproben?\b|probeneingang|einsend|eingesandt|untersuchungsmaterial");
-static DISPENSER: Pattern = Pattern::new(
-    r"apotheke|optik|akustik|sanitatshaus|physio|podolog|logopad|(rezept|verordnung) v",
-);
+static DISPENSER: Pattern =
+    Pattern::new(r"apotheke|optik|akustik|sanitatshaus|physio|podolog|logopad|rezept|verordnung");
 static DOCTOR_LABEL: Pattern = Pattern::new(r"\barzt(in)?\W*$");
 static CLOSING: Pattern = Pattern::new(
     r"\bgrus+(en?)?\b|wunsch(en|t)|^herzlich(st)?\W*$|hochachtung|alles (gute|liebe)|regards",
@@ -65,8 +67,8 @@ impl Evidence {
         match self {
             Self::PractitionerLabel => 7.0,
             Self::Profession => 5.0,
-            Self::Letterhead | Self::SenderLine => 3.5,
-            Self::HealthTerm | Self::OwnerLabel => 2.5,
+            Self::Letterhead | Self::SenderLine | Self::OwnerLabel => 3.5,
+            Self::HealthTerm => 2.5,
             Self::Footer | Self::GiroCodePayee | Self::Signature => 2.0,
             Self::AddressBlock
             | Self::FirstRows
@@ -145,7 +147,7 @@ impl IssuerFacts {
             span.cell().words().filter(|word| word.text().chars().all(char::is_lowercase)).count()
                 >= 4;
         let stands_out = starts_cell && !is_in_sentence;
-        let follows_bullet = span.cell_prefix().folded().ends_with("| ");
+        let starts_phrase = stands_out || SEPARATOR_BEFORE.is_match(span.cell_prefix().folded());
         let mut cells_below =
             std::iter::successors(span.cell_below(), |cell| cell.cell_below()).take(3);
         let checks = [
@@ -170,12 +172,9 @@ impl IssuerFacts {
                 (!is_in_sentence || (self.mentions_agency && name.has_title))
                     && name.word_count >= 2
                     && (is_next_to_profession(span)
-                        || (stands_out && OCCUPATION.is_match(&name.folded))),
+                        || (!is_in_sentence && starts_phrase && OCCUPATION.is_match(&name.folded))),
             ),
-            (
-                Evidence::Footer,
-                (stands_out || follows_bullet) && name.word_count >= 2 && is_in_footer(span),
-            ),
+            (Evidence::Footer, starts_phrase && name.word_count >= 2 && is_in_footer(span)),
             (Evidence::HealthTerm, name.has_health_term),
             (Evidence::Title, name.has_title),
             (Evidence::LegalForm, LEGAL_FORM.is_match(&name.folded)),
@@ -215,7 +214,11 @@ fn shorten_umlauts(text: &str) -> String {
 fn is_next_to_profession(name: Span) -> bool {
     let is_occupation =
         |text: Span| OCCUPATION.is_match(text.folded()) && !text.folded().contains(':');
-    if is_occupation(name.cell_suffix()) || name.cell_below().is_some_and(is_occupation) {
+    let is_followed_by_occupation = name.suffix().cells().next().is_some_and(|next| {
+        is_occupation(next)
+            && (name.cell_suffix().folded().len() > 1 || next.leading_gap() < MAX_OCCUPATION_GAP)
+    });
+    if is_followed_by_occupation || name.cell_below().is_some_and(is_occupation) {
         return true;
     }
     [Some(name.cell_suffix()), Some(name.cell_prefix()), name.cell_below(), name.cell_above()]

@@ -20,7 +20,7 @@ use crate::layout::{Document, fold_text};
 
 /// Far more than five pages hold. It bounds the quadratic comparison of names.
 const MAX_NAME_COUNT: usize = 1000;
-const MIN_SCORE: f32 = 3.0;
+const MIN_SCORE: f32 = 2.5;
 const MIN_CONFIDENT_SCORE: f32 = 5.0;
 const CERTAIN_SCORE: f32 = 10.0;
 const MIN_CLEAR_READING: f32 = 0.7;
@@ -86,6 +86,9 @@ impl Candidate<'_> {
         let has_mixed_case = text.contains(char::is_uppercase) && text.contains(char::is_lowercase);
         let qualities = [
             (3.0, self.is_complete()),
+            (2.0, !self.is_complete() && self.is_brand()),
+            // A person's name is the likelier to have a letter that Tesseract's German data lacks.
+            (1.2, self.name.has_health_term && !self.name.has_title && self.evidence.len() >= 3),
             (1.0, has_mixed_case),
             (-3.0, self.has_stray_character()),
             (1.0, self.is_read_twice(candidates)),
@@ -121,6 +124,14 @@ impl Candidate<'_> {
         let has_two_parts = name.proper_words.iter().filter(|word| word.len() > 2).count() >= 2
             || (name.has_health_term && split_words(&name.folded).count() >= 2);
         has_two_parts && !name.is_slogan
+    }
+
+    /// A logo of one word that the web address repeats.
+    fn is_brand(&self) -> bool {
+        self.name.span.cell().words().count() == 1
+            && [Evidence::Letterhead, Evidence::WebAddress]
+                .iter()
+                .all(|evidence| self.evidence.contains(evidence))
     }
 
     /// Tesseract writes a symbol where its German data lacks a letter, as in "Wi$niewski".

@@ -37,7 +37,9 @@ impl<'a> Name<'a> {
         let text = trim_punctuation(&words).to_owned();
         let folded = fold_text(&text);
         let proper_words = list_proper_words(tokens);
+        let has_title = tokens.iter().any(|token| token.class == WordClass::Title);
         let is_name = proper_words.iter().any(|word| word.len() >= 3)
+            && (has_title || !last.folded().ends_with(':'))
             && tokens.len() <= MAX_WORD_COUNT
             && folded.len() <= MAX_NAME_LENGTH;
         is_name.then(|| Self {
@@ -45,7 +47,7 @@ impl<'a> Name<'a> {
             proper_words,
             word_count: tokens.len(),
             confidence: tokens.iter().map(|token| token.span.confidence()).fold(1.0, f32::min),
-            has_title: tokens.iter().any(|token| token.class == WordClass::Title),
+            has_title,
             has_health_term: HEALTH_TERM.is_match(&folded),
             is_slogan: is_slogan(tokens),
             text,
@@ -122,17 +124,24 @@ fn find_second_line(cell: Span<'_>, heading_size: f32) -> Option<Vec<Token<'_>>>
         true
     } else if is_single_word && HEALTH_TERM.is_match(cell.folded()) {
         has_connector || run.len() == 1 || (is_heading && has_equal_size)
+    } else if is_single_word && run.len() == 1 && HEALTH_TERM.is_match(below.folded()) {
+        is_heading
+            && !OCCUPATION.is_match(below.folded())
+            && cell.cell_above().is_none_or(|above| above.font_size() < heading_size)
     } else {
         is_heading && (has_connector || (is_single_word && has_equal_size && run.len() == 1))
     };
     (continues && run.len() == below.words().count() && run.len() <= 4).then(|| run.clone())
 }
 
-/// A name is capitalized throughout or not at all, unlike the slogan "Frisch poliert".
+/// Recognizes "Osteopathie in Kassel", and "Frisch poliert" by its mixed capitalization.
 fn is_slogan(tokens: &[Token]) -> bool {
     let proper_tokens = || tokens.iter().filter(|token| token.class == WordClass::Proper);
-    proper_tokens().any(|token| !token.is_lowercase())
-        && proper_tokens().any(|token| token.is_lowercase() && token.span.folded().len() > 3)
+    let has_mixed_case = proper_tokens().any(|token| !token.is_lowercase())
+        && proper_tokens().any(|token| token.is_lowercase() && token.span.folded().len() > 3);
+    let names_only_town = proper_tokens().count() == 1
+        && matches!(tokens, [.., connector, _] if connector.span.folded() == "in");
+    has_mixed_case || names_only_town
 }
 
 fn list_proper_words<'a>(tokens: &[Token<'a>]) -> Vec<&'a str> {

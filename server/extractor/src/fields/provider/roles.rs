@@ -20,8 +20,9 @@ pub enum Role {
     ThirdParty,
 }
 
-/// In font sizes.
-const MAX_LABEL_GAP: f32 = 12.0;
+// In font sizes. Text further to the left belongs to another block, such as the address field.
+const MAX_LABEL_GAP: f32 = 16.0;
+const MAX_FORM_OF_ADDRESS_GAP: f32 = 10.0;
 
 /// For the words of the name itself. The first matching rule wins.
 #[rustfmt::skip]
@@ -37,27 +38,32 @@ static NAME_RULES: RuleTable<Role> = RuleTable::new(&[
 /// For the words before a name. The keyword nearest to the name wins.
 #[rustfmt::skip]
 static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
-    (Role::ThirdParty, r"(verordn|uberweisende|uberweiser|zuweis|einsend|einweis|veranlass|anforder)\w*( \w*arzt\w*)?:?|rezept\w*|empfehlung|uberwiesen|haus(zahn)?arzt\w*:?
+    (Role::ThirdParty, r"(verordn|uberweisende|uberweiser|zuweis|einsend|einweis|veranlass|anforder)\w*( \w*arzt\w*| praxis)?:?|rezept\w*|empfehlung|empfohlen|anraten|uberwiesen|haus(zahn)?arzt\w*:?
         |uberweisung (von|durch)", "auf Verordnung von"),
     (Role::ThirdParty, r"geschaftsfuhr\w*|\bgf\b|vorstand|vorsitz\w*|\w+srat\b|(sach)?bearb\w*|sekretariat|\bi\. ?a\.|bedient\w*|beriet|kassierer\w*|fremdlabor|(erstellt|gebucht) (mit|uber)|software|powered by|\bsitz\b", "Geschäftsführung:"),
     (Role::Patient, r"\b(patient(in)?|pat\.|versicherte[rn]?|kund(e|in)|kind|mutter|betreute|klient(in)?|teilnehmer(in)?|mitglied|kaufer)(:| |\b|$)|(behandelte|versicherte) person|behandelt wurde
         |(rechnungs|leistungs)(empfanger\w*|adresse|anschrift)|zahlungspflichtig\w*|rechnung an|geehrte[rs]?|\bliebe[r]? (frau|herr|familie)|guten tag", "Behandelte Person:"),
-    (Role::Practitioner, r"\b(im|in) (auftrage?|namen)|\bnamens\b|(fur|auf) rechnung (von|de[rs])|(forderung|leistungen|honorar|liquidation|rechnung) (de[rs]|von|ihre[rs])\b", "im Auftrag von"),
+    (Role::Practitioner, r"\b(im|in) (auftrage?|namen)|\bnamens\b|rechnen ab fur|(fur|auf) rechnung (von|de[rs])|(forderung|leistungen|honorar|liquidation|rechnung) (de[rs]|von|ihre[rs])\b", "im Auftrag von"),
     (Role::Practitioner, r"leistungserbringer\w*|rechnungs(aus)?steller\w*|behandler\w*|^beh\.|behandelnde\w*|behandelt hat|es behandelte|glaubiger:|verkaufer|veranstalter:|mandant(en|in)|liquidationsberechtigt\w*|erbrachte|leistende\w* \w+|untersuchende\w*
-        |(behandlung|behandelt|betreut|untersucht|befundet|verkauft|erbracht|durchgefuhrt|leistung(en)?) (durch|bei|von)|\b(therapeut|(zahn|wahl)?arzt|praxis|hebamme|anasthesist)(in)?:|\bihre? (\w*arzt|therapeut|heilpraktiker|hebamme|praxis)(in)?\b", "Behandlung durch"),
-    (Role::Owner, r"\binh\b|inhaber\S*|kontoname|anbieter|aussteller|firma:|(firmen|handels)name|arztliche leitung|zahlungsempfanger|^abs\b|absender|(^|\t)(von|bei)[:\t]|einkauf bei", "Inh."),
+        |(behandlung|behandelt|betreut|untersucht|befundet|verkauft|erbracht|durchgefuhrt|leistung(en)?)( am [\d.]+)? (durch|bei|von)|\b(therapeut|(zahn|wahl)?arzt|praxis|hebamme|anasthesist)(in)?:|\b(ihr|dein)e? (\w*arzt|therapeut|heilpraktiker|hebamme|praxis)(in)?\b", "Behandlung durch"),
+    (Role::Owner, r"\binh\b|inhaber\S*|kontoname|anbieter|aussteller|firma:|(firmen|handels)name|arztl(\.|iche) leitung|zahlungsempfanger|^abs\b|absender|(^|\t)(von|bei)[:\t]|einkauf bei", "Inh."),
 ]);
 
 static AGENCY_TAGLINE: Pattern = Pattern::new(
-    "(ab|ver)rechnungs(gesellschaft|zentrum|dienst|service)|verrechnungsstelle|arztliche (ab|ver)rechnung |rechenzentrum|factoring|(liquidation|abrechnung) fur ((zahn)?arzte|heil|hebammen|therapeuten)",
+    r"(ab|ver)rechnungs(gesellschaft|zentrum|dienst|service)|verrechnung(sstelle|\b)|arztliche abrechnung |rechenzentrum|factoring|(liquidation|abrechnung) fur ((zahn)?arzte|heil|hebammen|therapeuten)",
 );
 static FORM_OF_ADDRESS: Pattern =
     Pattern::new(r"^\W*((an|fur|herrn?|herm|frau|familie|eheleute|und)\W*)+$");
+/// The sender of a printed mail, as in "Terminfix <belege@…>", is mostly a booking service.
+static MAILBOX_AFTER: Pattern = Pattern::new(r"^ <(no-?reply|belege?|buchung\w*|receipts?)@");
 static BIRTH_DATE_AFTER: Pattern = Pattern::new(r"^[ ,(]*(geb\b|geboren|\* ?\d\d?\.)");
 
 pub fn find_role(name: &Name) -> Option<Role> {
     if BIRTH_DATE_AFTER.is_match(name.span.cell_suffix().folded()) {
         return Some(Role::Patient);
+    }
+    if MAILBOX_AFTER.is_match(name.span.cell_suffix().folded()) && !name.has_health_term {
+        return Some(Role::Agency);
     }
     NAME_RULES
         .find_first(&name.folded)
@@ -75,7 +81,9 @@ fn classify_label(label: &str, name: &Name) -> Option<Role> {
         split_words(rest).filter(|word| classify_word(word) == WordClass::Proper).count();
     let is_provider_name = name.has_title || name.has_health_term;
     let applies = match role {
-        Role::Patient | Role::ThirdParty if rest.contains('\t') && is_in_other_column(name) => {
+        Role::Patient | Role::ThirdParty
+            if rest.contains('\t') && name.span.leading_gap() > MAX_LABEL_GAP =>
+        {
             false
         }
         Role::Practitioner | Role::ThirdParty if is_provider_name => {
@@ -96,11 +104,6 @@ fn is_introduced_as_own(name: &Name) -> bool {
         && matches!(name.span.cell_prefix().folded(), "ihr " | "ihre ")
 }
 
-/// Whether the text to the left of `name` belongs to another block, such as the address field.
-fn is_in_other_column(name: &Name) -> bool {
-    name.span.leading_gap() > MAX_LABEL_GAP
-}
-
 fn has_agency_tagline(name: &Name) -> bool {
     !name.has_title
         && name.span.cell_below().into_iter().chain([name.span.cell()]).any(|tagline| {
@@ -112,7 +115,7 @@ fn has_agency_tagline(name: &Name) -> bool {
 fn is_addressee(name: &Name) -> bool {
     let prefix = name.span.cell_prefix();
     let introductions = [
-        Some(name.span.prefix()).filter(|_| !is_in_other_column(name)),
+        Some(name.span.prefix()).filter(|_| name.span.leading_gap() <= MAX_FORM_OF_ADDRESS_GAP),
         Some(prefix),
         name.span.cell_above().filter(|_| prefix.folded().is_empty()),
     ];

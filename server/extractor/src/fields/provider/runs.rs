@@ -7,6 +7,7 @@ use crate::pattern::Pattern;
 /// Logos and bullets are recognized as short words with less confidence than this.
 const MIN_SHORT_WORD_CONFIDENCE: f32 = 0.6;
 
+static BULLET: Pattern = Pattern::new(r"^[^\w&]$");
 static POSTCODE_BEFORE: Pattern = Pattern::new(r"\b\d{5} $");
 static HOUSE_NUMBER_AFTER: Pattern = Pattern::new(r"^ \d{1,3}(\D|$)");
 static STREET: Pattern = Pattern::new(r"(stras+e|str\.|gasse|allee)$");
@@ -28,10 +29,12 @@ impl Token<'_> {
 pub fn split_runs(cell: Span<'_>) -> Vec<Vec<Token<'_>>> {
     let mut tokens: Vec<Token> =
         cell.words().map(|span| Token { span, class: classify_word(span.folded()) }).collect();
-    stop_noise_and_prose(&mut tokens);
+    tokens.split_mut(|token| BULLET.is_match(token.span.folded())).for_each(stop_noise_and_prose);
     for index in 0..tokens.len() {
         if is_part_of_brand(&tokens[index..]) {
             tokens[index].class = WordClass::Generic;
+        } else if tokens[index].span.folded() == "/" && cell.folded().contains("dres.") {
+            tokens[index].class = WordClass::Connector;
         } else if names_two_persons(&tokens[index..]) {
             tokens[index + 1].class = WordClass::Stop;
         }

@@ -218,3 +218,33 @@ fn flags_a_name_with_a_symbol_for_a_letter() {
     let document = Document::from_text("Dr. Adam Wi$niewski\nZahnarzt", 0.9);
     assert_eq!(find_provider(&document, None, &[]).unwrap().certainty, Certainty::PossiblyMisread);
 }
+
+#[test]
+fn finds_a_lowercase_brand_among_contact_details() {
+    let rows = ["elbwärts Osteopathie · Amselweg 3 · 50823 Köln · moin@elbwaerts.example"];
+    assert_eq!(read_provider(&rows), "elbwärts Osteopathie");
+}
+
+#[test]
+fn leaves_a_label_out_of_the_name() {
+    let rows = ["Behandelt von Jana Lenz"];
+    assert_eq!(read_provider(&rows), "Jana Lenz");
+}
+
+#[test]
+fn ignores_the_referring_practice() {
+    let rows = ["Zahnklinik Oderland", "", "Überweisende Praxis: Zahnarzt Bodo Abel"];
+    assert_eq!(read_provider(&rows), "Zahnklinik Oderland");
+}
+
+#[test]
+fn keeps_both_partners_of_a_practice() {
+    let rows = ["Praxis Dres. Lenz / Abel"];
+    assert_eq!(read_provider(&rows), "Praxis Dres. Lenz / Abel");
+}
+
+#[test]
+fn prefers_a_name_to_the_town_in_a_tagline() {
+    let rows = ["Osteopathie in Kassel", "Jana Lenz", "Amselweg 3", "34119 Kassel"];
+    assert_eq!(read_provider(&rows), "Jana Lenz");
+}

@@ -19,29 +19,30 @@ pub enum WordClass {
 /// Matches a whole word without its outer punctuation. The first matching rule wins.
 #[rustfmt::skip]
 static WORD_RULES: RuleTable<WordClass> = RuleTable::new(&[
-    (WordClass::Stop, r"\d.*\d|^\d|@|^www|\.(de|com|net|org|eu|info|example)\b", "www.praxis.de"),
+    (WordClass::Stop, r"\d.*\d.|^.{0,4}\d.*\d|^\d|@|^www|\.(de|com|net|org|eu|info|example)\b", "www.praxis.de"),
     (WordClass::Title, r"^((dr|dres|prof|med|dent|rer|nat|phil|habil|univ|priv|doz|pd|za|hp|mudr)\b\W*)+$|^dipl\b", "Dr.med."),
-    (WordClass::Connector, r"^(a[mn]|i[mn]|de[rnms]?|fur|und|u|v[ao][nm]|zu[mr]?|beim?|auf|vor|te[nr]|d[aiu]|el|al)$", "für"),
+    (WordClass::Connector, r"^(a[mn]|i[mn]|de[rnms]?|fue?r|und|u|v[ao][nm]|zu[mr]?|beim?|auf|vor|te[nr]|d[aiu]|el|al)$", "für"),
     (WordClass::Stop, r"rechnung(en)?$|^rechnungs|liquidation|quittung|honorarnote|beleg|^(kassen)?bon$|^(invoice|duplikat|kopie|original|zweitschrift|muster|bezahlt|mahnung|anlage|seite|blatt)$|aufstellung|ubersicht|nachweis|urkunde|brillenpass|erklarung|erinnerung|bescheinigung|bestatigung", "Privatrechnung"),
     (WordClass::Stop, r"^(tel|telefon|fon|fax|telefax|mobil|e-?mail|mail|web|internet|iban|bic|blz|ik|postfach|abs|absender|anschrift|adresse|durchwahl|konto|bankverbindung|ust\b.*|hr[ab])$|(\bnr|snr|nummer|datum|zeiten|zeitraum)$", "Telefon"),
-    (WordClass::Stop, r"^(herrn?|herm|frau|hr|fr|familie|eheleute|inh|(konto|praxis)?inhaber\S*|patient\S*|kund(e|in)|name|beh|behandler\S*|(behandeln|uberweisen|verordnen|einweisen|untersuchen)de.?|\w*arztes|leistungserbringer\S*|diagnosen?|\w*stempel|unterschrift|gez|\w*team)$", "Inhaberin"),
-    (WordClass::Stop, r"^(ich|wir|sie|uns|mir|ihnen|(ihr|unser|mein|dein|ein)(e[mnrs]?)?|eure?|mit|durch|nach|seit|bis|aus|ist|sind|hat|wurde|bitte|sehr|geehrte.?|liebe.?|hallo|gute.?|vielen|danke?|grus+en?|(freundlich|herzlich)\w*)$", "Ihre"),
-    (WordClass::Stop, r"(betrag|summe|preis|leistung|leistungen)$|^(eur|euro|gesamt|netto|brutto|mwst|pos|menge|anzahl|faktor|ziffer|bezeichnung|beschreibung|artikel|goz|goa|gebuh|uber)$", "Einzelpreis"),
+    (WordClass::Stop, r"^(herrn?|herm|frau|hr|fr|familie|eheleute|inh|(konto|praxis)?inhaber\S*|patient\S*|kund(e|in)|name|beh|behandler\S*|(behandeln|uberweisen|verordnen|einweisen|untersuchen)de.?|\w*arztes|leistungserbringer\S*|diagnosen?|\w*stempel|unterschrift|gez)$", "Inhaberin"),
+    (WordClass::Stop, r"^(ich|wem|wir|sie|uns|mir|ihnen|(ihr|unser|mein|dein|ein)(e[mnrs]?)?|eure?|mit|durch|nach|seit|bis|aus|ist|sind|hat|wurde|bitte|sehr|geehrte.?|liebe.?|hallo|gute.?|vielen|danke?|grus+en?|(freundlich|herzlich)\w*)$", "Ihre"),
+    (WordClass::Stop, r"(betrag|summe|preis|kosten|analysen|leistung|leistungen)$|^(eur|euro|gesamt|netto|brutto|mwst|pos|menge|anzahl|faktor|ziffer|bezeichnung|beschreibung|artikel|goz|goa|gebuh|uber)$", "Einzelpreis"),
     (WordClass::Stop, r"(rezept|verordnung|empfehlung|uberweisung|auftrag|forderung|ordnung|verzeichnis)$|^(geb|namen|versicherte[rn]?|geschaftsfuhr\w+|vorstand|sekretariat|leitung|einsender|ansprechpartner\w*|anbieter|provider|bt|firma|auftraggeber|personlich|vertraulich)$", "Privatrezept"),
-    (WordClass::Stop, r"^(januar|februar|marz|april|juni|juli|september|oktober|november|dezember|quartal|sitzung(en)?|termine?|kosten|zahlung|zahlbar|betreff)$", "Sitzungen"),
+    (WordClass::Stop, r"^(behandelte?|verordnet|empfohlen|uberwiesen|untersucht|betreut|erbracht|verkauft|person|empfanger\w*|arztl)$|/-?in$", "Behandelt"),
+    (WordClass::Stop, r"^(januar|februar|marz|april|juni|juli|september|oktober|november|dezember|quartal|sitzung(en)?|termine?|zahlung|zahlbar|betreff)$", "Sitzungen"),
     (WordClass::Stop, r"^([mb]\.?sc|[mb]\.a|d\.[o0]|bao)\b", "M.Sc."),
     (WordClass::Generic, r"^(g?gmbh|mbh|mbb|ag|kg|ohg|gbr|ug|co|partg\w*|e\.? ?(k|kfr|kfm|v)|mvz|bag|tcm|hno|kfo|mkg|[a-z])$", "GmbH"),
-    (WordClass::Generic, r"(praxis|praxen|zentrum|centrum|institut|gemeinschaft|partnerschaft|gesellschaft|betrieb|geschaft|studio|abteilung|ambulanz)$
+    (WordClass::Generic, r"(praxis|praxen|zentrum|centrum|institut|gemeinschaft|partnerschaft|gesellschaft|betrieb|geschaft|studio|team|abteilung|ambulanz)$
         |^((privat|fach|tages|zahn|augen|lehr|kreis|universitats)?(klinik(um|en)?|krankenhaus)|hospital|apotheke|labor|sanitatshaus|partner|kollegen|raum|haus|filiale|die|das)$", "Gemeinschaftspraxis"),
-    (WordClass::Generic, r"(arzt|arzte|praktiker|therapeut|opath|olog|ologe|opad|opade|optiker|akustiker|meister|apotheker|praktor|chirurg|masseur|anasthesist|berater|hebammen?)(in|innen|en)?$", "Heilpraktikerin"),
+    (WordClass::Generic, r"(arzt|arzte|praktiker|therapeut|opath|olog|ologe|opad|opade|optiker|akustiker|meister|apotheker|praktor|chirurg|masseur|anasthesist|direktor|leiter|berater|hebammen?)(in|innen|en)?$", "Heilpraktikerin"),
     (WordClass::Generic, r"(therapien?|pathie|medizin|heilkunde|logie|padie|chirurgie|praktik|iatrie|asthesie|verfahren|gymnastik|massagen?|drainage|pflege|diagnostik|behandlung(en)?|beratung|sorge|hilfe|metrie|punktur)$
         |^((augen)?optik|(hor)?akustik|prophylaxe|brillen|kontaktlinsen|horgerate|horsysteme|physio|wochenbett|zahnersatz|kinder|erwachsene|sauglinge|gesundheit|training|reha|pravention|coaching|hypnose)$", "Physiotherapie"),
-    (WordClass::Generic, r"(ische|liche|elle|ierte|ative|sektorale|innere|allgemein|anerkannte|geprufte|sa[ck]rale?|viszerale?|parietale?)[rsn]?$|^staatl|^(gepr|anerk|exam)$", "Ganzheitliche"),
+    (WordClass::Generic, r"(ische|liche|elle|ierte|ative|sektorale|mobile|innere|allgemein|anerkannte|geprufte|sa[ck]rale?|viszerale?|parietale?)[rsn]?$|^staatl|^(gepr|anerk|exam)$", "Ganzheitliche"),
 ]);
 
 pub static HEALTH_TERM: Pattern = Pattern::new(
     r"praxis|arzt|zahn|dental|kiefer(ortho|chir)|heil(prakt|kund|verf|raum)|therap|osteo|opath|physio|medizin|anasthes|chirurg|olog(ie|e|in|ikum)|opad|chiroprakt
-    |opti[kc]|brille|augen|akustik|\bhor(gerat|system|stu|zentr|haus|werk|welt)|apothe|klinik|krankenhaus|spital|hebamme|geburtshaus|\blabor|sanitats
+    |opti[kc]|brille|augen|akustik|\bhor(gerat|system|stu|zentr|haus|werk|welt|manufaktur)|apothe|klinik|krankenhaus|spital|hebamme|geburtshaus|\blabor|sanitats
     |\bmvz\b|\breha|gesundheit|akupunktur|\b(tcm|hno|kfo|mkg)\b|gymnastik|massage|fus+pflege|masseur|ernahrungsberat|diatassist",
 );
 
