@@ -4,7 +4,7 @@ use std::io::Cursor;
 
 use image::codecs::png::PngDecoder;
 use image::metadata::Orientation;
-use image::{DynamicImage, GrayImage, ImageDecoder, Rgb, RgbImage};
+use image::{DynamicImage, GrayImage, ImageDecoder, Limits, Rgb, RgbImage};
 use zune_jpeg::JpegDecoder;
 use zune_jpeg::zune_core::bytestream::ZCursor;
 use zune_jpeg::zune_core::colorspace::ColorSpace;
@@ -15,6 +15,10 @@ use crate::resize::{resize_rgb_to_long_edge, resize_to_long_edge};
 use crate::{FileError, FileFormat};
 
 const MAX_PIXEL_COUNT: u64 = 50_000_000;
+/// Scaling takes memory in proportion to the longer edge.
+const MAX_EDGE: u32 = 30_000;
+/// Bounds what the decoder allocates beside the pixels, such as an inflated color profile.
+const MAX_PNG_BUFFER_BYTES: u64 = 16 * 1024 * 1024;
 
 /// Decodes a JPEG or PNG: EXIF orientation applied, transparency flattened on white, and scaled
 /// down to `max_long_edge`. This blocks, so async callers use `spawn_blocking`.
@@ -87,7 +91,10 @@ fn decode_jpeg(
 }
 
 fn decode_png(bytes: &[u8]) -> Result<(DynamicImage, Orientation), FileError> {
-    let mut decoder = PngDecoder::new(Cursor::new(bytes)).or(Err(FileError::UndecodableImage))?;
+    let mut limits = Limits::no_limits();
+    limits.max_alloc = Some(MAX_PNG_BUFFER_BYTES);
+    let mut decoder =
+        PngDecoder::with_limits(Cursor::new(bytes), limits).or(Err(FileError::UndecodableImage))?;
     let (width, height) = decoder.dimensions();
     check_dimensions(width, height)?;
     let orientation = decoder.orientation().unwrap_or(Orientation::NoTransforms);
@@ -98,7 +105,7 @@ fn decode_png(bytes: &[u8]) -> Result<(DynamicImage, Orientation), FileError> {
 fn check_dimensions(width: u32, height: u32) -> Result<(), FileError> {
     match u64::from(width) * u64::from(height) {
         0 => Err(FileError::UndecodableImage),
-        1..=MAX_PIXEL_COUNT => Ok(()),
+        1..=MAX_PIXEL_COUNT if width.max(height) <= MAX_EDGE => Ok(()),
         _ => Err(FileError::TooManyPixels),
     }
 }

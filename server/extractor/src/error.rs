@@ -7,7 +7,7 @@ pub enum FileError {
     Empty,
     #[error("the file exceeds the size limit of its format")]
     TooLarge,
-    #[error("the image exceeds 50 megapixels")]
+    #[error("the image exceeds 50 megapixels, or 30,000 pixels along an edge")]
     TooManyPixels,
     #[error("HEIF images are not supported; convert the file to JPEG")]
     Heif,

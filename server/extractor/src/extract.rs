@@ -1,6 +1,9 @@
 //! Runs the stages from file bytes to fields.
 
+use std::time::Duration;
+
 use tokio::task::spawn_blocking;
+use tokio::time::timeout;
 
 use crate::file::read_file_info;
 use crate::layout::{Document, Word};
@@ -11,6 +14,7 @@ use crate::{
 
 /// A PDF page with fewer words is a scan, perhaps with the scanner app's watermark as text.
 const MIN_TEXT_LAYER_WORD_COUNT: usize = 8;
+const RETRY_TIMEOUT: Duration = Duration::from_secs(15);
 
 /// Reads one invoice from `files`, which are its pages in order.
 ///
@@ -29,20 +33,46 @@ pub async fn extract_invoice(
         }
     }
     let mut fields = find_fields(&pages, context).await?;
-    if fields.confidence.needs_review() && pages.iter().any(|page| !page.is_text_layer()) {
-        ocr::refine_pages(pages.iter_mut().filter_map(Page::as_scanned_mut).collect()).await?;
-        fields = find_fields(&pages, context).await?;
+    // A retry that fails or takes too long leaves the first result standing.
+    if fields.confidence.needs_review()
+        && pages.iter().any(|page| !page.is_text_layer())
+        && let Ok(Ok(refined)) = timeout(RETRY_TIMEOUT, reread_scans(&mut pages, context)).await
+    {
+        fields = refined;
     }
     // A text layer lacks a letterhead that is a picture, and some hold only unmapped glyphs.
-    if !fields.is_complete() && pages.iter().any(Page::is_text_layer) {
-        for page in &mut pages {
-            if let Page::TextLayer { pdf, number, .. } = page {
-                *page = scan_pdf_page(pdf, *number).await?;
-            }
+    if !fields.is_complete()
+        && pages.iter().any(Page::is_text_layer)
+        && let Ok(Ok(mut scanned)) =
+            timeout(RETRY_TIMEOUT, scan_text_pages(&mut pages, context)).await
+    {
+        // Without an amount, the text layer may be no more than a scanner app's watermark.
+        if fields.amount_eur.is_none() && scanned.amount_eur.is_some() {
+            std::mem::swap(&mut fields, &mut scanned);
         }
-        fields.fill_missing(find_fields(&pages, context).await?);
+        fields.fill_missing(scanned);
     }
     Ok(fields)
+}
+
+async fn reread_scans(
+    pages: &mut [Page<'_>],
+    context: &ExtractionContext,
+) -> Result<ExtractedFields, Error> {
+    ocr::refine_pages(pages.iter_mut().filter_map(Page::as_scanned_mut).collect()).await?;
+    find_fields(pages, context).await
+}
+
+async fn scan_text_pages(
+    pages: &mut [Page<'_>],
+    context: &ExtractionContext,
+) -> Result<ExtractedFields, Error> {
+    for page in pages.iter_mut() {
+        if let Page::TextLayer { pdf, number, .. } = page {
+            *page = scan_pdf_page(pdf, *number).await?;
+        }
+    }
+    find_fields(pages, context).await
 }
 
 enum Page<'a> {

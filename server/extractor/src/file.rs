@@ -24,7 +24,7 @@ pub struct FileInfo {
     pub page_count: u32,
 }
 
-/// Checks `bytes` against every upload limit, and that the whole file can be decoded.
+/// Checks `bytes` against every upload limit, and that an image decodes or a PDF opens.
 pub async fn inspect_file(bytes: &[u8]) -> Result<FileInfo, Error> {
     let info = read_file_info(bytes).await?;
     if info.format != FileFormat::Pdf {

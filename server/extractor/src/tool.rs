@@ -10,7 +10,7 @@ use tokio::process::{Child, Command};
 use crate::Error;
 
 /// A backstop for callers that have no deadline of their own.
-const TIMEOUT: Duration = Duration::from_secs(60);
+const TIMEOUT: Duration = Duration::from_secs(20);
 const MAX_OUTPUT_BYTES: u64 = 16 * 1024 * 1024;
 
 /// A running child process. Dropping it kills the process.

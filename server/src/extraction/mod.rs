@@ -81,7 +81,11 @@ async fn begin_extraction(
 
 async fn read_values(state: &Services, extraction: &Extraction) -> ApiResult<ExtractedValues> {
     // The permit comes first, so that a waiting extraction holds no pages in memory.
-    let _permit = state.instance.extraction_limit.acquire_permit().await;
+    // A busy server says nothing about the pages, so it gives up while a retry can still succeed.
+    let max_wait = state.settings.timeouts.extraction / 4;
+    let _permit = timeout(max_wait, state.instance.extraction_limit.acquire_permit())
+        .await
+        .map_err(|_| ErrorCode::ServiceUnavailable)?;
     let context = ExtractionContext {
         today: state.clock.today(),
         known_persons: repository::list_known_persons(&state.pool, extraction.profile_id).await?,

@@ -10,9 +10,9 @@ const MAX_CAPTION_SIZE_RATIO: f32 = 0.8;
 /// Words that decide a field, and that are therefore recognized with a wrong letter or two.
 const KEYWORDS: &str = "
     anzahlung aufnahme auftrag behandler behandlung behandlungsdatum behandlungstag
-    behandlungszeitraum betrag eigenanteil endbetrag endsumme entlassung festzuschuss geboren
+    behandlungszeitraum betrag eigenanteil endbetrag endsumme entlassung festbetrag festzuschuss geboren
     geburtsdatum gegeben gesamt gesamtbetrag gesamtkosten gesamtsumme honorar kassenanteil
-    kostenplan leistungsdatum leistungserbringer leistungszeitraum lieferdatum liquidation
+    kostenanteil kostenplan leistungsdatum leistungserbringer leistungszeitraum lieferdatum liquidation
     liquidationsbetrag minderung patient patientenanteil privatanteil rechnung rechnungsbetrag
     rechnungsdatum rechnungsnummer rechnungssumme rechnungstag restbetrag rezept ruckgeld summe
     ubertrag uberweisen uberweiser verordnung versichertenanteil zahlbar zahlbetrag zwischensumme";

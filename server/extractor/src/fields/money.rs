@@ -11,7 +11,8 @@ static NUMBER: Pattern =
 static AMOUNT: Pattern = Pattern::new(
     r"^(?<euros>[1-9]\d{0,2}[.,']\d{3}|[1-9]\d{0,5}|0)( ?[.,\t]{1,2} ?((?<cents>\d\d)|(?<dash>-+)))?$",
 );
-static THOUSANDS_BEFORE: Pattern = Pattern::new(r"^(\$ |eur )?[1-9]\d? $");
+static THOUSANDS_BEFORE: Pattern =
+    Pattern::new(r"(^|[:$] |\beuro? |(betrag|summe|von) )(?<thousands>[1-9]\d?) $");
 static CURRENCY_BEFORE: Pattern = Pattern::new(r"(^|[^\d\s])\s*(\$|\beuro?)[\s:*]*$");
 static CURRENCY_AFTER: Pattern = Pattern::new(r"^[,\- ]{0,3}(\$|euro?\b)");
 static UNIT_AFTER: Pattern =
@@ -107,13 +108,11 @@ fn detect_notation(span: Span, captures: &Captures, has_currency: bool) -> Optio
     has_currency.then_some(Notation::WholeEuros)
 }
 
-/// Reads the `1` of `1 234,56` when the amount has its cell to itself.
+/// Reads the `1` of `1 234,56` where it cannot be a quantity.
 fn parse_thousands(cell_prefix: &str, euros: i64) -> i64 {
-    if !(100..1000).contains(&euros) || !THOUSANDS_BEFORE.is_match(cell_prefix) {
-        return 0;
-    }
-    let digits = cell_prefix.trim_matches(|character: char| !character.is_ascii_digit());
-    1000 * digits.parse().unwrap_or(0)
+    let captures =
+        THOUSANDS_BEFORE.find_captures(cell_prefix).next().filter(|_| (100..1000).contains(&euros));
+    1000 * i64::from(captures.and_then(|captures| parse_group(&captures, "thousands")).unwrap_or(0))
 }
 
 #[cfg(test)]
@@ -131,8 +130,15 @@ mod tests {
 
     #[test]
     fn reads_every_notation_with_cents() {
-        for text in ["1.234,56", "1234,56 €", "1 234,56", "1,234.56", "€1234.56", "***1.234,56"]
-        {
+        for text in [
+            "1.234,56",
+            "1234,56 €",
+            "1 234,56",
+            "Summe: 1 234,56",
+            "1,234.56",
+            "€1234.56",
+            "***1.234,56",
+        ] {
             assert_eq!(list_cents(text), [123_456], "{text}");
         }
     }

@@ -75,7 +75,8 @@ pub async fn scan_page(image_file: Vec<u8>) -> Result<ScannedPage, Error> {
     if !has_legible_text(&readings) {
         readings.clear();
     }
-    Ok(ScannedPage { giro_code: giro_code.await?, readings })
+    // A GiroCode only confirms, so a decoder that panics does not cost the page.
+    Ok(ScannedPage { giro_code: giro_code.await.ok().flatten(), readings })
 }
 
 /// Recognizes the unclear lines of `pages` again in other renditions, and keeps the best reading.

@@ -86,7 +86,7 @@ impl PreparedPage {
             let source = CropSource { image, polarity, scale: self.scale, rotation };
             crops.extend(limit_total_length(&lines).map(|line| crop_line(&source, line, &slopes)));
         }
-        crops.retain(stands_out_from_paper);
+        crops.retain(has_sufficient_contrast);
         remove_faint_crops(&mut crops);
         crops
     }
@@ -108,7 +108,7 @@ fn limit_total_length(lines: &[Line]) -> impl Iterator<Item = &Line> {
 }
 
 /// Print is far darker than its paper varies, which is not true of a carpet or of wood grain.
-fn stands_out_from_paper(crop: &LineCrop) -> bool {
+fn has_sufficient_contrast(crop: &LineCrop) -> bool {
     let (ink, paper) = measure_levels(&crop.image);
     paper - ink > MIN_SIGNAL_TO_NOISE_RATIO * (f32::from(percentile(&crop.image, 95)) - paper)
 }

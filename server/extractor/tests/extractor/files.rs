@@ -95,6 +95,12 @@ async fn refuses_a_header_that_claims_a_billion_pixels() {
 }
 
 #[tokio::test]
+async fn refuses_a_png_with_an_overlong_edge() {
+    let png = encode_png(&DynamicImage::new_luma8(30_001, 1));
+    assert_eq!(get_refusal(&png).await, FileError::TooManyPixels);
+}
+
+#[tokio::test]
 async fn refuses_a_locked_pdf() {
     let hash = "ab".repeat(32);
     let pdf = format!(

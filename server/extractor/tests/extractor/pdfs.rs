@@ -21,7 +21,7 @@ async fn reads_a_scan_without_a_text_layer() {
 #[tokio::test]
 async fn reads_the_picture_when_the_text_layer_lacks_the_fields() {
     let mut page = draw_scan();
-    draw_text(&mut page, 815.0, "dieses Dokument wurde mit einer App auf dem Telefon gescannt");
+    draw_text(&mut page, 815.0, "dieses Dokument wurde am 12.03.2026 mit einer App gescannt");
     assert_osteopath_fields(&extract_file(&build_pdf([page])).await);
 }
 

@@ -2,7 +2,7 @@
 
 use std::collections::{BTreeSet, HashMap, HashSet};
 
-use super::MIN_CLEAR_READING;
+use super::MIN_OCR_CONFIDENCE;
 use super::roles::{Mention, Role};
 use crate::fields::money::{Notation, is_line_item};
 
@@ -25,6 +25,10 @@ pub struct Ledger {
     pub balances: HashSet<i64>,
     /// The amount that such a balance was computed from.
     pub settled: HashSet<i64>,
+    /// Followed by a deduction whose result is not printed.
+    pub unreduced: HashSet<i64>,
+    /// Left of a total after a negative amount that may be a discount or a payment.
+    pub unexplained: HashSet<i64>,
     /// Differ in one digit from the sum of clearly legible amounts above them.
     pub contradicted: HashSet<i64>,
     /// From a contradicted result that is barely legible to that sum.
@@ -45,13 +49,14 @@ impl Ledger {
                 Some((_, terms)) => ledger.record_calculation(&column, index, &terms),
                 None => {
                     ledger.record_closing_block(result, &column[..index]);
-                    ledger.record_near_miss(result, &column[..index]);
+                    ledger.record_digit_mismatch(result, &column[..index]);
                 }
             }
         }
         ledger.record_column_sums(mentions);
         ledger.record_leading_total(&column);
         ledger.record_differences(mentions);
+        ledger.record_unreduced_results(&column);
         ledger
     }
 
@@ -69,6 +74,13 @@ impl Ledger {
             return;
         }
         self.computed.insert(cents);
+        if let [step, total] = terms
+            && step.role == Role::Item
+            && step.money.is_negative
+            && total.role == Role::Total
+        {
+            self.unexplained.insert(cents);
+        }
         let follows_adjustment = terms.iter().any(|term| {
             is_deduction(term.role) || term.role == Role::Tax || term.money.is_negative
         });
@@ -120,8 +132,8 @@ impl Ledger {
     }
 
     /// Looks for a line sum that misses `result` by one digit, so that one of them is misread.
-    fn record_near_miss(&mut self, result: &Mention, above: &[Mention]) {
-        if !result.role.is_result() || result.money.span.is_exact() {
+    fn record_digit_mismatch(&mut self, result: &Mention, above: &[Mention]) {
+        if !result.role.is_result() {
             return;
         }
         let digits = result.money.cents.to_string();
@@ -130,7 +142,7 @@ impl Ledger {
         let Some((sum, terms)) = find_terms(above, differs_in_one_digit) else {
             return;
         };
-        let is_clear = |mention: &Mention| mention.money.span.confidence() >= MIN_CLEAR_READING;
+        let is_clear = |mention: &Mention| mention.money.span.confidence() >= MIN_OCR_CONFIDENCE;
         if terms.into_iter().all(is_clear) {
             self.contradicted.insert(result.money.cents);
             if !is_clear(result) {
@@ -172,6 +184,22 @@ impl Ledger {
         {
             self.computed.insert(cents);
             self.intermediate.extend(terms.iter().map(|term| term.money.cents));
+        }
+    }
+
+    fn record_unreduced_results(&mut self, column: &[Mention]) {
+        for (index, result) in column
+            .iter()
+            .enumerate()
+            .filter(|(_, result)| result.role.is_result() || result.role == Role::Subtotal)
+        {
+            let mut steps = column[index + 1..]
+                .iter()
+                .take(CLOSING_BLOCK_LENGTH)
+                .take_while(|step| !step.role.is_result());
+            if steps.any(|step| is_deduction(step.role) && is_line_item(step.money.span)) {
+                self.unreduced.insert(result.money.cents);
+            }
         }
     }
 

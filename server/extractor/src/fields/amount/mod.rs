@@ -8,7 +8,7 @@ mod tests;
 use std::collections::BTreeMap;
 
 use self::ledger::Ledger;
-use self::roles::{Mention, Role, find_mentions, precedes_deduction, precedes_unread_amount};
+use self::roles::{Mention, Role, find_mentions, precedes_unread_amount};
 use super::money::Notation;
 use super::{Certainty, Finding, sum_weights};
 use crate::girocode::GiroCode;
@@ -16,13 +16,11 @@ use crate::layout::Document;
 use crate::pattern::Pattern;
 use crate::statistics::find_median;
 
-/// Far more than five pages of line items hold. It bounds the quadratic cross-checks.
-const MAX_MENTION_COUNT: usize = 1000;
 const MIN_SCORE: f32 = 2.0;
 const MIN_CONFIDENT_SCORE: f32 = 6.0;
 const MIN_CONFIDENT_MARGIN: f32 = 2.0;
 const EMPHASIS_SIZE_RATIO: f32 = 1.25;
-const MIN_CLEAR_READING: f32 = 0.85;
+const MIN_OCR_CONFIDENCE: f32 = 0.85;
 
 static INSURER_SHARE: Pattern = Pattern::new("zuschuss|kassen(anteil|leistung)|festbetrag");
 static EURO: Pattern = Pattern::new(r"\$|\beuro?\b");
@@ -31,8 +29,7 @@ static FOREIGN_CURRENCY: Pattern = Pattern::new(r"\b(chf|usd|gbp|pln|czk|huf|dkk
 /// Returns the amount in cents. It is printed on the invoice, encoded in its GiroCode, or the line
 /// sum that corrects one digit of a barely legible total.
 pub fn find_amount(document: &Document, giro_code: Option<&GiroCode>) -> Option<Finding<i64>> {
-    let mut mentions = find_mentions(document);
-    mentions.truncate(MAX_MENTION_COUNT);
+    let mentions = find_mentions(document);
     let ledger = Ledger::new(&mentions);
     let giro_cents = giro_code.and_then(|code| code.amount_cents);
     let names_insurer_share = INSURER_SHARE.occurs_in(document);
@@ -53,6 +50,7 @@ pub fn find_amount(document: &Document, giro_code: Option<&GiroCode>) -> Option<
             names_insurer_share,
             emphasis_size: EMPHASIS_SIZE_RATIO * usual_size.unwrap_or(f32::INFINITY),
         })
+        .filter(|candidate| !candidate.is_unclaimable())
         .filter(|candidate| {
             candidate.is_written_as_money()
                 || candidate.is_cross_checked()
@@ -67,7 +65,7 @@ pub fn find_amount(document: &Document, giro_code: Option<&GiroCode>) -> Option<
 
     let (score, best) = ranking
         .pop()
-        .filter(|(score, _)| *score >= MIN_SCORE && !is_in_foreign_currency(document))?;
+        .filter(|(score, best)| *score >= MIN_SCORE && !is_in_foreign_currency(best, document))?;
     if let Some(&line_sum) =
         ledger.corrections.get(&best.cents).filter(|_| !best.is_cross_checked())
     {
@@ -77,11 +75,17 @@ pub fn find_amount(document: &Document, giro_code: Option<&GiroCode>) -> Option<
     Some(Finding { value: best.cents, certainty: best.rate_certainty(score, margin) })
 }
 
-fn is_in_foreign_currency(document: &Document) -> bool {
-    FOREIGN_CURRENCY.occurs_in(document) && !EURO.occurs_in(document)
+fn is_in_foreign_currency(amount: &Candidate, document: &Document) -> bool {
+    let has_foreign_unit = |mention: &Mention| {
+        let row = mention.money.span.row();
+        let has_symbol = row.is_exact() && mention.money.span.cell().text().contains(['$', '£']);
+        (has_symbol || FOREIGN_CURRENCY.is_match(row.folded())) && !EURO.is_match(row.folded())
+    };
+    amount.mentions.iter().any(has_foreign_unit)
+        || (FOREIGN_CURRENCY.occurs_in(document) && !EURO.occurs_in(document))
 }
 
-/// One value with all the places where it is printed.
+/// One value with all its mentions.
 struct Candidate<'a> {
     cents: i64,
     mentions: Vec<Mention<'a>>,
@@ -119,7 +123,6 @@ impl Candidate<'_> {
                 self.has_role(Role::Subtotal)
                     && self.ledger.results.iter().any(|&result| result > self.cents),
             ),
-            (-9.0, self.is_no_charge()),
             (3.0, self.names_insurer_share && self.has_role(Role::PatientShare)),
             (-2.0, !self.mentions.is_empty() && !self.is_written_as_money()),
             (-9.0, self.ledger.intermediate.contains(&self.cents)),
@@ -138,35 +141,46 @@ impl Candidate<'_> {
             || margin < MIN_CONFIDENT_MARGIN
             || contradicts_giro_code
             || self.may_be_subtotal()
+            || self.ledger.unexplained.contains(&self.cents)
         {
             return Certainty::Ambiguous;
         }
         let mut readings = self.mentions.iter().map(|mention| mention.money);
-        if self.is_cross_checked() || readings.clone().any(|money| money.span.is_exact()) {
-            return Certainty::Confirmed;
-        }
-        let is_plausible =
-            self.is_written_as_money() && !self.ledger.contradicted.contains(&self.cents);
-        if is_plausible && readings.any(|money| money.span.confidence() >= MIN_CLEAR_READING) {
+        // Whole euros add up as well as cents that all lost their comma.
+        let is_unit_known = self.is_written_as_money() || self.giro_cents == Some(self.cents);
+        let is_plausible = is_unit_known
+            && !self.ledger.contradicted.contains(&self.cents)
+            && readings.clone().any(|money| !money.is_negative);
+        if (is_unit_known && self.is_cross_checked())
+            || (is_plausible && readings.clone().any(|money| money.span.is_exact()))
+        {
+            Certainty::Confirmed
+        } else if is_plausible
+            && readings.any(|money| money.span.confidence() >= MIN_OCR_CONFIDENCE)
+        {
             Certainty::Likely
         } else {
             Certainty::PossiblyMisread
         }
     }
 
+    /// Whether something that changes the amount follows it, while no final result was found.
     fn may_be_subtotal(&self) -> bool {
         let is_final = self.has_role(Role::PatientShare)
             || self.has_role(Role::Payable)
             || self.giro_cents == Some(self.cents);
-        !is_final
-            && self.mentions.last().is_some_and(|mention| {
-                precedes_unread_amount(mention.money.span) || precedes_deduction(mention.money.span)
-            })
+        let precedes_unread =
+            self.mentions.last().is_some_and(|mention| precedes_unread_amount(mention.money.span));
+        !is_final && (precedes_unread || self.ledger.unreduced.contains(&self.cents))
     }
 
-    fn is_no_charge(&self) -> bool {
+    /// A reminder fee or a credit is nothing to claim.
+    fn is_unclaimable(&self) -> bool {
         !self.mentions.is_empty()
-            && self.mentions.iter().all(|mention| mention.role == Role::AccountCharge)
+            && self.mentions.iter().all(|mention| {
+                mention.role == Role::AccountCharge
+                    || (mention.money.is_negative && mention.money.span.is_exact())
+            })
     }
 
     fn has_role(&self, role: Role) -> bool {

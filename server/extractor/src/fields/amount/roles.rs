@@ -36,12 +36,15 @@ impl Role {
     }
 }
 
+/// Far more than five pages of line items hold. It bounds the quadratic cross-checks.
+const MAX_MENTION_COUNT: usize = 1000;
+
 /// The first matching rule wins.
 #[rustfmt::skip]
 static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::Unrelated, r"gegeben|\bgeg\.|ruckgeld|wechselgeld|\bzuruck\b", "Gegeben BAR"),
     (Role::Unrelated, r"\braten?\b|monatsrate|ratenzahl|teilbetrag|monatlich|zinsfrei|\d ?[x|] $|^\W*(a|je|pro stuck) $|\bdarin (sind )?$", "3 Raten zu je"),
-    (Role::Unrelated, r"skonto|laufenden jahr|jahresumsatz|kapital|sparen|gespart|ersparnis|\buvp\b", "mit 2 % Skonto"),
+    (Role::Unrelated, r"skonto|laufenden jahr|jahresumsatz|kapital|\bsparen|gespart|ersparnis|\buvp\b", "mit 2 % Skonto"),
     (Role::Unrelated, r"voraussichtlich|geschatzt|geplant|plansumme|orientierung|hochstens|mit zinsen|kostenvoranschlag|bisher (ab|be)|punktwert|erstattungsfahig|beihilfe|ausfall|absage|abgesagt|gebuh-satz", "voraussichtliche Gesamtkosten"),
     (Role::AccountCharge, r"mahn(gebuhr|kosten|spesen|pausch|ung)|verzug|saldo-?vortrag|vortrag aus|(alter|vor|alt) ?saldo|vorrechnung
         |(offen|rest)\w* (\w+ )?aus |trinkgeld", "Mahngebühr"),
@@ -57,7 +60,7 @@ static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::Discount, r"rabatt|nachlass|minderung|gutschein|ermas+igung|abschlag (von )?\(?\d+ ?(%|v\. ?h)|% abschlag|kulanz|coupon", "Minderung 25 % nach § 6a GOÄ"),
     (Role::Payable, r"\boffen|rest(betrag|zahlung|summe|forderung|\b)|verbleib|\bsaldo|\bnoch zu|nachzahlung|balance", "Noch offen"),
     (Role::Paid, r"(an|voraus|abschlags|akonto|teil|bar|karten)-?zahlung|vorschuss|vorkasse|a ?[ck]onto|\bdepot\b|kaution|\b(an)?[bg]ezahlt|erhalten(e|\W*$)|beglichen
-        |zahlungseingang\W*$|zahlung vom|geleistet|guthaben|^\W*(bar|bargeld|ec|karte)\b|(^\W*|, )(girocard|visa|mastercard|kreditkarte|paypal)\b|\bpaid", "per EC-Karte bezahlt"),
+        |zahlungseingang(\W*$| (am |vom )?\d)|abz\w*\.? (ihrer? )?zahlung|(bereits|schon) uberwiesen|zahlung vom|geleistet|guthaben|^\W*(bar|bargeld|ec|karte)\b|(^\W*|, )(girocard|visa|mastercard|kreditkarte|paypal)\b|\bpaid", "per EC-Karte bezahlt"),
     (Role::Tax, r"mwst|\bust\b|steuer\b|steuerbetrag|\bvat\b", "zzgl. 19 % MwSt."),
     (Role::Discount, r"^\W*abz(ugl|gl|ug\b)|^\./\.|vorteil", "abzgl. Aktion"),
     (Role::Sum, r"(honorar|gebuhr|leistung)(en)? (\+|&|und) (material|auslagen|labor|sachkosten|wegegeld)", "Honorar + Material"),
@@ -86,7 +89,7 @@ static TRAILING_RULES: RuleTable<Role> = RuleTable::new(&[
 static QUALIFIER: Pattern = Pattern::new(
     r"\b(in[kc][li1]\w*|einschl\w*|mit|nach)\b\.? ?(\d+([.,]\d+)? ?% ?|ges\w*\.? |abzug |de[rs] |ihre[rs] |von )*
     (mwst|ust|\w*steuer|material|auslagen|\w*zuschuss\w*|kassen\w+|rabatt|minderung|anzahlung)
-    |\w*(steuer|ust|mwst)\W{0,2}(be)?freit?|rein netto|ohne (abzug|skonto)",
+    |\w*(steuer|ust|mwst)\W{0,2}(be)?freit?|(gemas|gem\.|laut|lt\.) \w*(voranschlag|plan)|rein netto|ohne (abzug|skonto)",
 );
 static INSTALMENT_OFFER: Pattern = Pattern::new(r"\d (monate|\w*raten)|jahreszins|ratenzahlung");
 static OPEN_PARENTHESIS: Pattern = Pattern::new(r"\([^)]*$");
@@ -98,12 +101,14 @@ pub struct Mention<'a> {
     pub role: Role,
 }
 
-/// Returns every amount of `document` in reading order.
+/// Returns the amounts of `document` in reading order.
 pub fn find_mentions(document: &Document) -> Vec<Mention<'_>> {
     let mut mentions = Vec::new();
     for row in document.rows() {
-        let amounts: Vec<Money> =
-            find_money(row).filter(|money| !is_part_of_label(money.span)).collect();
+        let amounts: Vec<Money> = find_money(row)
+            .filter(|money| !is_part_of_label(money.span))
+            .take(MAX_MENTION_COUNT - mentions.len())
+            .collect();
         let mut previous = None;
         for columns in
             amounts.chunk_by(|a, b| !has_words(b.span.prefix_since(Some(a.span)).folded()))
@@ -156,13 +161,6 @@ pub fn precedes_unread_amount(value: Span) -> bool {
             classify_label(&read_label(row)),
             Some(Role::Total | Role::PatientShare | Role::InsurerShare | Role::Discount)
         )
-    })
-}
-
-/// Whether the next row takes something off `value`, so that a smaller result should follow.
-pub fn precedes_deduction(value: Span) -> bool {
-    value.rows_below().take(1).filter(|row| is_line_item(*row)).any(|row| {
-        matches!(classify_label(&read_label(row)), Some(Role::InsurerShare | Role::Discount))
     })
 }
 

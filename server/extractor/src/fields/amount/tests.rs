@@ -293,3 +293,63 @@ fn flags_a_sum_whose_deduction_has_no_result() {
     let rows = ["Visite  100,00", "Operation  300,00", "Summe  400,00", "Minderung 25 %  -100,00"];
     assert_eq!(find_in_rows(&rows, 0.9).unwrap().certainty, Certainty::Ambiguous);
 }
+
+#[test]
+fn deducts_a_fixed_allowance_on_a_photo() {
+    let rows = ["Gesamtbetrag  2.400,00", "Festbetrag  1.400,00", "Zu zahlen  1.000,00"];
+    assert_eq!(find_in_rows(&rows, 0.9).unwrap().value, 100_000);
+}
+
+#[test]
+fn does_not_deduct_a_payment_in_any_wording() {
+    for label in [
+        "abzüglich Ihrer Zahlung",
+        "bereits überwiesen",
+        "Zahlungseingang 12.02.2026",
+        "./. Akonto",
+    ] {
+        let rows = ["Rechnungsbetrag  500,00", &format!("{label}  -200,00"), "Restbetrag  300,00"];
+        assert_eq!(read_cents(&rows), Some(50000), "{label}");
+    }
+}
+
+#[test]
+fn flags_what_an_unknown_deduction_leaves() {
+    let rows = ["Rechnungsbetrag  500,00", "Verrechnung  -200,00", "Zu zahlen  300,00"];
+    assert_eq!(find_in_rows(&rows, 1.0).unwrap().certainty, Certainty::Ambiguous);
+}
+
+#[test]
+fn flags_a_total_whose_insurers_share_is_deducted_with_a_prepayment() {
+    let rows = [
+        "Rechnungsbetrag  1.000,00",
+        "Anzahlung  150,00",
+        "Festzuschuss  300,00",
+        "Zu zahlen  550,00",
+    ];
+    assert_eq!(find_in_rows(&rows, 1.0).unwrap().certainty, Certainty::Ambiguous);
+}
+
+#[test]
+fn flags_a_sum_of_amounts_that_all_lack_a_comma() {
+    let rows = ["Krone  1200 €", "Implantat  1800 €", "Summe  3000 €"];
+    assert_eq!(find_in_rows(&rows, 0.9).unwrap().certainty, Certainty::PossiblyMisread);
+}
+
+#[test]
+fn flags_a_text_layer_whose_total_misses_the_line_sum() {
+    let rows = ["Beratung  20,00", "Akupunktur  26,00", "Rechnungsbetrag  48,00"];
+    assert_eq!(find_in_rows(&rows, 1.0).unwrap().certainty, Certainty::PossiblyMisread);
+}
+
+#[test]
+fn finds_no_amount_on_a_credit_note() {
+    let rows = ["Gesamtbetrag  -120,00 €"];
+    assert_eq!(read_cents(&rows), None);
+}
+
+#[test]
+fn finds_no_amount_beside_a_dollar_sign() {
+    let rows = ["Total  $150.00"];
+    assert_eq!(read_cents(&rows), None);
+}

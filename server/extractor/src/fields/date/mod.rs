@@ -18,18 +18,21 @@ use crate::pattern::Pattern;
 const MAX_DISTANCE_DAYS: i64 = 550;
 /// A treatment date with no other date this soon after it is suspicious.
 const MAX_USUAL_GAP_DAYS: i64 = 100;
-const MIN_CLEAR_READING: f32 = 0.7;
+const MIN_OCR_CONFIDENCE: f32 = 0.7;
 
 static SERVICE_DATE_LABEL: Pattern = Pattern::new(
     r"(leistungs|behandlungs|liefer)(datum|tag|zeitraum)|behandlung (am|vom)|termine?:|aufnahme|^(datum|tag)\t.*\t",
 );
-static SAME_AS_INVOICE_DATE: Pattern =
-    Pattern::new(r"(entspricht|gleich|=|ist).{0,12}(rechnungs|leistungs|liefer|beleg|abgabe)datum");
+static SAME_AS_INVOICE_DATE: Pattern = Pattern::new(
+    r"(entspricht|gleich|=|\bist).{0,12}(rechnungs|leistungs|liefer|beleg|abgabe)datum",
+);
 
 #[derive(Clone, Copy)]
 struct Candidate<'a> {
     date: NaiveDate,
     role: Role,
+    /// Equal to a known or a printed birth date.
+    is_birth_date: bool,
     span: Span<'a>,
 }
 
@@ -37,14 +40,33 @@ pub fn find_service_date(
     document: &Document,
     context: &ExtractionContext,
 ) -> Option<Finding<NaiveDate>> {
-    let candidates = list_candidates(&find_mentions(document), context);
+    let (candidates, birth_dates): (Vec<_>, Vec<_>) =
+        list_candidates(&find_mentions(document), context)
+            .into_iter()
+            .partition(|candidate| !candidate.is_birth_date);
+    let mut finding = choose_date(&candidates, document, context)?;
+    // A birth date is never chosen, although a delivery is treated on that day.
+    if birth_dates
+        .iter()
+        .any(|birth| matches!(birth.role, Role::Service | Role::Item) && birth.date < finding.value)
+    {
+        finding.certainty = Certainty::Ambiguous;
+    }
+    Some(finding)
+}
+
+fn choose_date(
+    candidates: &[Candidate],
+    document: &Document,
+    context: &ExtractionContext,
+) -> Option<Finding<NaiveDate>> {
     let select_past = |roles: &'static [Role]| {
         candidates
             .iter()
             .filter(|candidate| roles.contains(&candidate.role) && candidate.date <= context.today)
     };
     let periods =
-        select_past(&[Role::Period]).filter(|period| starts_treatment(period, &candidates));
+        select_past(&[Role::Period]).filter(|period| starts_treatment(period, candidates));
     // The date beside the drugs on a prescription is the day that it was written.
     let is_prescription = PRESCRIPTION_FORM.occurs_in(document);
     let items = select_past(&[Role::Item]).filter(|_| !is_prescription);
@@ -52,24 +74,24 @@ pub fn find_service_date(
     if let Some(earliest) = treatments.min_by_key(|candidate| candidate.date) {
         return Some(Finding {
             value: earliest.date,
-            certainty: rate_treatment_date(earliest, &candidates),
+            certainty: rate_treatment_date(earliest, candidates),
         });
     }
     let invoice_date = select_past(&[Role::Invoice]).chain(select_past(&[Role::Payment])).next();
     let is_service_day = SAME_AS_INVOICE_DATE.occurs_in(document);
     let other_dates = select_past(&[Role::Invoice, Role::Unknown]).filter(|candidate| {
         invoice_date.is_none()
-            || (!is_service_day && candidate.span.confidence() >= MIN_CLEAR_READING)
+            || (!is_service_day && candidate.span.confidence() >= MIN_OCR_CONFIDENCE)
     });
     let fallback =
         invoice_date.into_iter().chain(other_dates).min_by_key(|candidate| candidate.date)?;
     Some(Finding {
         value: fallback.date,
-        certainty: rate_fallback_date(fallback, &candidates, document),
+        certainty: rate_fallback_date(fallback, candidates, document),
     })
 }
 
-/// Resolves the mentions, and drops birth dates and dates far from all others.
+/// Resolves the mentions, and drops the dates far from all others.
 fn list_candidates<'a>(
     mentions: &[Mention<'a>],
     context: &ExtractionContext,
@@ -98,12 +120,10 @@ fn list_candidates<'a>(
     mentions
         .iter()
         .filter_map(|&Mention { date, role }| {
-            Some(Candidate { date: date.resolve_near(reference)?, role, span: date.span })
+            let (span, date) = (date.span, date.resolve_near(reference)?);
+            Some(Candidate { date, role, is_birth_date: birth_dates.contains(&date), span })
         })
-        .filter(|candidate| {
-            !birth_dates.contains(&candidate.date)
-                && (candidate.date - reference).num_days().abs() < MAX_DISTANCE_DAYS
-        })
+        .filter(|candidate| (candidate.date - reference).num_days().abs() < MAX_DISTANCE_DAYS)
         .collect()
 }
 
@@ -180,7 +200,7 @@ fn rate_reading(chosen: &Candidate, candidates: &[Candidate]) -> Certainty {
         .filter(|&days| days > 0)
         .min();
     let is_isolated = gap_days.is_some_and(|days| days > MAX_USUAL_GAP_DAYS);
-    if is_isolated || chosen.span.confidence() < MIN_CLEAR_READING {
+    if is_isolated || chosen.span.confidence() < MIN_OCR_CONFIDENCE {
         Certainty::PossiblyMisread
     } else {
         Certainty::Likely

@@ -25,6 +25,9 @@ pub enum Role {
     Unknown,
 }
 
+/// Far more than five pages hold. It bounds the quadratic comparison of dates.
+const MAX_MENTION_COUNT: usize = 1000;
+
 /// The keyword nearest to the date wins.
 #[rustfmt::skip]
 static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
@@ -32,7 +35,7 @@ static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::Unrelated, r"fallig\w*|zahlbar|zahlungs(ziel|frist|termin)|zahltag|\bziel\b|spatestens|uberweis\w*|\bfrist|\bdue( date)?
         |(\bzahl|betrag|ausgleich|konto|begleich|\btagen?\b).*\bbis\b|lastschrift|\w*buchung|gebucht|booked|\bbuchen|\bziehen|einzug|\brate\b|mandat\w*", "zahlbar bis"),
     (Role::Unrelated, r"(rezept|verordn|anordn|zuweis|uberwiesen von|\bvo\b|empfehlung|attest|arztliche bescheinigung)\w*(\W*datum|.*ausgestellt)?", "Privatrezept von Dr. Abel, ausgestellt"),
-    (Role::Unrelated, r"(\w*plan|\bhkp|voranschlag|angebot|vereinbarung|vertrag|bewillig|genehmig|einwillig|zusage|auftr|bestell|anmeld|angemeldet|schreiben)\w*", "Behandlungsvertrag vom"),
+    (Role::Unrelated, r"(\w*plan(e?s|ung)?\b|\bhkp|voranschlag|angebot|vereinbarung|vertrag|bewillig|genehmig|einwillig|zusage|auftr|bestell|anmeld|angemeldet|schreiben)\w*", "Behandlungsvertrag vom"),
     (Role::Unrelated, r"(nachste|kommende|errechnete|voraussichtliche|geplante)\w* \w+( \w*termin)?|(geburts|entbindungs)termin|\bet\b|errechnet\b|abreise|vorgemerkt|recall|wiedervorstellung", "Ihr nächster Termin"),
     (Role::Unrelated, r"\bstand\b|fassung vo[mn]|gultig|haltbar|\bverw\w*\.? bis|\bmhd\b|garantie|\bseit\b|unfall\w*|sturz|trauma|distorsion|erlaubnis|erteilt|mahnung|erinnerung
         |(letzte|vorige|vorherige|fruhere)\w* \w+( vom)?|vor(aufnahme|befund|untersuchung|behandlung)\w*|klinikentlassung|refraktion|befund(datum| vom)|diagnosen?\b|\bz\. ?n\..*|zustand nach.*", "GOÄ, Stand"),
@@ -81,10 +84,10 @@ pub struct Mention<'a> {
     pub role: Role,
 }
 
-/// Returns every date of `document` in reading order.
+/// Returns the dates of `document` in reading order.
 pub fn find_mentions(document: &Document) -> Vec<Mention<'_>> {
     let mut mentions: Vec<Mention> = Vec::new();
-    for date in document.rows().flat_map(find_dates) {
+    for date in document.rows().flat_map(find_dates).take(MAX_MENTION_COUNT) {
         let role = find_role(date.span, mentions.last());
         mentions.push(Mention { date, role });
     }

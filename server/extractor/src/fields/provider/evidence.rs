@@ -25,7 +25,7 @@ static CONTACT_DETAIL: Pattern =
     Pattern::new(r"\b(tel|telefon|iban|bic|steuer-?n\w+|st\W*nr|ust-id\w*|de\w\w \d{4})\b");
 static LAB: Pattern = Pattern::new("labor|patholog");
 static SPECIMEN: Pattern =
-    Pattern::new(r"\bproben?\b|probeneingang|einsend|eingesandt|untersuchungsmaterial");
+    Pattern::new(r"\bproben?\b|probeneingang|einsender|eingesandt|untersuchungsmaterial");
 static DISPENSER: Pattern =
     Pattern::new(r"apotheke|optik|akustik|sanitatshaus|physio|podolog|logopad|rezept|verordnung");
 static DOCTOR_LABEL: Pattern = Pattern::new(r"\barzt(in)?\W*$");
@@ -65,7 +65,7 @@ pub enum Evidence {
 impl Evidence {
     fn weight(self) -> f32 {
         match self {
-            Self::PractitionerLabel => 7.0,
+            Self::PractitionerLabel => 8.5,
             Self::Profession => 5.0,
             Self::Letterhead | Self::SenderLine | Self::OwnerLabel => 3.5,
             Self::HealthTerm => 2.5,
@@ -108,7 +108,9 @@ impl IssuerFacts {
             mentions_agency: AGENCY_TERM.occurs_in(document),
             is_claim_assigned: ASSIGNED_CLAIM.occurs_in(document),
             is_from_lab: SPECIMEN.occurs_in(document) && LAB.occurs_in(document),
-            fills_prescription: DISPENSER.occurs_in(document),
+            fills_prescription: document
+                .rows()
+                .any(|row| DISPENSER.is_match(row.folded()) && !is_line_item(row)),
             is_prescription: PRESCRIPTION_FORM.occurs_in(document),
             web_addresses: shorten_umlauts(&web_addresses),
             payee: giro_code.map(|code| fold_text(&code.payee)).unwrap_or_default(),
@@ -117,9 +119,12 @@ impl IssuerFacts {
 
     pub fn weigh_evidence(&self, evidence: &BTreeSet<Evidence>) -> f32 {
         let score: f32 = evidence.iter().map(|evidence| evidence.weight()).sum();
+        let is_assignee = self.is_claim_assigned && evidence.contains(&Evidence::GiroCodePayee);
         if self.is_claim_assigned && evidence.contains(&Evidence::PractitionerLabel) {
             2.0 * score
-        } else if self.mentions_agency && !evidence.iter().any(|evidence| evidence.is_medical()) {
+        } else if is_assignee
+            || (self.mentions_agency && !evidence.iter().any(|evidence| evidence.is_medical()))
+        {
             score / 3.0
         } else {
             score
@@ -146,8 +151,8 @@ impl IssuerFacts {
         let is_in_sentence =
             span.cell().words().filter(|word| word.text().chars().all(char::is_lowercase)).count()
                 >= 4;
-        let stands_out = starts_cell && !is_in_sentence;
-        let starts_phrase = stands_out || SEPARATOR_BEFORE.is_match(span.cell_prefix().folded());
+        let is_standalone = starts_cell && !is_in_sentence;
+        let starts_phrase = is_standalone || SEPARATOR_BEFORE.is_match(span.cell_prefix().folded());
         let mut cells_below =
             std::iter::successors(span.cell_below(), |cell| cell.cell_below()).take(3);
         let checks = [
@@ -155,17 +160,18 @@ impl IssuerFacts {
             (Evidence::OwnerLabel, role == Some(Role::Owner)),
             (
                 Evidence::Letterhead,
-                stands_out && is_above_body(span) && span.font_size() >= self.heading_size,
+                is_standalone && is_above_body(span) && span.font_size() >= self.heading_size,
             ),
-            (Evidence::FirstRows, stands_out && span.row_index < 2),
+            (Evidence::FirstRows, is_standalone && span.row_index < 2),
             (Evidence::SenderLine, ADDRESS_AFTER.is_match(span.cell_suffix().folded())),
             (
                 Evidence::AddressBlock,
-                stands_out && cells_below.any(|cell| POSTCODE_AND_CITY.is_match(cell.folded())),
+                is_standalone && cells_below.any(|cell| POSTCODE_AND_CITY.is_match(cell.folded())),
             ),
             (
                 Evidence::Signature,
-                stands_out && span.rows_above().take(2).any(|row| CLOSING.is_match(row.folded())),
+                is_standalone
+                    && span.rows_above().take(2).any(|row| CLOSING.is_match(row.folded())),
             ),
             (
                 Evidence::Profession,

@@ -23,9 +23,9 @@ const MAX_NAME_COUNT: usize = 1000;
 const MIN_SCORE: f32 = 2.5;
 const MIN_CONFIDENT_SCORE: f32 = 5.0;
 const CERTAIN_SCORE: f32 = 10.0;
-const MIN_CLEAR_READING: f32 = 0.7;
+const MIN_OCR_CONFIDENCE: f32 = 0.7;
 
-/// One place where a name is printed.
+/// One mention of a name.
 struct Candidate<'a> {
     name: &'a Name<'a>,
     evidence: Vec<Evidence>,
@@ -67,7 +67,7 @@ pub fn find_provider(
 }
 
 impl Candidate<'_> {
-    /// Adds up the evidence of every place that names the same bearer, each kind once.
+    /// Adds up the evidence of every mention of the same person or business, each kind once.
     fn compute_score(&self, candidates: &[Self], facts: &IssuerFacts) -> f32 {
         let evidence: BTreeSet<Evidence> = candidates
             .iter()
@@ -80,7 +80,7 @@ impl Candidate<'_> {
         facts.weigh_evidence(&evidence)
     }
 
-    /// Ranks the places of one bearer by how complete and how legible the name is there.
+    /// Ranks the mentions of one person or business by how complete and how legible the name is there.
     fn rate_spelling(&self, candidates: &[Self]) -> f32 {
         let text = &self.name.text;
         let has_mixed_case = text.contains(char::is_uppercase) && text.contains(char::is_lowercase);
@@ -88,10 +88,16 @@ impl Candidate<'_> {
             (3.0, self.is_complete()),
             (2.0, !self.is_complete() && self.is_brand()),
             // A person's name is the likelier to have a letter that Tesseract's German data lacks.
-            (1.2, self.name.has_health_term && !self.name.has_title && self.evidence.len() >= 3),
+            (
+                1.2,
+                self.is_complete()
+                    && self.name.has_health_term
+                    && !self.name.has_title
+                    && self.evidence.len() >= 3,
+            ),
             (1.0, has_mixed_case),
             (-3.0, self.has_stray_character()),
-            (1.0, self.is_read_twice(candidates)),
+            (1.6, self.is_read_twice(candidates)),
         ];
         0.45 * self.evidence.len() as f32
             + 9.0 * self.name.confidence.min(0.92)
@@ -111,7 +117,7 @@ impl Candidate<'_> {
             Certainty::Ambiguous
         } else if self.name.span.is_exact() || self.is_read_twice(candidates) {
             Certainty::Confirmed
-        } else if self.name.confidence >= MIN_CLEAR_READING && !self.has_stray_character() {
+        } else if self.name.confidence >= MIN_OCR_CONFIDENCE && !self.has_stray_character() {
             Certainty::Likely
         } else {
             Certainty::PossiblyMisread
@@ -157,11 +163,16 @@ fn is_known_person(name: &Name, known_persons: &[KnownPerson]) -> bool {
     let is_named_after_surname = name.has_health_term && name.proper_words.len() == 1;
     !is_named_after_surname
         && known_persons.iter().any(|person| {
-            name.is_covered_by(&split_words(&fold_text(&person.name)).collect::<Vec<_>>())
+            let folded = fold_text(&person.name);
+            let words: Vec<&str> = split_words(&folded).collect();
+            // The invoice may print a middle name that the account lacks.
+            let has_all_words =
+                words.len() >= 2 && words.iter().all(|word| name.proper_words.contains(word));
+            name.is_covered_by(&words) || has_all_words
         })
 }
 
-/// Whether another place shows `name` to be the patient's or the agency's.
+/// Whether another mention shows `name` to be the patient's or the agency's.
 fn is_excluded_elsewhere(name: &Name, mentions: &[(&Name, Option<Role>)]) -> bool {
     mentions.iter().any(|(other, role)| {
         let is_excluded = match role {

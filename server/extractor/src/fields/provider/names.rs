@@ -17,7 +17,7 @@ pub struct Name<'a> {
     pub span: Span<'a>,
     pub text: String,
     pub folded: String,
-    /// The folded words that identify the bearer. Never empty.
+    /// The folded words that identify the person or business. Never empty.
     pub proper_words: Vec<&'a str>,
     pub word_count: usize,
     pub confidence: f32,

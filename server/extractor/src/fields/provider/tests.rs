@@ -248,3 +248,9 @@ fn prefers_a_name_to_the_town_in_a_tagline() {
     let rows = ["Osteopathie in Kassel", "Jana Lenz", "Amselweg 3", "34119 Kassel"];
     assert_eq!(read_provider(&rows), "Jana Lenz");
 }
+
+#[test]
+fn never_chooses_a_known_person_with_a_middle_name() {
+    let rows = ["Ute Maria Brandt, Ringstraße 8, 50823 Köln"];
+    assert_eq!(find_in_rows(&rows, &["Ute Brandt"]), None);
+}

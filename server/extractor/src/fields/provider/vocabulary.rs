@@ -34,7 +34,7 @@ static WORD_RULES: RuleTable<WordClass> = RuleTable::new(&[
     (WordClass::Generic, r"^(g?gmbh|mbh|mbb|ag|kg|ohg|gbr|ug|co|partg\w*|e\.? ?(k|kfr|kfm|v)|mvz|bag|tcm|hno|kfo|mkg|[a-z])$", "GmbH"),
     (WordClass::Generic, r"(praxis|praxen|zentrum|centrum|institut|gemeinschaft|partnerschaft|gesellschaft|betrieb|geschaft|studio|team|abteilung|ambulanz)$
         |^((privat|fach|tages|zahn|augen|lehr|kreis|universitats)?(klinik(um|en)?|krankenhaus)|hospital|apotheke|labor|sanitatshaus|partner|kollegen|raum|haus|filiale|die|das)$", "Gemeinschaftspraxis"),
-    (WordClass::Generic, r"(arzt|arzte|praktiker|therapeut|opath|olog|ologe|opad|opade|optiker|akustiker|meister|apotheker|praktor|chirurg|masseur|anasthesist|direktor|leiter|berater|hebammen?)(in|innen|en)?$", "Heilpraktikerin"),
+    (WordClass::Generic, r"(ae?rzte?|praktiker|therapeut|opath|olog|ologe|opad|opae?de|optiker|akustiker|meister|apotheker|praktor|chirurg|masseur|anasthesist|direktor|leiter|berater|hebammen?)(in|innen|en)?$", "Heilpraktikerin"),
     (WordClass::Generic, r"(therapien?|pathie|medizin|heilkunde|logie|padie|chirurgie|praktik|iatrie|asthesie|verfahren|gymnastik|massagen?|drainage|pflege|diagnostik|behandlung(en)?|beratung|sorge|hilfe|metrie|punktur)$
         |^((augen)?optik|(hor)?akustik|prophylaxe|brillen|kontaktlinsen|horgerate|horsysteme|physio|wochenbett|zahnersatz|kinder|erwachsene|sauglinge|gesundheit|training|reha|pravention|coaching|hypnose)$", "Physiotherapie"),
     (WordClass::Generic, r"(ische|liche|elle|ierte|ative|sektorale|mobile|innere|allgemein|anerkannte|geprufte|sa[ck]rale?|viszerale?|parietale?)[rsn]?$|^staatl|^(gepr|anerk|exam)$", "Ganzheitliche"),
@@ -48,7 +48,7 @@ pub static HEALTH_TERM: Pattern = Pattern::new(
 
 /// Matches a text that starts with an occupation, after any abbreviations such as "staatl. gepr.".
 pub static OCCUPATION: Pattern = Pattern::new(
-    r"^\W*([a-z.-]+\.,? ){0,3}\w*(arzt|praktiker|therapeut|opath|olog|opad|optiker|akustiker|meister|berater|direktor|hebamme)(e|in)?($|[^.\w])|^(hp|za)\b",
+    r"^\W*([a-z.-]+\.,? ){0,3}\w*(arzt|praktiker|therapeut|opath|olog|opae?d|optiker|akustiker|meister|berater|direktor|hebamme)(e|in)?($|[^.\w])|^(hp|za)\b",
 );
 
 pub static LEGAL_FORM: Pattern =
