@@ -7,22 +7,16 @@ use axum::{
 };
 use tracing::{Instrument, Span};
 
-/// Runs the request in a span and logs its end. A successful read is logged at the debug level,
-/// because the entry is a large part of its cost.
+/// Runs the request in a span and logs its end.
 pub async fn log_request(request: Request, next: Next) -> Response {
     let span = create_request_span(&request);
-    let is_read = request.method().is_safe();
     let started_at = Instant::now();
     let response = next.run(request).instrument(span.clone()).await;
 
     let _guard = span.enter();
     let status = response.status().as_u16();
     let duration_ms = started_at.elapsed().as_millis() as u64;
-    if is_read && response.status().is_success() {
-        tracing::debug!(status, duration_ms, "request ended");
-    } else {
-        tracing::info!(status, duration_ms, "request ended");
-    }
+    tracing::info!(status, duration_ms, "request ended");
     response
 }
 
