@@ -27,8 +27,11 @@ pub struct ExtractedFields {
 }
 
 impl ExtractedFields {
+    /// A doubtful provider counts as missing, since the real one may be in a logo or a stamp.
     pub(crate) fn is_complete(&self) -> bool {
-        self.amount_eur.is_some() && self.provider_name.is_some() && self.service_date.is_some()
+        self.amount_eur.is_some()
+            && self.service_date.is_some()
+            && self.confidence.provider >= Confidence::REVIEW_THRESHOLD
     }
 
     pub(crate) fn fill_missing(&mut self, other: Self) {
@@ -36,7 +39,9 @@ impl ExtractedFields {
             self.amount_eur = other.amount_eur;
             self.confidence.amount = other.confidence.amount;
         }
-        if self.provider_name.is_none() {
+        let is_clearer = self.confidence.provider < Confidence::REVIEW_THRESHOLD
+            && other.confidence.provider >= Confidence::REVIEW_THRESHOLD;
+        if self.provider_name.is_none() || is_clearer {
             self.provider_name = other.provider_name;
             self.confidence.provider = other.confidence.provider;
         }

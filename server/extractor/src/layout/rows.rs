@@ -17,6 +17,7 @@ const MIN_CELL_GAP: f32 = 1.15;
 const MIN_CELL_GAP_PER_WORD_GAP: f32 = 1.65;
 const MAX_WORD_GAP: f32 = 1.4;
 const MIN_SPACED_ADVANCE: f32 = 0.85;
+const MAX_INITIAL_GAP: f32 = 0.55;
 const MIN_WORD_GAP: f32 = 0.12;
 const MAX_DUPLICATE_OFFSET: f32 = 0.4;
 
@@ -118,6 +119,7 @@ fn build_row(words: &[Word], page_index: usize, min_cell_gap: f32) -> Row {
         for pair in cell.windows(2) {
             if measure_gap(&pair[0], &pair[1]) >= min_word_gap
                 && !is_kerning_gap(&pair[0], &pair[1])
+                && !starts_small_capitals(&pair[0], &pair[1])
             {
                 append_separator(&mut row, ' ');
             }
@@ -141,6 +143,15 @@ fn is_letter_spaced(word: &Word) -> bool {
 /// The mean distance from one character to the next.
 fn measure_advance(word: &Word) -> f32 {
     (word.right - word.left) / word.text.chars().count() as f32
+}
+
+/// Poppler breaks a word in small capitals after its initial.
+fn starts_small_capitals(left: &Word, right: &Word) -> bool {
+    left.confidence >= 1.0
+        && left.text.trim_start_matches('-').parse().is_ok_and(char::is_uppercase)
+        && right.text.starts_with(char::is_lowercase)
+        && right.font_size < 0.9 * left.font_size
+        && measure_gap(left, right) < MAX_INITIAL_GAP
 }
 
 /// Poppler breaks a letter-spaced word where kerning widens a gap a little.

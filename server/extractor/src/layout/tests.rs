@@ -84,3 +84,10 @@ fn joins_a_letter_spaced_word_that_kerning_breaks() {
     ];
     assert_eq!(arrange_words(words), ["KRANICH"]);
 }
+
+#[test]
+fn joins_small_capitals_to_their_initial() {
+    let words =
+        vec![create_word("L", 0.0, 0.0), Word { font_size: 7.0, ..create_word("enz", 8.5, 0.0) }];
+    assert_eq!(arrange_words(words), ["Lenz"]);
+}

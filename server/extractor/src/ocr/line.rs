@@ -11,6 +11,8 @@ const KNOT_SPACING: f32 = 4.0;
 const MIN_ASPECT_RATIO: f32 = 1.7;
 /// Glyphs cover more of their line's width than a row of table borders does.
 const MIN_COVERAGE: f32 = 0.3;
+/// As a share of the height of the line's taller glyphs.
+const MIN_LETTER_HEIGHT: f32 = 0.6;
 const MIN_ASCENT: f32 = 5.5;
 
 /// A line of text in upright coordinates.
@@ -35,8 +37,14 @@ impl Line {
         }
         let step_count = ((right - left) / (KNOT_SPACING * height)).ceil();
         let step = (right - left) / step_count;
+        // Asterisks, quotes and dashes do not stand on the baseline.
+        let letters: Vec<Bounds> = glyphs
+            .iter()
+            .copied()
+            .filter(|glyph| glyph.height() > MIN_LETTER_HEIGHT * height)
+            .collect();
         let knots = (0..=step_count as u32)
-            .map(|index| fit_baseline_y(glyphs, left + index as f32 * step, height, slopes))
+            .map(|index| fit_baseline_y(&letters, left + index as f32 * step, height, slopes))
             .collect::<Option<_>>()?;
         let mut line = Self { left, right, ascent: height, knots };
         let ascents =

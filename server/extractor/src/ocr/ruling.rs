@@ -78,7 +78,7 @@ fn is_ruling(stroke: &Component) -> bool {
     length > 3.0 * MIN_LENGTH || aligned.height() < mean_thickness + 3.0
 }
 
-/// Whether both ends of `stroke` touch a ruling. The stem of an underlined letter touches one.
+/// Whether `stroke` leads from one ruling to another, as no part of an underlined letter does.
 fn is_cell_border(stroke: &Component, ruling_mask: &GrayImage) -> bool {
     let touches_ruling = |&(x, y): &(u32, u32)| {
         let mut columns = x.saturating_sub(MAX_JOINT_GAP)..=x + MAX_JOINT_GAP;
@@ -87,7 +87,10 @@ fn is_cell_border(stroke: &Component, ruling_mask: &GrayImage) -> bool {
                 .any(|y| ruling_mask.get_pixel_checked(x, y) == Some(&Luma([INK])))
         })
     };
-    stroke.0.len() >= MIN_CELL_BORDER_PIXEL_COUNT
-        && stroke.0.iter().min_by_key(|(x, y)| x + y).is_some_and(touches_ruling)
-        && stroke.0.iter().max_by_key(|(x, y)| x + y).is_some_and(touches_ruling)
+    let mut pixels = stroke.0.clone();
+    pixels.sort_by_key(|(x, y)| x + y);
+    pixels.len() >= MIN_CELL_BORDER_PIXEL_COUNT
+        && touches_ruling(&pixels[0])
+        && !touches_ruling(&pixels[pixels.len() / 2])
+        && touches_ruling(&pixels[pixels.len() - 1])
 }

@@ -56,7 +56,7 @@ static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::PatientShare, r"(ihre|summe( der)?|zahlende|verbleibende) (mehrkosten|aufzahlung|zuzahlung)|mehrkostenbetrag
         |(mehrkosten|aufzahlung|zuzahlung) (ins)?gesamt|^\W*mehrkosten\W*$", "Ihre Mehrkosten"),
     (Role::InsurerShare, r"zuschuss|festbetrag|(kassen|gkv|kk)-?(anteil|leistung|beitrag|betrag|pauschale)|sachleistung|vertragspreis
-        |(anteil|leistung|abz\w*\.?|zahlt|ubernimmt|tragt|pauschale) .{0,25}(kasse|gkv|bkk|aok|bema|kostentrager)|kasse (zahlt|ubernimmt|tragt|\(?[89]0 ?%)", "abzüglich Festzuschuss"),
+        |(anteil|leistung|abz\w*\.?|zahlt|ubernimmt|ubernahme|tragt|pauschale) .{0,25}(kasse|gkv|[bi]kk|aok|bema|kostentrager)|kasse (zahlt|ubernimmt|tragt|\(?[89]0 ?%)", "abzüglich Festzuschuss"),
     (Role::Discount, r"rabatt|nachlass|minderung|gutschein|ermas+igung|abschlag (von )?\(?\d+ ?(%|v\. ?h)|% abschlag|kulanz|coupon", "Minderung 25 % nach § 6a GOÄ"),
     (Role::Payable, r"\boffen|rest(betrag|zahlung|summe|forderung|\b)|verbleib|\bsaldo|\bnoch zu|nachzahlung|balance", "Noch offen"),
     (Role::Paid, r"(an|voraus|abschlags|akonto|teil|bar|karten)-?zahlung|vorschuss|vorkasse|a ?[ck]onto|\bdepot\b|kaution|\b(an)?[bg]ezahlt|erhalten(e|\W*$)|beglichen
@@ -66,7 +66,7 @@ static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::Sum, r"(honorar|gebuhr|leistung)(en)? (\+|&|und) (material|auslagen|labor|sachkosten|wegegeld)", "Honorar + Material"),
     (Role::Subtotal, r"labor\b|labor(kosten|rechnung)|material|auslagen|sachkosten|wegegeld|porto|versand", "Summe Material und Labor"),
     (Role::Total, r"(rechnungs|liquidations|forderungs|gesamt|end|brutto|quittungs|rechn\.|re\.|rg\.)[- ]?(end|gesamt)?(betrag|summe)
-        |gesamt(forderung|honorar)|endpreis|rechnungs(wert|total)|(summe|gesamt|betrag) brutto|(grand|invoice) total|total amount", "Rechnungsbetrag"),
+        |gesamt(forderung|honorar)|endpreis|(rechnungs|faktura)(wert|total)|(summe|gesamt|betrag) brutto|(grand|invoice) total|total amount", "Rechnungsbetrag"),
     (Role::Payable, r"\bzu ?(be)?zahlen|(zahl|zahlungs|uberweisungs|einzugs|lastschrift)betrag|zahlbar|\bfallig|uberweis|zahlen sie|zu entrichten|erbitte|begleich
         |\bbuchen\b|\bziehen\b|\b(ausgleich|zahlung) (von|des)|\bdue\b", "Bitte überweisen Sie"),
     (Role::Sum, r"summe|gesamt|\btotal|zusammen|alles in allem|unterm strich|mithin|^\W*sa\.|das (kostet|macht)|brutto|ergebnis|auftragswert|= $", "SUMME EUR"),

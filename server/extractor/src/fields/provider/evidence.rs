@@ -12,6 +12,8 @@ use crate::layout::{Document, Span, fold_text};
 use crate::pattern::Pattern;
 use crate::statistics::find_median;
 
+/// A name that may be an agency's is chosen only if there is no other.
+const MAX_AGENCY_SCORE: f32 = 2.5;
 const HEADING_SIZE_RATIO: f32 = 1.25;
 /// In font sizes. A dash between a name and its occupation is often not recognized.
 const MAX_OCCUPATION_GAP: f32 = 6.0;
@@ -28,15 +30,17 @@ static SPECIMEN: Pattern =
     Pattern::new(r"\bproben?\b|probeneingang|einsender|eingesandt|untersuchungsmaterial");
 static DISPENSER: Pattern =
     Pattern::new(r"apotheke|optik|akustik|sanitatshaus|physio|podolog|logopad|rezept|verordnung");
+static OWN_DOCTOR: Pattern = Pattern::new(r"^ihre? \w+arzt.* hat ");
 static DOCTOR_LABEL: Pattern = Pattern::new(r"\barzt(in)?\W*$");
 static CLOSING: Pattern = Pattern::new(
     r"\bgrus+(en?)?\b|wunsch(en|t)|^herzlich(st)?\W*$|hochachtung|alles (gute|liebe)|regards",
 );
 static WEB_ADDRESS: Pattern = Pattern::new(r"@|www\.|\.(de|com|net|org|eu|info|example)\b");
 static ASSIGNED_CLAIM: Pattern =
-    Pattern::new("abgetreten|abtretung|(abrechnung|einzug) .*beauftragt");
+    Pattern::new("abgetreten|abtretung|an uns verkauft|(abrechnung|einzug) .*beauftragt");
 static AGENCY_TERM: Pattern = Pattern::new(
-    r"abgetreten|abtretung|(ab|ver)rechnungs(stelle|gesellschaft|zentrum|dienst|service)|rechenzentrum|factoring|im auftrag|beauftragt|treuhand|anderkonto|leistungserbringer|behandelnde",
+    r"abgetreten|abtretung|(ab|ver)rechnungs(stelle|gesellschaft|zentrum|dienst|service)|rechenzentrum|factoring|im auftrag|beauftragt|treuhand|anderkonto|leistungserbringer|behandelnde
+    |uns gebeten|unseres (mitglied|mandant)|(liquidation|abrechnung) (gmbh|ag|eg)\b",
 );
 
 #[derive(Clone, Copy, Debug, Eq, Ord, PartialEq, PartialOrd)]
@@ -125,7 +129,7 @@ impl IssuerFacts {
         } else if is_assignee
             || (self.mentions_agency && !evidence.iter().any(|evidence| evidence.is_medical()))
         {
-            score / 3.0
+            score.min(MAX_AGENCY_SCORE)
         } else {
             score
         }
@@ -134,6 +138,7 @@ impl IssuerFacts {
     /// The doctor on a lab's invoice sent the specimen, and the one on a pharmacy's prescribed.
     fn is_referrer(&self, practitioner: &Name) -> bool {
         (self.is_from_lab && !LAB.is_match(&practitioner.folded))
+            || (!self.mentions_agency && OWN_DOCTOR.is_match(practitioner.span.cell().folded()))
             || (self.fills_prescription
                 && DOCTOR_LABEL.is_match(practitioner.span.prefix().folded()))
     }
@@ -182,7 +187,13 @@ impl IssuerFacts {
             ),
             (Evidence::Footer, starts_phrase && name.word_count >= 2 && is_in_footer(span)),
             (Evidence::HealthTerm, name.has_health_term),
-            (Evidence::Title, name.has_title),
+            (
+                Evidence::Title,
+                name.has_title
+                    || (is_in_sentence
+                        && name.proper_words.len() >= 2
+                        && OCCUPATION.is_match(&name.folded)),
+            ),
             (Evidence::LegalForm, LEGAL_FORM.is_match(&name.folded)),
             (
                 Evidence::WebAddress,

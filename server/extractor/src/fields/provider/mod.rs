@@ -58,7 +58,9 @@ pub fn find_provider(
             let score = candidate.compute_score(&candidates, &facts);
             (dampen_score(score) + candidate.rate_spelling(&candidates), score, candidate)
         })
-        .filter(|(_, score, _)| *score >= MIN_SCORE)
+        .filter(|(_, score, candidate)| {
+            *score > MIN_SCORE || (*score == MIN_SCORE && candidate.is_complete())
+        })
         .max_by(|a, b| a.0.total_cmp(&b.0))?;
     Some(Finding {
         value: best.name.shorten_titles(),

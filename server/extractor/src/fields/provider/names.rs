@@ -8,6 +8,8 @@ use crate::pattern::Pattern;
 
 const MAX_WORD_COUNT: usize = 12;
 const MAX_NAME_LENGTH: usize = 100;
+/// In font sizes.
+const MAX_INTERRUPTION_WIDTH: f32 = 5.0;
 
 static FACULTY: Pattern = Pattern::new(r"^((med|dent|rer|nat|phil|habil|univ)\.)+$");
 static LETTERS: Pattern = Pattern::new("[a-z]{2,}");
@@ -48,7 +50,7 @@ impl<'a> Name<'a> {
             word_count: tokens.len(),
             confidence: tokens.iter().map(|token| token.span.confidence()).fold(1.0, f32::min),
             has_title,
-            has_health_term: HEALTH_TERM.is_match(&folded),
+            has_health_term: tokens.iter().any(is_health_term),
             is_slogan: is_slogan(tokens),
             text,
             folded,
@@ -77,6 +79,12 @@ impl<'a> Name<'a> {
     }
 }
 
+/// A lowercase coinage such as "dentasaldo" is as often an agency's name as a practice's.
+fn is_health_term(token: &Token) -> bool {
+    HEALTH_TERM.is_match(token.span.folded())
+        && !(token.class == WordClass::Proper && token.is_lowercase())
+}
+
 /// Whether `word` is the first half of a compound that continues on the next line.
 fn is_hyphenated(word: Span) -> bool {
     word.folded().ends_with('-') && word.cell_suffix().folded().is_empty()
@@ -95,8 +103,11 @@ pub fn find_names(document: &Document, heading_size: f32) -> Vec<Name<'_>> {
     let mut names = Vec::new();
     for cell in document.cells().filter(|cell| !is_line_item(*cell) || is_in_side_column(*cell)) {
         let mut runs = split_runs(cell);
-        if let ([run], Some(second_line)) = (&mut runs[..], find_second_line(cell, heading_size)) {
-            run.extend(second_line);
+        if let ([run], Some(rest)) = (
+            &mut runs[..],
+            find_second_word(cell, heading_size).or_else(|| find_second_line(cell, heading_size)),
+        ) {
+            run.extend(rest);
         }
         names.extend(runs.iter().filter_map(|run| Name::from_tokens(trim_run(run))));
     }
@@ -107,6 +118,16 @@ pub fn find_names(document: &Document, heading_size: f32) -> Vec<Name<'_>> {
 fn is_in_side_column(cell: Span) -> bool {
     cell.cell_below()
         .is_some_and(|below| below.words().count() <= 3 && OCCUPATION.is_match(below.folded()))
+}
+
+/// The rest of a name in large print that a logo or a wide space interrupts.
+fn find_second_word(cell: Span<'_>, heading_size: f32) -> Option<Vec<Token<'_>>> {
+    let next = cell.suffix().cells().next()?;
+    let continues = [cell, next]
+        .iter()
+        .all(|part| part.words().count() == 1 && part.font_size() >= heading_size)
+        && next.leading_gap() < MAX_INTERRUPTION_WIDTH;
+    split_runs(next).pop().filter(|_| continues)
 }
 
 /// The rest of a name that a logo or a narrow column breaks, as in "Zahnforum / Nordstadt".

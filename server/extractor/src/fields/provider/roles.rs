@@ -27,7 +27,7 @@ const MAX_FORM_OF_ADDRESS_GAP: f32 = 10.0;
 /// For the words of the name itself. The first matching rule wins.
 #[rustfmt::skip]
 static NAME_RULES: RuleTable<Role> = RuleTable::new(&[
-    (Role::Agency, r"rechnungs|rechenzentrum|factoring|inkasso|treuhand|arzte-?service|honorar(kontor|service|buro|stelle|management|zentrum|dienst)|finanz(dienst|service)|finance|\b(pvs|dzr|bfs|zab?)\b .*(gmbh|ag)$|\bpvs\b", "Ärztliche Verrechnungsstelle Süd"),
+    (Role::Agency, r"rechnungs|rechenzentrum|factoring|inkasso|treuhand|privatarztliche$|arzte-?service|honorar(kontor|service|buro|stelle|management|zentrum|dienst)|finanz(dienst|service)|finance|\b(pvs|dzr|bfs|zab?)\b .*(gmbh|ag)$|\bpvs\b", "Ärztliche Verrechnungsstelle Süd"),
     (Role::ThirdParty, r"bank\b|bankhaus|kasse\b|kredit|\beg$", "Volksbank Mittelhessen"),
     (Role::ThirdParty, r"versicherung|\b(aok|bkk|ikk|dak|barmer)\b|gericht|finanzamt|gesundheitsamt|kammer\b|verband|^ag ", "Amtsgericht Köln"),
     (Role::ThirdParty, r"^(hauszahnarzt|fremdlabor)", "Hauszahnarzt Dr. Appel"),
@@ -45,7 +45,7 @@ static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
         |(rechnungs|leistungs)(empfanger\w*|adresse|anschrift)|zahlungspflichtig\w*|rechnung an|geehrte[rs]?|\bliebe[r]? (frau|herr|familie)|guten tag", "Behandelte Person:"),
     (Role::Practitioner, r"\b(im|in) (auftrage?|namen)|\bnamens\b|rechnen ab fur|(fur|auf) rechnung (von|de[rs])|(forderung|leistungen|honorar|liquidation|rechnung) (de[rs]|von|ihre[rs])\b", "im Auftrag von"),
     (Role::Practitioner, r"leistungserbringer\w*|rechnungs(aus)?steller\w*|behandler\w*|^beh\.|behandelnde\w*|behandelt hat|es behandelte|glaubiger:|verkaufer|veranstalter:|mandant(en|in)|liquidationsberechtigt\w*|erbrachte|leistende\w* \w+|untersuchende\w*
-        |(behandlung|behandelt|betreut|untersucht|befundet|verkauft|erbracht|durchgefuhrt|leistung(en)?)( am [\d.]+)? (durch|bei|von)|\b(therapeut|(zahn|wahl)?arzt|praxis|hebamme|anasthesist)(in)?:|\b(ihr|dein)e? (\w*arzt|therapeut|heilpraktiker|hebamme|praxis)(in)?\b", "Behandlung durch"),
+        |behandlung (durch|bei)|(behandelt|betreut|untersucht|befundet|verkauft|erbracht|durchgefuhrt|leistung(en)?)( am [\d.]+)? (durch|bei|von)|\b(therapeut|(zahn|wahl)?arzt|praxis|hebamme|anasthesist)(in)?:|\b(ihr|dein)e? (\w*arzt|therapeut|heilpraktiker|hebamme|praxis)(in)?\b", "Behandlung durch"),
     (Role::Owner, r"\binh\b|inhaber\S*|kontoname|anbieter|aussteller|firma:|(firmen|handels)name|arztl(\.|iche) leitung|zahlungsempfanger|^abs\b|absender|(^|\t)(von|bei)[:\t]|einkauf bei", "Inh."),
 ]);
 

@@ -254,3 +254,24 @@ fn never_chooses_a_known_person_with_a_middle_name() {
     let rows = ["Ute Maria Brandt, Ringstraße 8, 50823 Köln"];
     assert_eq!(find_in_rows(&rows, &["Ute Brandt"]), None);
 }
+
+#[test]
+fn ignores_an_agency_whose_brand_sounds_medical() {
+    let rows = [
+        "zahlzahn GmbH · Amselweg 3 · 50823 Köln",
+        "",
+        "Die Forderung wurde an uns abgetreten.",
+        "",
+        "",
+        "",
+        "",
+        "Zahnarztpraxis Lindenhof",
+    ];
+    assert_eq!(read_provider(&rows), "Zahnarztpraxis Lindenhof");
+}
+
+#[test]
+fn ignores_the_doctor_who_sent_the_patient() {
+    let rows = ["Osteopathie Lenz", "", "Ihr Kinderarzt Dr. Bodo Abel hat Sie zu mir geschickt."];
+    assert_eq!(read_provider(&rows), "Osteopathie Lenz");
+}
