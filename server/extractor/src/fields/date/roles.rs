@@ -47,7 +47,7 @@ static LABEL_RULES: RuleTable<Role> = RuleTable::new(&[
     (Role::Invoice, r"(rechnung|liquidation|quittung|beleg|\bnr\b)[^\t]*\d\S*\s+vom\W*$|(rechnung|liquidation|quittung) vom|, den\W*$", "Rechnung 2025-17 vom"),
     (Role::Service, r"behandlung|behandelt am|termin|sitzung|untersuchung|beratung|besuch|vorstellung|wahrgenommen|anamnese|konsultation|therapie\b|erbracht|geleistet vom|\bleistung(en)?\b|(durch|aus)gefuhrt|treatment", "osteopathische Behandlung am"),
     (Role::Service, r"opathie|punktur|massage|gymnastik|praktik\b|reinigung|drainage|prophylaxe|impfung", "Akupunktur am"),
-    (Role::Service, r"aufnahme|\baufn\.|aufgenommen|aufenthalt|stationar|entlass|verweildauer|operation|eingriff|eingegliedert|eingliederung", "Stationär vom"),
+    (Role::Service, r"aufnahme|\baufn\.|aufgenommen|aufenthalt|stationar|entlass|verweildauer|operation|implantation|extraktion|narkose|eingriff|eingegliedert|eingliederung", "Stationär vom"),
     (Role::Service, r"abgabe|abgegeben|gekauft|versorgung|lieferung|geliefert|abholung|abgeholt|ubergabe|anpassung|entnahme|abnahme|\b(proben|material)?eingang|bereitschaft|betreuung|kurs", "Abgabe"),
 ]);
 

@@ -119,10 +119,12 @@ fn is_addressee(name: &Name) -> bool {
         Some(prefix),
         name.span.cell_above().filter(|_| prefix.folded().is_empty()),
     ];
+    let suffix = name.span.cell_suffix().folded();
+    let is_professional = name.has_health_term
+        || HEALTH_TERM.is_match(suffix)
+        || (name.has_title && has_words(suffix));
     name.span.page_index() == 0
-        && !name.has_health_term
-        && !(name.has_title && has_words(name.span.cell_suffix().folded()))
-        && !HEALTH_TERM.is_match(name.span.cell_suffix().folded())
+        && !is_professional
         && introductions.into_iter().flatten().any(|text| FORM_OF_ADDRESS.is_match(text.folded()))
 }
 
