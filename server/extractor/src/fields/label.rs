@@ -10,7 +10,7 @@ const MAX_CAPTION_SIZE_RATIO: f32 = 0.8;
 /// Words that decide a field, and that are therefore recognized with a wrong letter or two.
 const KEYWORDS: &str = "
     anzahlung aufnahme auftrag behandler behandlung behandlungsdatum behandlungstag
-    behandlungszeitraum betrag eigenanteil endbetrag endsumme entlassung festbetrag festzuschuss geboren
+    behandlungszeitraum betrag eigenanteil empfehlung endbetrag endsumme entlassung festbetrag festzuschuss geboren
     geburtsdatum gegeben gesamt gesamtbetrag gesamtkosten gesamtsumme honorar kassenanteil
     kostenanteil kostenplan leistungsdatum leistungserbringer leistungszeitraum lieferdatum liquidation
     liquidationsbetrag minderung patient patientenanteil privatanteil rechnung rechnungsbetrag

@@ -63,6 +63,15 @@ impl Line {
         self.knots[index] + (position - index as f32) * (self.knots[index + 1] - self.knots[index])
     }
 
+    /// `next` starts no further left than this line.
+    fn is_continued_by(&self, next: &Self) -> bool {
+        let (min_ascent, max_ascent) = (self.ascent.min(next.ascent), self.ascent.max(next.ascent));
+        let offset = self.interpolate_baseline(next.left) - next.interpolate_baseline(next.left);
+        next.left - self.right < min_ascent
+            && max_ascent < 1.8 * min_ascent
+            && offset.abs() < 0.5 * min_ascent
+    }
+
     /// Whether `other` is a fragment of this line, such as its umlaut dots or commas.
     fn covers(&self, other: &Self) -> bool {
         let x = other.left.midpoint(other.right);
@@ -77,8 +86,7 @@ impl Line {
 }
 
 pub fn fit_lines(chains: &[Chain], slopes: &SlopeField) -> Vec<Line> {
-    let mut candidates: Vec<Line> =
-        chains.iter().filter_map(|chain| Line::fit(chain, slopes)).collect();
+    let mut candidates = join_broken_chains(chains, slopes);
     candidates.sort_by(|a, b| b.width().total_cmp(&a.width()));
     let mut lines: Vec<Line> = Vec::new();
     for candidate in candidates {
@@ -87,6 +95,25 @@ pub fn fit_lines(chains: &[Chain], slopes: &SlopeField) -> Vec<Line> {
         }
     }
     lines
+}
+
+/// An underline, a fold or a flourish can break a chain in the middle of a word.
+fn join_broken_chains(chains: &[Chain], slopes: &SlopeField) -> Vec<Line> {
+    let mut lines: Vec<(Line, Chain)> = Vec::new();
+    for chain in chains {
+        let Some(next) = Line::fit(chain, slopes) else {
+            continue;
+        };
+        if let Some((line, glyphs)) = lines.iter_mut().find(|(line, _)| line.is_continued_by(&next))
+            && let joined_glyphs = [&glyphs[..], chain].concat()
+            && let Some(joined) = Line::fit(&joined_glyphs, slopes)
+        {
+            (*line, *glyphs) = (joined, joined_glyphs);
+        } else {
+            lines.push((next, chain.clone()));
+        }
+    }
+    lines.into_iter().map(|(line, _)| line).collect()
 }
 
 fn fit_baseline_y(glyphs: &[Bounds], x: f32, height: f32, slopes: &SlopeField) -> Option<f32> {

@@ -8,6 +8,7 @@ use crate::layout::Word;
 use crate::pattern::Pattern;
 
 const MIN_CLEAR_CONFIDENCE: f32 = 0.85;
+const MAX_LOGO_CONFIDENCE: f32 = 0.75;
 const MIN_CLEAR_WORD_COUNT: usize = 2;
 
 /// A texture is recognized as capitals and fragments, hardly ever as a capitalized word.
@@ -81,11 +82,17 @@ pub fn rate_words<'a>(words: impl IntoIterator<Item = &'a Word>) -> f32 {
     confidence_sum / character_count
 }
 
-/// Removes what is left of a cell's borders at both ends of a line.
+/// Removes what a cell's border or a logo was read as, at both ends of a line.
 pub fn trim_borders(words: &[Word]) -> &[Word] {
+    let has_digit = |word: &Word| word.text.contains(|character: char| character.is_ascii_digit());
+    // Beside a number, a short and doubtful word may be a day or a thousands digit.
+    let has_number = words.iter().any(|word| word.text.len() > 2 && has_digit(word));
     let is_content = |word: &Word| {
-        word.text
-            .contains(|character: char| character.is_alphanumeric() || "€%-".contains(character))
+        let is_symbol =
+            |character: char| !character.is_alphanumeric() && !"€%-".contains(character);
+        let is_fragment = word.text.chars().count() <= 2 || word.text.contains(['|', ']', '[']);
+        let is_logo = !has_number && is_fragment && word.confidence < MAX_LOGO_CONFIDENCE;
+        !is_logo && !word.text.chars().all(is_symbol)
     };
     match (words.iter().position(is_content), words.iter().rposition(is_content)) {
         (Some(start), Some(end)) => &words[start..=end],
@@ -123,6 +130,12 @@ mod tests {
     #[test]
     fn a_total_alone_on_its_page_is_legible_text() {
         assert!(has_legible_text(&[create_reading("Summe 120,00", 0.9)]));
+    }
+
+    #[test]
+    fn trimming_borders_removes_a_logo() {
+        let reading = create_reading("5) Lahnau", 0.5);
+        assert_eq!(trim_borders(&reading.words)[0].text, "Lahnau");
     }
 
     #[test]

@@ -1,5 +1,7 @@
 //! Finds table borders and underlines, which would join the glyphs that touch them.
 
+use std::collections::HashMap;
+
 use image::{GrayImage, Luma};
 
 use super::component::{Component, INK, find_components};
@@ -7,6 +9,10 @@ use super::geometry::{Bounds, Point, Rotation, find_principal_angle};
 
 const MAX_THICKNESS: usize = 5;
 const MIN_LENGTH: f32 = 36.0;
+/// Taller than the stem of a letter in a heading.
+const MIN_VERTICAL_LENGTH: f32 = 60.0;
+/// About the width of a small letter.
+const SPARED_MARGIN: i32 = 7;
 const MIN_CELL_BORDER_PIXEL_COUNT: usize = 18;
 const MAX_JOINT_GAP: u32 = 3;
 /// Covers the blurred edge of a stroke too.
@@ -19,6 +25,7 @@ pub fn remove_rulings(mask: &mut GrayImage) -> Vec<Component> {
     let strokes =
         strides.into_iter().flat_map(|stride| find_components(keep_thin_runs(mask, stride)));
     let (mut rulings, short_strokes): (Vec<_>, Vec<_>) = strokes.partition(is_ruling);
+    rulings.iter_mut().for_each(spare_touching_letters);
     let mut ruling_mask = GrayImage::new(mask.width(), mask.height());
     paint_strokes(&mut ruling_mask, &rulings, INK);
     rulings.extend(short_strokes.into_iter().filter(|stroke| is_cell_border(stroke, &ruling_mask)));
@@ -66,16 +73,44 @@ fn keep_thin_runs(mask: &GrayImage, stride: usize) -> GrayImage {
 
 /// A blurred word in small print is long and thin too, but it is not straight.
 fn is_ruling(stroke: &Component) -> bool {
-    let points: Vec<Point> = stroke.to_upright(Rotation::new(0.0)).collect();
-    let bounds = Bounds::from_pixels(points.iter().copied());
+    let bounds = Bounds::from_pixels(stroke.to_upright(Rotation::new(0.0)));
     let length = bounds.width().max(bounds.height());
-    if length < MIN_LENGTH {
+    if bounds.width() < MIN_LENGTH && bounds.height() < MIN_VERTICAL_LENGTH {
         return false;
     }
-    let aligned =
-        Bounds::from_pixels(stroke.to_upright(Rotation::new(find_principal_angle(&points))));
+    let aligned = Bounds::from_pixels(align_points(stroke));
     let mean_thickness = stroke.0.len() as f32 / length;
     length > 3.0 * MIN_LENGTH || aligned.height() < mean_thickness + 3.0
+}
+
+/// Small letters are thin too, and a descender joins them to their underline. Where that makes
+/// `ruling` wide, it is left in the image.
+fn spare_touching_letters(ruling: &mut Component) {
+    let points = align_points(ruling);
+    let mut extents: HashMap<i32, (f32, f32)> = HashMap::new();
+    for point in &points {
+        let (top, bottom) = extents.entry(point.x as i32).or_insert((point.y, point.y));
+        (*top, *bottom) = (top.min(point.y), bottom.max(point.y));
+    }
+    let is_thin = |point: &Point| {
+        let columns = point.x as i32 - SPARED_MARGIN..=point.x as i32 + SPARED_MARGIN;
+        let nearby = columns.filter_map(|column| extents.get(&column).copied());
+        let (top, bottom) = nearby.fold((point.y, point.y), |a, b| (a.0.min(b.0), a.1.max(b.1)));
+        bottom - top < MAX_THICKNESS as f32 + 1.0
+    };
+    ruling.0 = ruling
+        .0
+        .iter()
+        .zip(&points)
+        .filter(|(_, point)| is_thin(point))
+        .map(|(&pixel, _)| pixel)
+        .collect();
+}
+
+/// The pixels of `stroke`, turned so that it runs along the x axis.
+fn align_points(stroke: &Component) -> Vec<Point> {
+    let points: Vec<Point> = stroke.to_upright(Rotation::new(0.0)).collect();
+    stroke.to_upright(Rotation::new(find_principal_angle(&points))).collect()
 }
 
 /// Whether `stroke` leads from one ruling to another, as no part of an underlined letter does.

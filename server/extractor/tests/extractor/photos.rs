@@ -22,6 +22,12 @@ async fn reads_a_clean_photo_without_asking_for_review() {
 }
 
 #[tokio::test]
+async fn reads_a_name_in_small_underlined_print() {
+    let name = extract_file(OSTEOPATH_PHOTO).await.provider_name;
+    assert_eq!(name.as_deref(), Some("Osteopathie Katarzyna Tiefenthal"));
+}
+
+#[tokio::test]
 async fn reads_an_invoice_of_two_images() {
     let pages = vec![
         render_pdf_page(DENTIST_PDF, 1).await.unwrap(),
