@@ -87,3 +87,11 @@ test('a HEIF photo', async ({ app, page, texts }) => {
   await page.getByText(texts.errors.codes.heif_not_supported).waitFor();
   await app.capture('refused-heif');
 });
+
+test('pages that another phone replaced', async ({ app, page, texts }) => {
+  await failRequests(page, UPLOAD_URL_PATTERN, 422, 'pages_missing');
+  await capturePages(page, texts, 1);
+  await getButton(page, texts.scan.finish).click();
+  await page.getByText(texts.uploads.pagesReplaced).waitFor();
+  await app.capture('refused-pages-replaced');
+});
