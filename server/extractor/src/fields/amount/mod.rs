@@ -2,6 +2,7 @@
 
 mod ledger;
 mod roles;
+mod terms;
 #[cfg(test)]
 mod tests;
 

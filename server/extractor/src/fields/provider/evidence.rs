@@ -94,8 +94,8 @@ pub struct IssuerFacts {
     mentions_agency: bool,
     is_claim_assigned: bool,
     is_from_lab: bool,
-    fills_prescription: bool,
-    is_prescription: bool,
+    mentions_prescription: bool,
+    is_prescription_form: bool,
     web_addresses: String,
     payee: String,
 }
@@ -112,10 +112,10 @@ impl IssuerFacts {
             mentions_agency: AGENCY_TERM.occurs_in(document),
             is_claim_assigned: ASSIGNED_CLAIM.occurs_in(document),
             is_from_lab: SPECIMEN.occurs_in(document) && LAB.occurs_in(document),
-            fills_prescription: document
+            mentions_prescription: document
                 .rows()
                 .any(|row| DISPENSER.is_match(row.folded()) && !is_line_item(row)),
-            is_prescription: PRESCRIPTION_FORM.occurs_in(document),
+            is_prescription_form: PRESCRIPTION_FORM.occurs_in(document),
             web_addresses: shorten_umlauts(&web_addresses),
             payee: giro_code.map(|code| fold_text(&code.payee)).unwrap_or_default(),
         }
@@ -139,7 +139,7 @@ impl IssuerFacts {
     fn is_referrer(&self, practitioner: &Name) -> bool {
         (self.is_from_lab && !LAB.is_match(&practitioner.folded))
             || (!self.mentions_agency && OWN_DOCTOR.is_match(practitioner.span.cell().folded()))
-            || (self.fills_prescription
+            || (self.mentions_prescription
                 && DOCTOR_LABEL.is_match(practitioner.span.prefix().folded()))
     }
 
@@ -147,8 +147,8 @@ impl IssuerFacts {
         if role == Some(Role::Practitioner) && self.is_referrer(name) {
             return Vec::new();
         }
-        let is_dispenser = self.is_prescription && name.folded.contains("apotheke");
-        if self.is_prescription && !is_dispenser {
+        let is_pharmacy = self.is_prescription_form && name.folded.contains("apotheke");
+        if self.is_prescription_form && !is_pharmacy {
             return Vec::new();
         }
         let span = name.span;
@@ -158,10 +158,16 @@ impl IssuerFacts {
                 >= 4;
         let is_standalone = starts_cell && !is_in_sentence;
         let starts_phrase = is_standalone || SEPARATOR_BEFORE.is_match(span.cell_prefix().folded());
+        let starts_with_occupation = OCCUPATION.is_match(&name.folded);
+        let has_profession = is_next_to_profession(span)
+            || (!is_in_sentence && starts_phrase && starts_with_occupation);
+        // In a sentence, "Hebamme Jana Lenz" is as much evidence as "Dr. Jana Lenz".
+        let has_occupation_as_title =
+            is_in_sentence && name.proper_words.len() >= 2 && starts_with_occupation;
         let mut cells_below =
             std::iter::successors(span.cell_below(), |cell| cell.cell_below()).take(3);
         let checks = [
-            (Evidence::PractitionerLabel, role == Some(Role::Practitioner) || is_dispenser),
+            (Evidence::PractitionerLabel, role == Some(Role::Practitioner) || is_pharmacy),
             (Evidence::OwnerLabel, role == Some(Role::Owner)),
             (
                 Evidence::Letterhead,
@@ -182,18 +188,11 @@ impl IssuerFacts {
                 Evidence::Profession,
                 (!is_in_sentence || (self.mentions_agency && name.has_title))
                     && name.word_count >= 2
-                    && (is_next_to_profession(span)
-                        || (!is_in_sentence && starts_phrase && OCCUPATION.is_match(&name.folded))),
+                    && has_profession,
             ),
             (Evidence::Footer, starts_phrase && name.word_count >= 2 && is_in_footer(span)),
             (Evidence::HealthTerm, name.has_health_term),
-            (
-                Evidence::Title,
-                name.has_title
-                    || (is_in_sentence
-                        && name.proper_words.len() >= 2
-                        && OCCUPATION.is_match(&name.folded)),
-            ),
+            (Evidence::Title, name.has_title || has_occupation_as_title),
             (Evidence::LegalForm, LEGAL_FORM.is_match(&name.folded)),
             (
                 Evidence::WebAddress,

@@ -89,14 +89,7 @@ impl Candidate<'_> {
         let qualities = [
             (3.0, self.is_complete()),
             (2.0, !self.is_complete() && self.is_brand()),
-            // A person's name is the likelier to have a letter that Tesseract's German data lacks.
-            (
-                1.2,
-                self.is_complete()
-                    && self.name.has_health_term
-                    && !self.name.has_title
-                    && self.evidence.len() >= 3,
-            ),
+            (1.2, self.is_practice_name()),
             (1.0, has_mixed_case),
             (-3.0, self.has_stray_character()),
             (1.6, self.is_read_twice(candidates)),
@@ -132,6 +125,14 @@ impl Candidate<'_> {
         let has_two_parts = name.proper_words.iter().filter(|word| word.len() > 2).count() >= 2
             || (name.has_health_term && split_words(&name.folded).count() >= 2);
         has_two_parts && !name.is_slogan
+    }
+
+    /// It is less likely than a person's name to have a letter that Tesseract's German data lacks.
+    fn is_practice_name(&self) -> bool {
+        self.is_complete()
+            && self.name.has_health_term
+            && !self.name.has_title
+            && self.evidence.len() >= 3
     }
 
     /// A logo of one word that the web address repeats.
